@@ -1,0 +1,2 @@
+export { renderScene } from './renderScene';
+export { SCENE_NAMES, type SceneName } from './sceneCatalog';
