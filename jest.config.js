@@ -23,7 +23,9 @@ const COMPONENT_TESTS = [
 ];
 
 // These render nothing, so one platform runs them.
-const LOGIC_TESTS = ['<rootDir>/{mobile,dev/fakes,dev/scenes}/**/*.test.ts'];
+const LOGIC_TESTS = [
+  '<rootDir>/{mobile,dev/fakes,dev/scenes}/**/*.test.{js,ts}',
+];
 
 function createProject(platform, testMatch) {
   return {
