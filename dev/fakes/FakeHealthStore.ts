@@ -88,4 +88,8 @@ export class FakeHealthStore implements HealthStore {
   addWorkout(record: WorkoutRecord): void {
     this.records.set(record.workout.sourceId, record);
   }
+
+  private isDenialHidden(): boolean {
+    return this.hidesDenial && this.permission.status === 'denied';
+  }
 }
