@@ -21,6 +21,11 @@ export interface DeviceWorkout {
   distanceM: number | null;
 }
 
+export interface WorkoutPage {
+  items: DeviceWorkout[];
+  nextCursor: string | null;
+}
+
 export type RouteResult =
   | { status: 'available'; points: RecordedPoint[] }
   | { status: 'missing' }
@@ -35,9 +40,7 @@ export interface HealthStore {
   requestPermission(): Promise<HealthPermission>;
   openSettings(): Promise<void>;
   /** Runs, rides and hikes, newest first. */
-  listWorkouts(
-    cursor: string | null,
-  ): Promise<{ items: DeviceWorkout[]; nextCursor: string | null }>;
+  listWorkouts(cursor: string | null): Promise<WorkoutPage>;
   readRoute(sourceId: string): Promise<RouteResult>;
   /** Shows the system's consent prompt for one route. */
   requestRoute(sourceId: string): Promise<RouteResult>;

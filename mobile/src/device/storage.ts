@@ -17,9 +17,9 @@ export interface FileStore {
   hasFile(path: string): Promise<boolean>;
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
-  /** Rejects when destinationPath exists. */
+  /** destinationPath must not exist: iOS rejects, and Android overwrites it. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Rejects when destinationPath exists. */
+  /** destinationPath must not exist: iOS rejects, and Android overwrites it. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree. Resolves when the path does not exist. */
   deletePath(path: string): Promise<void>;

@@ -1,0 +1,9 @@
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+
+import { App } from './App';
+import { name as appName } from './app.json';
+
+AppRegistry.registerComponent(appName, () => App);
