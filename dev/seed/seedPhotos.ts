@@ -1,25 +1,22 @@
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
-import { loadSkiaInNode } from '../scenes/loadSkiaInNode';
 import { SCENE_NAMES, type SceneName } from '../scenes/sceneCatalog';
 
-/** Without a GPU the film filter's time grows with the pixel count; this keeps the first start short. */
-const SEED_PHOTO_WIDTH = 660;
-const CACHE_DIRECTORY = fileURLToPath(
-  new URL('../.data/seed-photos', import.meta.url),
-);
+const MAX_PROCESS_COUNT = 4;
+const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const CACHE_DIRECTORY = path.join(DEV_DIRECTORY, '.data/seed-photos');
 
 /** Returns every scene as a JPEG with the film look. Only scenes missing from the cache are rendered. */
 export async function createSeedPhotos(): Promise<Map<SceneName, Buffer>> {
-  const missingNames = SCENE_NAMES.filter(
-    name => !existsSync(getCachePath(name)),
+  await renderIntoCache(
+    SCENE_NAMES.filter(name => !existsSync(getCachePath(name))),
   );
-  if (missingNames.length > 0) {
-    await renderIntoCache(missingNames);
-  }
   const photos = new Map<SceneName, Buffer>();
   for (const name of SCENE_NAMES) {
     photos.set(name, await readFile(getCachePath(name)));
@@ -27,19 +24,31 @@ export async function createSeedPhotos(): Promise<Map<SceneName, Buffer>> {
   return photos;
 }
 
+/** Without a GPU the filter blocks its thread for about 2 s per photo, so it runs in child processes. */
 async function renderIntoCache(names: SceneName[]): Promise<void> {
-  const renderer = await loadSkiaInNode();
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  for (const name of names) {
-    const scene = renderer.renderScene(name, SEED_PHOTO_WIDTH);
-    // The rename keeps an interrupted run from leaving a truncated JPEG in the cache.
-    const temporaryPath = `${getCachePath(name)}.${process.pid}.tmp`;
-    await writeFile(
-      temporaryPath,
-      renderer.applyFilmFilter(scene, SCENE_NAMES.indexOf(name)),
-    );
-    await rename(temporaryPath, getCachePath(name));
-  }
+  const processCount = Math.min(
+    names.length,
+    availableParallelism(),
+    MAX_PROCESS_COUNT,
+  );
+  const batches = Array.from({ length: processCount }, (_, processIndex) =>
+    names.filter((_name, index) => index % processCount === processIndex),
+  );
+  await Promise.all(
+    batches.map(batch =>
+      promisify(execFile)(
+        process.execPath,
+        [
+          '--import',
+          'tsx',
+          'scripts/renderScenes.ts',
+          CACHE_DIRECTORY,
+          ...batch,
+        ],
+        { cwd: DEV_DIRECTORY },
+      ),
+    ),
+  );
 }
 
 function getCachePath(name: SceneName): string {

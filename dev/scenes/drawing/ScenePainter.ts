@@ -90,8 +90,8 @@ export class ScenePainter {
     return [this.getRandom(x, x + width), this.getRandom(y, y + height)];
   }
 
-  pickColor(colors: readonly string[]): string {
-    return colors[Math.floor(this.getRandom(0, colors.length))] ?? 'black';
+  pickRandom(values: readonly string[]): string {
+    return values[Math.floor(this.getRandom(0, values.length))] ?? '';
   }
 
   drawRect(bounds: Bounds, fill: Fill, options?: PaintOptions): void {
