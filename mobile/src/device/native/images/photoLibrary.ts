@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import type { PhotoLibrary } from '../../images';
 import { requestAndroidPermission } from '../requestAndroidPermission';
 import { convertPathToUri } from '../storage/fileUri';
+import { isReadBackError } from './saveError';
 
 // From Android 10, adding to the media store needs no permission.
 const SCOPED_STORAGE_API_LEVEL = 29;
@@ -24,6 +25,12 @@ export const photoLibrary: PhotoLibrary = {
   },
 
   async savePhoto(path) {
-    await CameraRoll.saveAsset(convertPathToUri(path), { type: 'photo' });
+    try {
+      await CameraRoll.saveAsset(convertPathToUri(path), { type: 'photo' });
+    } catch (error) {
+      if (!isReadBackError(error)) {
+        throw error;
+      }
+    }
   },
 };
