@@ -1,0 +1,3 @@
+import type { RoutePlugin } from './routePlugin';
+
+export const registerLimitRoutes: RoutePlugin = async () => {};

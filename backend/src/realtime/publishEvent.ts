@@ -1,0 +1,35 @@
+import type { ChangeEvent } from '@sameroll/contracts/events';
+
+import type { Database } from '../db/database';
+
+export const EVENT_CHANNEL = 'sameroll_events';
+
+// Keeps each payload under the 8,000 bytes that pg_notify allows.
+const RECIPIENT_BATCH_SIZE = 150;
+
+/** Carries ids only. The process that holds a recipient's socket loads what that recipient may see. */
+export type PublishedEvent =
+  | ChangeEvent
+  | { type: 'message.changed'; payload: { messageId: string } }
+  | { type: 'notification.created'; payload: Record<string, never> }
+  /** A null sessionId means every session of the recipient. */
+  | { type: 'session.revoked'; payload: { sessionId: string | null } };
+
+/** Inside a transaction, the event is delivered only if that transaction commits. */
+export async function publishEvent(
+  db: Database,
+  recipientIds: string[],
+  event: PublishedEvent,
+): Promise<void> {
+  for (
+    let index = 0;
+    index < recipientIds.length;
+    index += RECIPIENT_BATCH_SIZE
+  ) {
+    const payload = JSON.stringify({
+      recipientIds: recipientIds.slice(index, index + RECIPIENT_BATCH_SIZE),
+      event,
+    });
+    await db.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, payload]);
+  }
+}

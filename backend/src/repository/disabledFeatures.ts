@@ -1,0 +1,28 @@
+import type { Feature } from '@sameroll/contracts/limits';
+
+import { type Database, queryRows } from '../db/database';
+
+/** True unless a parent has turned the feature off for the SQL expression userId. Instants need DMs. */
+export function buildFeatureEnabledSql(
+  userId: string,
+  feature: Feature,
+): string {
+  const requiredFeatures = feature === 'instants' ? 'instants,dms' : feature;
+  return `not exists (
+    select from parent_links
+    where parent_links.teen_id = ${userId} and parent_links.disabled && '{${requiredFeatures}}'
+  )`;
+}
+
+export async function isFeatureEnabled(
+  db: Database,
+  userId: string,
+  feature: Feature,
+): Promise<boolean> {
+  const rows = await queryRows(
+    db,
+    `select 1 where ${buildFeatureEnabledSql(':userId', feature)}`,
+    { userId },
+  );
+  return rows.length > 0;
+}

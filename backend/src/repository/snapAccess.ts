@@ -1,0 +1,15 @@
+import { buildPostVisibleSql } from './accessPredicates';
+
+/** True when viewerId may see the image of the snaps row named snapAlias. */
+export function buildSnapVisibleSql(
+  snapAlias: string,
+  viewerId: string,
+): string {
+  return `(
+    ${snapAlias}.owner_id = ${viewerId}
+    or exists (
+      select from posts
+      where posts.snap_id = ${snapAlias}.id and ${buildPostVisibleSql('posts', viewerId)}
+    )
+  )`;
+}

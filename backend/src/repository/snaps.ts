@@ -1,0 +1,67 @@
+import type { CreateSnapInput, Snap } from '@sameroll/contracts/snaps';
+
+import {
+  type Database,
+  queryPreparedRows,
+  type Transaction,
+} from '../db/database';
+import { getUtcOffsetMinutes } from '../utils/time';
+
+/** A subquery that yields the Snap of the SQL expression snapId, as JSON. It checks no access. */
+export function buildSnapSql(snapId: string): string {
+  return `(
+    select json_build_object(
+      'id', snap.id,
+      'ownerId', snap.owner_id,
+      'mediaKey', snap.media_key,
+      'width', snap_media.width,
+      'height', snap_media.height,
+      'placeholderColor', snap_media.placeholder_color,
+      'takenAt', format_offset_timestamp(snap.taken_at, snap.utc_offset_minutes)
+    )
+    from snaps snap join media snap_media on snap_media.key = snap.media_key
+    where snap.id = ${snapId}
+  )`;
+}
+
+const LOCK_OWN_SNAP = {
+  name: 'lock_own_snap',
+  sql: `
+    select ${buildSnapSql('snaps.id')} as snap from snaps
+    where id = :snapId and owner_id = :ownerId for key share`,
+};
+
+/** Returns the snap, and prevents its deletion until the transaction ends. */
+export async function lockOwnSnap(
+  transaction: Transaction,
+  ownerId: string,
+  snapId: string,
+): Promise<Snap | undefined> {
+  const [row] = await queryPreparedRows<{ snap: Snap }>(
+    transaction,
+    LOCK_OWN_SNAP,
+    { ownerId, snapId },
+  );
+  return row?.snap;
+}
+
+/** Does nothing when the id or the mediaKey is in use. */
+export async function insertSnap(
+  db: Database,
+  ownerId: string,
+  snap: CreateSnapInput,
+  createdAt: Date,
+): Promise<void> {
+  await db('snaps')
+    .insert({
+      id: snap.id,
+      owner_id: ownerId,
+      media_key: snap.mediaKey,
+      taken_at: snap.takenAt,
+      utc_offset_minutes: getUtcOffsetMinutes(snap.takenAt),
+      caption_suggestions: snap.captionSuggestions,
+      created_at: createdAt,
+    })
+    .onConflict()
+    .ignore();
+}

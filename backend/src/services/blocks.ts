@@ -1,0 +1,54 @@
+import type { Page } from '@sameroll/contracts/common';
+import type { UserSummary } from '@sameroll/contracts/users';
+
+import {
+  deleteBlock,
+  findBlockedUsers,
+  insertBlock,
+} from '../repository/blocks';
+import { deleteFriendRequest } from '../repository/friendRequests';
+import { lockUserPair } from '../repository/friendships';
+import { findProfile } from '../repository/profiles';
+import { buildSinglePage } from '../utils/pagination';
+import { createNotFoundError } from '../utils/serviceError';
+import type { Dependencies } from './dependencies';
+import {
+  assertOtherUser,
+  endFriendship,
+  publishFriendsChanged,
+} from './friendships';
+
+export async function listBlockedUsers(
+  { db }: Dependencies,
+  userId: string,
+): Promise<Page<UserSummary>> {
+  return buildSinglePage(await findBlockedUsers(db, userId));
+}
+
+export async function blockUser(
+  { db, clock }: Dependencies,
+  userId: string,
+  blockedId: string,
+): Promise<void> {
+  assertOtherUser(userId, blockedId);
+  await db.transaction(async transaction => {
+    await lockUserPair(transaction, userId, blockedId);
+    if (!(await findProfile(transaction, blockedId))) {
+      throw createNotFoundError('user', blockedId);
+    }
+    await insertBlock(transaction, userId, blockedId, clock.getCurrentTime());
+    await deleteFriendRequest(transaction, userId, blockedId);
+    await deleteFriendRequest(transaction, blockedId, userId);
+    await endFriendship(transaction, userId, blockedId);
+    await publishFriendsChanged(transaction, [userId, blockedId]);
+  });
+}
+
+export async function unblockUser(
+  { db }: Dependencies,
+  userId: string,
+  blockedId: string,
+): Promise<void> {
+  await deleteBlock(db, userId, blockedId);
+  await publishFriendsChanged(db, [userId]);
+}
