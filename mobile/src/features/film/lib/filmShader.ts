@@ -16,7 +16,9 @@ uniform float grainSeed;
 
 const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
 const float HIGHLIGHT_THRESHOLD = ${HIGHLIGHT_THRESHOLD};
-const float3 HALATION_COLOR = float3(0.72, 0.17, 0.04);
+const float3 HALATION_COLOR = float3(1, 0.3, 0.08);
+// Keeps a dark subject against a bright sky from turning entirely red.
+const float HALATION_COMPRESSION = 3;
 
 const float VIGNETTE_CORNER_LOSS = 0.135;
 
@@ -44,7 +46,7 @@ const float HASH_OFFSET = 27.61;
 float3 addHalation(float3 color, float2 position) {
   float highlight = saturate((dot(color, LUMA_WEIGHTS) - HIGHLIGHT_THRESHOLD) / (1 - HIGHLIGHT_THRESHOLD));
   float halation = saturate(blurredHighlights.eval(position * highlightMapScale).r - highlight);
-  return color + (1 - color) * HALATION_COLOR * halation;
+  return color + (1 - color) * HALATION_COLOR * (halation / (1 + HALATION_COMPRESSION * halation));
 }
 
 float3 addVignette(float3 color, float2 position) {
