@@ -77,6 +77,8 @@ async function checkCodegen(platform: Platform, outputDirectory: string) {
     `--path=${MOBILE_DIRECTORY}`,
     `--targetPlatform=${platform}`,
     `--outputPath=${codegenDirectory}`,
+    // Without it, the output for React Native itself is written into node_modules.
+    '--forceOutputPath',
   ]);
   const entries = await readdir(codegenDirectory, {
     recursive: true,
