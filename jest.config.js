@@ -30,14 +30,14 @@ const LOGIC_TESTS = [
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
-    // Equal ids give both projects one transform cache.
-    id: 'sameroll',
     testMatch,
     roots: ['<rootDir>/mobile', '<rootDir>/dev', '<rootDir>/e2e'],
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     resolver: '<rootDir>/dev/testing/jest/resolver.cjs',
     testEnvironment: '<rootDir>/dev/testing/jest/environment.cjs',
     transform: {
+      '/(backend/src/.+|dev/testing/[^/]+)\\.ts$':
+        '<rootDir>/dev/testing/jest/nodeModuleTransformer.cjs',
       '\\.(js|mjs|ts|tsx)$': '<rootDir>/dev/testing/jest/transformer.cjs',
       '\\.(jpg|png)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },

@@ -1,6 +1,7 @@
 import type { ImageCompressor } from '../../mobile/src/device/images';
 import type { FileStore } from '../../mobile/src/device/storage';
-import { decodeImage, resizeToJpeg } from './jpegImages';
+import { decodeImage } from '../../mobile/src/features/film/lib/skiaImage';
+import { resizeToJpeg } from './jpegImages';
 import { writeTemporaryJpeg } from './writeTemporaryJpeg';
 
 /** Decodes, shrinks and encodes with Skia. */

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import type { ViewCapture } from '../../mobile/src/device/images';
+import { decodeImage } from '../../mobile/src/features/film/lib/skiaImage';
 import type { FakeFileStore } from './FakeFileStore';
-import { createSolidJpeg, decodeImage, resizeToJpeg } from './jpegImages';
+import { createSolidJpeg, resizeToJpeg } from './jpegImages';
 import { writeTemporaryJpeg } from './writeTemporaryJpeg';
 
 /** The members of react-test-renderer's ReactTestInstance that this file reads. */

@@ -1,6 +1,5 @@
 import {
   FilterMode,
-  ImageFormat,
   MipmapMode,
   Skia,
   type SkCanvas,
@@ -8,28 +7,19 @@ import {
   type SkSize,
 } from '@shopify/react-native-skia';
 
-const JPEG_QUALITY = 92;
-
-export function decodeImage(base64: string): SkImage {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
-  if (!image) {
-    throw new Error(`base64 of length ${base64.length} is not an image`);
-  }
-  return image;
-}
+import { runInDisposalScope } from '../../mobile/src/features/film/lib/disposalScope';
+import {
+  decodeImage,
+  encodeJpeg,
+} from '../../mobile/src/features/film/lib/skiaImage';
 
 function drawJpeg(size: SkSize, drawContent: (canvas: SkCanvas) => void) {
-  // A raster surface: in a browser, each MakeOffscreen would hold a WebGL context.
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) {
-    throw new Error(`Cannot create a ${size.width}x${size.height} surface`);
-  }
-  drawContent(surface.getCanvas());
-  const snapshot = surface.makeImageSnapshot();
-  const base64 = snapshot.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY);
-  snapshot.dispose();
-  surface.dispose();
-  return base64;
+  return runInDisposalScope(trackObject => {
+    // A raster surface: in a browser, each MakeOffscreen would hold a WebGL context.
+    const surface = trackObject(Skia.Surface.Make(size.width, size.height));
+    drawContent(surface.getCanvas());
+    return encodeJpeg(trackObject(surface.makeImageSnapshot())).base64;
+  });
 }
 
 /** Returns image, scaled to exactly size, as a base64 JPEG. */

@@ -1,13 +1,56 @@
-const FRAME_DURATION_MS = 16;
+import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-// The preset schedules frames without a delay, so any running animation would saturate a core.
+import { WINDOW } from './nativeViewEvents';
+import { runTestCleanups } from './testCleanup';
+
+const FRAME_DURATION_MS = 16;
+const DEPENDENCY_WARNING =
+  '[Reanimated] Dependencies should only be used on the web';
+
 Object.assign(globalThis, {
+  // The preset schedules frames without a delay, so any running animation would saturate a core.
   requestAnimationFrame: (callback: (time: number) => void) =>
     setTimeout(() => callback(Date.now()), FRAME_DURATION_MS),
   // The preset's jest.fn() retains every call.
   performance: { now: () => Date.now() },
 });
 
+Dimensions.set({ window: WINDOW, screen: WINDOW });
+
+// A query can wait for the backend, for an animation, or for the first transform of a screen.
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(runTestCleanups);
+
+// bottom-sheet and zoom-toolkit pass dependency arrays for the web, and Reanimated warns about each.
+const printWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith(DEPENDENCY_WARNING)) {
+    printWarning(...values);
+  }
+};
+
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: require('./nativeViewEvents').addLayoutEvents(
+    require('@react-native/jest-preset/jest/mocks/View').default,
+    { isScrollView: false },
+  ),
+}));
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
+  __esModule: true,
+  default: require('./nativeViewEvents').addLayoutEvents(
+    require('@react-native/jest-preset/jest/mocks/ScrollView').default,
+    { isScrollView: true },
+  ),
+}));
+jest.mock('react-native/Libraries/Image/Image', () => ({
+  __esModule: true,
+  default: require('./nativeViewEvents').addLoadEvents(
+    require('@react-native/jest-preset/jest/mocks/Image').default,
+  ),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
