@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import type { PaletteName, ScreenSizeName } from '../preview/displayOptions';
+
+// The first load waits for Vite to bundle the dependencies.
+const LAUNCH_TIMEOUT_MS = 120_000;
+
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+/** Opens the preview in page, signed in as the seeded user with this username, or signed out. */
+export async function openPhone(page: Page, username?: string) {
+  const app = page.frameLocator('#phone');
+  const panel = page.getByRole('complementary', { name: 'Control panel' });
+
+  async function launchApp(path: string) {
+    await page.goto(path, { timeout: LAUNCH_TIMEOUT_MS });
+    await panel
+      .getByRole('heading', { level: 1 })
+      .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  }
+
+  await launchApp(username ? `/?user=${username}` : '/');
+  return {
+    page,
+    /** Locates elements in the app. */
+    app,
+    /** Locates the controls of the panel. */
+    panel,
+    pressButton: (name: string | RegExp) =>
+      app.getByRole('button', { name, exact: true }).click(),
+    pressTab: (name: string | RegExp) => app.getByRole('tab', { name }).click(),
+    fillField: (name: string | RegExp, text: string) =>
+      app.getByRole('textbox', { name }).fill(text),
+    /** A cold start that keeps the keychain, the key-value store and the files. */
+    restartApp: () => launchApp('/'),
+    setOnline: (isOnline: boolean) =>
+      Promise.all([
+        page.waitForResponse(/\/control\/connection/),
+        panel.getByLabel('Offline').setChecked(!isOnline),
+      ]),
+    setCameraFile: (path: string) =>
+      panel.getByLabel('Photo file').setInputFiles(path),
+    setPalette: (name: PaletteName) =>
+      panel.getByLabel('Palette').selectOption(name),
+    setScreenSize: (name: ScreenSizeName) =>
+      panel.getByLabel('Size').selectOption(name),
+  };
+}

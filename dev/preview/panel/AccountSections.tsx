@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import { fetchSignInCodes } from '../controlClient';
+import type { SignInCode, TestLogin } from '../controlTypes';
+import { Section } from './controls';
+
+const POLL_INTERVAL_MS = 1_000;
+const VISIBLE_CODE_COUNT = 3;
+
+export function AccountSections({ logins }: { logins: TestLogin[] }) {
+  const [codes, setCodes] = useState<SignInCode[]>([]);
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => fetchSignInCodes().then(setCodes, () => setCodes([])),
+      POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <>
+      <Section title="Sign in as">
+        <div className="row">
+          {logins.map(({ username, displayName, email }) => (
+            <a key={username} href={`/?user=${username}`} title={email}>
+              {displayName}
+            </a>
+          ))}
+        </div>
+      </Section>
+      <Section title="Sign-in codes">
+        {codes.length === 0 && <p>Codes sent by e-mail or SMS appear here.</p>}
+        {codes
+          .slice(-VISIBLE_CODE_COUNT)
+          .reverse()
+          .map(({ address, code }) => (
+            <p key={`${address} ${code}`}>
+              <code>{code}</code> for {address}
+            </p>
+          ))}
+      </Section>
+    </>
+  );
+}
