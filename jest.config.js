@@ -36,7 +36,7 @@ function createProject(platform, testMatch) {
     resolver: '<rootDir>/dev/testing/jest/resolver.cjs',
     testEnvironment: '<rootDir>/dev/testing/jest/environment.cjs',
     transform: {
-      '/(backend/src/.+|dev/testing/[^/]+)\\.ts$':
+      '/(backend/src/.+|dev/testing/test[^/]+)\\.ts$':
         '<rootDir>/dev/testing/jest/nodeModuleTransformer.cjs',
       '\\.(js|mjs|ts|tsx)$': '<rootDir>/dev/testing/jest/transformer.cjs',
       '\\.(jpg|png)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
