@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { PaletteName, ScreenSizeName } from '../preview/displayOptions';
+import type { SeedUserKey } from '../seed/seedUsers';
 
 // The first load waits for Vite to bundle the dependencies.
 const LAUNCH_TIMEOUT_MS = 120_000;
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
-/** Opens the preview in page, signed in as the seeded user with this username, or signed out. */
-export async function openPhone(page: Page, username?: string) {
+/** Opens the preview in page, signed in as a seeded user, or signed out. */
+export async function openPhone(page: Page, userKey?: SeedUserKey) {
   const app = page.frameLocator('#phone');
   const panel = page.getByRole('complementary', { name: 'Control panel' });
 
@@ -19,7 +20,7 @@ export async function openPhone(page: Page, username?: string) {
       .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
-  await launchApp(username ? `/?user=${username}` : '/');
+  await launchApp(userKey ? `/?user=${userKey}` : '/');
   return {
     page,
     /** Locates elements in the app. */

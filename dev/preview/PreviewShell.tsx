@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { createPortal } from 'react-dom';
 
 import appMarkUrl from './appMark.svg';
-import type { TestLogin } from './controlTypes';
 import type { PreviewDevice } from './device/createPreviewDevice';
 import { AccountSections } from './panel/AccountSections';
 import { CameraSection } from './panel/CameraSection';
@@ -15,7 +14,6 @@ import { SystemBars } from './SystemBars';
 
 interface PreviewShellProps {
   device: PreviewDevice;
-  logins: TestLogin[];
   initialSettings: PreviewSettings;
   panelElement: HTMLElement;
 }
@@ -23,7 +21,6 @@ interface PreviewShellProps {
 /** Everything but the app: the system bars over it and the control panel beside it. */
 export function PreviewShell({
   device,
-  logins,
   initialSettings,
   panelElement,
 }: PreviewShellProps) {
@@ -47,7 +44,7 @@ export function PreviewShell({
           <h1>
             <img src={appMarkUrl} alt="" width={28} /> Sameroll preview
           </h1>
-          <AccountSections logins={logins} />
+          <AccountSections />
           <SystemSections {...sectionProps} />
           <CameraSection {...sectionProps} />
           <HealthSection healthStore={device.healthStore} />

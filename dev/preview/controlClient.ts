@@ -1,6 +1,7 @@
+import type { SignInResult } from '@sameroll/contracts/auth';
 import axios from 'axios';
 
-import type { SignInCode, TestLogin, TestSession } from './controlTypes';
+import type { SignInCode } from '../backend/startDevBackend';
 
 /** sessionStorage belongs to one tab, so each tab is a phone of its own. */
 export const DEVICE_ID =
@@ -15,13 +16,9 @@ export async function fetchSignInCodes() {
   return (await client.get<SignInCode[]>('/codes')).data;
 }
 
-export async function fetchTestLogins() {
-  return (await client.get<TestLogin[]>('/logins')).data;
-}
-
-export async function createTestSession(username: string) {
-  const params = { username };
-  return (await client.post<TestSession>('/sessions', null, { params })).data;
+export async function createSeedUserSession(userKey: string) {
+  const params = { userKey };
+  return (await client.post<SignInResult>('/sessions', null, { params })).data;
 }
 
 export async function setDeviceConnected(isConnected: boolean) {

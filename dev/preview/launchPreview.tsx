@@ -1,7 +1,8 @@
 import { createRoot } from 'react-dom/client';
 
 import { SamerollApp } from '../../mobile/src/app/SamerollApp';
-import { API_URL, createTestSession, fetchTestLogins } from './controlClient';
+import { storeSession } from '../../mobile/src/context/storedSession';
+import { API_URL, createSeedUserSession } from './controlClient';
 import { createPreviewDevice } from './device/createPreviewDevice';
 import { eraseStorage } from './device/deviceStorage';
 import { PreviewShell } from './PreviewShell';
@@ -15,20 +16,17 @@ function getElement(ownerDocument: Document, id: string): HTMLElement {
   return element;
 }
 
-/** Starts the app. `/?erase` erases the phone first; `/?user=USERNAME` also signs in. */
+/** Starts the app. `/?erase` erases the phone first; `/?user=rosa` also signs in. */
 export async function launchPreview(): Promise<void> {
   const page = window.parent;
   const query = new URLSearchParams(page.location.search);
-  const username = query.get('user');
-  if (username || query.has('erase')) {
+  const userKey = query.get('user');
+  if (userKey || query.has('erase')) {
     await eraseStorage();
   }
-  const logins = await fetchTestLogins();
-  const device = await createPreviewDevice(logins);
-  if (username) {
-    await device.secureStore.writeSecret(
-      (await createTestSession(username)).token,
-    );
+  const device = await createPreviewDevice();
+  if (userKey) {
+    await storeSession(device, await createSeedUserSession(userKey));
   }
   page.history.replaceState(null, '', '/');
 
@@ -42,7 +40,6 @@ export async function launchPreview(): Promise<void> {
       <SamerollApp device={device} apiUrl={API_URL} />
       <PreviewShell
         device={device}
-        logins={logins}
         initialSettings={settings}
         panelElement={panelElement}
       />

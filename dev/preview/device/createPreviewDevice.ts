@@ -7,12 +7,21 @@ import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
 import { FakeSecureStore } from '../../fakes/FakeSecureStore';
 import { createSampleWorkouts } from '../../fakes/sampleWorkouts';
 import { writeTemporaryJpeg } from '../../fakes/writeTemporaryJpeg';
-import type { TestLogin } from '../controlTypes';
+import { SEED_USERS } from '../../seed/seedUsers';
 import { BrowserFileStore } from './BrowserFileStore';
 import { loadStorage } from './deviceStorage';
 import { createSceneSource, DEFAULT_SCENE_NAME } from './photoSources';
 
 export type PreviewDevice = Awaited<ReturnType<typeof createPreviewDevice>>;
+
+const CONTACTS = [
+  ...SEED_USERS.map(user => ({
+    name: user.displayName,
+    phoneNumbers: [user.phone],
+  })),
+  { name: 'Dentist', phoneNumbers: ['+1 (202) 555-0150'] },
+  { name: 'Grandpa', phoneNumbers: ['+1 202 555 0151', '+1 202 555 0152'] },
+];
 
 /** A page cannot set handshake headers, so it sends them in the query and the proxy moves them. */
 class QueryHeaderWebSocket extends WebSocket {
@@ -25,7 +34,7 @@ class QueryHeaderWebSocket extends WebSocket {
   }
 }
 
-export async function createPreviewDevice(logins: TestLogin[]) {
+export async function createPreviewDevice() {
   const fileStore = new BrowserFileStore(await loadStorage('files'));
   const device = {
     ...createPortableFakes(fileStore),
@@ -52,9 +61,6 @@ export async function createPreviewDevice(logins: TestLogin[]) {
   device.camera.permission.status = 'granted';
   device.systemSettings.timeZone =
     Intl.DateTimeFormat().resolvedOptions().timeZone;
-  device.contactStore.contacts = logins.map(({ displayName, phone }) => ({
-    name: displayName,
-    phoneNumbers: phone ? [phone] : [],
-  }));
+  device.contactStore.contacts = CONTACTS;
   return device;
 }

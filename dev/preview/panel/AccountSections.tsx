@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
 
+import type { SignInCode } from '../../backend/startDevBackend';
+import { SEED_USERS } from '../../seed/seedUsers';
 import { fetchSignInCodes } from '../controlClient';
-import type { SignInCode, TestLogin } from '../controlTypes';
 import { Section } from './controls';
 
 const POLL_INTERVAL_MS = 1_000;
 const VISIBLE_CODE_COUNT = 3;
 
-export function AccountSections({ logins }: { logins: TestLogin[] }) {
+export function AccountSections() {
   const [codes, setCodes] = useState<SignInCode[]>([]);
 
   useEffect(() => {
@@ -22,8 +23,12 @@ export function AccountSections({ logins }: { logins: TestLogin[] }) {
     <>
       <Section title="Sign in as">
         <div className="row">
-          {logins.map(({ username, displayName, email }) => (
-            <a key={username} href={`/?user=${username}`} title={email}>
+          {SEED_USERS.map(({ key, displayName, email, description }) => (
+            <a
+              key={key}
+              href={`/?user=${key}`}
+              title={`${email}: ${description}`}
+            >
               {displayName}
             </a>
           ))}

@@ -3,8 +3,8 @@ import type { Duplex } from 'node:stream';
 
 import type { Connect, Plugin } from 'vite';
 
+import type { DevBackend } from '../../backend/startDevBackend';
 import { NetworkProxy } from '../../fakes/NetworkProxy';
-import type { BackendControls } from '../controlTypes';
 
 const API_URL_PATTERN = /^\/api\/([\w-]+)(\/.*)$/;
 
@@ -14,23 +14,20 @@ function splitUrl(url = '') {
 }
 
 /** Serves the backend under `/api/DEVICE_ID`, one NetworkProxy a device, and the panel's `/control`. */
-export function createBackendPlugin(
-  backendUrl: URL,
-  controls: BackendControls,
-): Plugin {
+export function createBackendPlugin(backend: DevBackend): Plugin {
   const proxies = new Map<string, NetworkProxy>();
 
   function getProxy(deviceId: string): NetworkProxy {
-    const proxy = proxies.get(deviceId) ?? new NetworkProxy(backendUrl);
+    const proxy =
+      proxies.get(deviceId) ?? new NetworkProxy(new URL(backend.url));
     proxies.set(deviceId, proxy);
     return proxy;
   }
 
   const controlRoutes: Record<string, (query: URLSearchParams) => unknown> = {
-    'GET /codes': () => controls.listSignInCodes(),
-    'GET /logins': () => controls.listTestLogins(),
+    'GET /codes': () => backend.signInCodes,
     'POST /sessions': query =>
-      controls.createTestSession(query.get('username') ?? ''),
+      backend.createSeedUserSession(query.get('userKey') ?? ''),
     'PUT /connection': query =>
       getProxy(query.get('deviceId') ?? '').setConnected(
         query.get('isConnected') === 'true',

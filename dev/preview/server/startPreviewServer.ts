@@ -3,7 +3,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { createServer } from 'vite';
 
-import type { BackendControls } from '../controlTypes';
+import type { DevBackend } from '../../backend/startDevBackend';
 import { createBackendPlugin } from './backendPlugin';
 import { createWorkletsPlugin } from './workletsPlugin';
 
@@ -17,16 +17,12 @@ interface PreviewServerOptions {
   /** 0 selects a free port. */
   port: number;
   watchesFiles: boolean;
-  backendUrl: URL;
-  controls: BackendControls;
 }
 
-export async function startPreviewServer({
-  port,
-  watchesFiles,
-  backendUrl,
-  controls,
-}: PreviewServerOptions) {
+export async function startPreviewServer(
+  backend: DevBackend,
+  { port, watchesFiles }: PreviewServerOptions,
+) {
   const server = await createServer({
     configFile: false,
     root: PREVIEW_DIRECTORY,
@@ -38,7 +34,7 @@ export async function startPreviewServer({
     plugins: [
       react({ exclude: /\/(node_modules|\.data)\// }),
       createWorkletsPlugin(),
-      createBackendPlugin(backendUrl, controls),
+      createBackendPlugin(backend),
     ],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -24,8 +24,11 @@ function acceptsTouches(element: Element | null): boolean {
 
 /** Waits until the control exists, is enabled and accepts touches, then presses it. */
 export async function pressByRole(role: Role, name: Name): Promise<void> {
+  const options = { name, disabled: false };
+  // Unlike getByRole, findByRole does not format the element tree for each failed attempt.
+  await screen.findByRole(role, options);
   const control = await waitFor(() => {
-    const element = screen.getByRole(role, { name, disabled: false });
+    const element = screen.getByRole(role, options);
     if (!acceptsTouches(element)) {
       throw new Error(`The ${role} ${name} is inside pointerEvents="none"`);
     }
