@@ -1,5 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 // The longest standard emoji sequence is 35 bytes.
@@ -61,4 +61,9 @@ export function normalizeCode(code: string): string {
     .replace(CODE_SEPARATORS, '')
     .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
     .toUpperCase();
+}
+
+export function getFirstGrapheme(text: string): string {
+  const [grapheme = ''] = splitGraphemes(text);
+  return grapheme;
 }

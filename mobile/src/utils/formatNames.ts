@@ -1,0 +1,16 @@
+const MAX_LISTED_NAME_COUNT = 3;
+
+export function getFirstName({ displayName }: { displayName: string }): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+/** "Maya", "Maya, Theo and Amara", "Maya, Theo and 4 others". */
+export function formatNameList(names: string[]): string {
+  const parts =
+    names.length > MAX_LISTED_NAME_COUNT
+      ? [...names.slice(0, 2), `${names.length - 2} others`]
+      : names;
+  return [parts.slice(0, -1).join(', '), parts.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}
