@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { createProfile } from '../../../api/profile';
+import { useDevice } from '../../../context/DeviceContext';
+import { useSessionManager } from '../../../context/SessionContext';
+import type { FirstRunValues } from '../lib/firstRunSchema';
+
+export function useCreateProfile(token: string, isParent: boolean) {
+  const sessionManager = useSessionManager();
+  const { systemSettings } = useDevice();
+  return useMutation({
+    meta: { hasInlineError: true },
+    async mutationFn(values: FirstRunValues) {
+      const http = sessionManager.createHttpClient(token);
+      const profile = await createProfile(http, {
+        ...values,
+        isParent,
+        timeZone: systemSettings.getTimeZone(),
+      });
+      await sessionManager.startSession({ token, profile }, isParent);
+    },
+  });
+}

@@ -1,0 +1,65 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+
+import { getErrorText } from '../../../api/errorText';
+import { InlineError } from '../../../components/InlineError';
+import { PillButton } from '../../../components/PillButton';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { ThemedText } from '../../../components/ThemedText';
+import { useDevice } from '../../../context/DeviceContext';
+import { UserListItem } from '../../friends/components/UserListItem';
+import { useContactSearch } from '../hooks/useContactSearch';
+
+export function ContactSuggestions() {
+  const { systemSettings } = useDevice();
+  const search = useContactSearch();
+
+  function renderResult() {
+    if (search.data === 'denied') {
+      return (
+        <SurfaceCard>
+          <ThemedText role="alert">
+            Sameroll can't see your contacts. Allow access in Settings to find
+            people you know.
+          </ThemedText>
+          <PillButton
+            variant="secondary"
+            title="Open Settings"
+            onPress={() => systemSettings.openSettings()}
+          />
+        </SurfaceCard>
+      );
+    }
+    if (search.data?.length === 0) {
+      return (
+        <ThemedText color="textSecondary">
+          None of your contacts are here yet. Send them your invite code.
+        </ThemedText>
+      );
+    }
+    return search.data?.map(({ user, contactName }) => (
+      <UserListItem
+        key={user.id}
+        user={user}
+        subtitle={contactName ? `${contactName} in your contacts` : undefined}
+      />
+    ));
+  }
+
+  return (
+    <>
+      <PillButton
+        variant="secondary"
+        title="From contacts"
+        icon={BookUser}
+        isBusy={search.isPending}
+        onPress={() => search.mutate()}
+      />
+      <ThemedText variant="caption" color="textSecondary" align="center">
+        Numbers are scrambled on your phone before we compare them, and we don't
+        keep them.
+      </ThemedText>
+      <InlineError text={search.error && getErrorText(search.error)} />
+      {renderResult()}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Friend } from '@sameroll/contracts/friends';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Star from 'lucide-react-native/icons/star';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RoundButton } from '../../../components/RoundButton';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { UserLine } from '../../../components/UserLine';
+import { useFriendMenu } from '../hooks/useFriendMenu';
+import { useSetBestFriend } from '../hooks/useSetBestFriend';
+
+export const FriendListItem = memo(function FriendListItem({
+  friend,
+}: {
+  friend: Friend;
+}) {
+  const bestFriendUpdate = useSetBestFriend(friend.id);
+  const openMenu = useFriendMenu(friend);
+
+  return (
+    <SurfaceCard style={styles.card}>
+      <UserLine user={friend}>
+        <RoundButton
+          role="checkbox"
+          aria-checked={friend.isBestFriend}
+          label={`Best Friend: ${friend.displayName}`}
+          icon={Star}
+          variant="plain"
+          isHighlighted={friend.isBestFriend}
+          onPress={() => bestFriendUpdate.mutate(!friend.isBestFriend)}
+        />
+        <RoundButton
+          label={`Options for ${friend.displayName}`}
+          icon={EllipsisVertical}
+          variant="plain"
+          onPress={openMenu}
+        />
+      </UserLine>
+    </SurfaceCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingRight: 0 },
+});

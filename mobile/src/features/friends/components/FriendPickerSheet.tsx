@@ -1,0 +1,116 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { Friend } from '@sameroll/contracts/friends';
+import { useState } from 'react';
+
+import { InlineError } from '../../../components/InlineError';
+import { LabeledInput } from '../../../components/LabeledInput';
+import { ModalSheet } from '../../../components/ModalSheet';
+import { OptionRow } from '../../../components/OptionRow';
+import { PillButton } from '../../../components/PillButton';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { SkeletonUserRows } from '../../../components/SkeletonShape';
+import { ThemedText } from '../../../components/ThemedText';
+import { UserAvatar } from '../../../components/UserAvatar';
+import { useFriends } from '../hooks/useFriends';
+import { filterUsers } from '../lib/filterUsers';
+import { NoFriendsMessage } from './NoFriendsMessage';
+
+const SEARCH_MIN_FRIEND_COUNT = 8;
+
+interface FriendPickerSheetProps {
+  title: string;
+  confirmTitle: string;
+  isSingleChoice?: boolean;
+  initialIds?: string[];
+  /** Friends who cannot be chosen, such as current members. */
+  excludedIds?: string[];
+  isBusy?: boolean;
+  errorText?: string | null;
+  /** Receives at least one id. The caller closes the sheet. */
+  onConfirm: (friendIds: string[]) => void;
+  onClose: () => void;
+}
+
+export function FriendPickerSheet({
+  title,
+  confirmTitle,
+  isSingleChoice = false,
+  initialIds = [],
+  excludedIds = [],
+  isBusy,
+  errorText,
+  onConfirm,
+  onClose,
+}: FriendPickerSheetProps) {
+  const friends = useFriends();
+  const [checkedIds, setCheckedIds] = useState(initialIds);
+  const [searchText, setSearchText] = useState('');
+  const candidates =
+    friends.data?.filter(friend => !excludedIds.includes(friend.id)) ?? [];
+  const selectedIds = checkedIds.filter(id =>
+    candidates.some(friend => friend.id === id),
+  );
+
+  function toggleFriend(friendId: string) {
+    if (isSingleChoice) {
+      setCheckedIds([friendId]);
+    } else {
+      setCheckedIds(ids =>
+        ids.includes(friendId)
+          ? ids.filter(id => id !== friendId)
+          : [...ids, friendId],
+      );
+    }
+  }
+
+  function renderEmptyList() {
+    if (!friends.data) {
+      return <QueryFallback query={friends} skeleton={<SkeletonUserRows />} />;
+    }
+    if (friends.data.length === 0) {
+      return <NoFriendsMessage onLeave={onClose} />;
+    }
+    return (
+      <ThemedText color="textSecondary" align="center">
+        {searchText
+          ? 'No friend has that name.'
+          : 'All your friends are already here.'}
+      </ThemedText>
+    );
+  }
+
+  return (
+    <ModalSheet isTall title={title} onClose={onClose}>
+      {candidates.length >= SEARCH_MIN_FRIEND_COUNT && (
+        <LabeledInput
+          label="Search friends"
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCorrect={false}
+        />
+      )}
+      <BottomSheetFlatList<Friend>
+        data={filterUsers(candidates, searchText)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={renderEmptyList()}
+        renderItem={({ item }: { item: Friend }) => (
+          <OptionRow
+            role={isSingleChoice ? 'radio' : 'checkbox'}
+            title={item.displayName}
+            subtitle={`@${item.username}`}
+            leading={<UserAvatar user={item} />}
+            isChecked={selectedIds.includes(item.id)}
+            onPress={() => toggleFriend(item.id)}
+          />
+        )}
+      />
+      <InlineError text={errorText} />
+      <PillButton
+        title={confirmTitle}
+        isBusy={isBusy}
+        isDisabled={selectedIds.length === 0}
+        onPress={() => onConfirm(selectedIds)}
+      />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import type { UserSummary } from '@sameroll/contracts/users';
+import Ban from 'lucide-react-native/icons/ban';
+
+import { blockUser } from '../../../api/friends';
+import type { MenuAction } from '../../../components/MenuSheet';
+import { useSheets } from '../../../components/SheetProvider';
+import { getFirstName } from '../../../utils/formatNames';
+import { useRelationshipMutation } from './useRelationshipMutation';
+
+/** Returns a function that builds the "Block" entry of a menu. */
+export function useBlockAction(): (user: UserSummary) => MenuAction {
+  const { showConfirmation } = useSheets();
+  const blocking = useRelationshipMutation(blockUser);
+
+  return user => ({
+    title: `Block ${getFirstName(user)}`,
+    icon: Ban,
+    isDestructive: true,
+    onPress: () =>
+      showConfirmation({
+        title: `Block ${user.displayName}?`,
+        description:
+          "You won't see each other anywhere in Sameroll, and any friendship or streak ends. They won't be told.",
+        confirmTitle: 'Block',
+        onConfirm: () => blocking.mutate(user.id),
+      }),
+  });
+}

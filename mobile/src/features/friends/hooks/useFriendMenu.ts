@@ -1,0 +1,33 @@
+import type { UserSummary } from '@sameroll/contracts/users';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+
+import { deleteFriend } from '../../../api/friends';
+import { useSheets } from '../../../components/SheetProvider';
+import { useBlockAction } from './useBlockAction';
+import { useRelationshipMutation } from './useRelationshipMutation';
+
+/** Returns a function that opens the menu of a friend. */
+export function useFriendMenu(friend: UserSummary): () => void {
+  const { showMenu, showConfirmation } = useSheets();
+  const removal = useRelationshipMutation(deleteFriend);
+  const createBlockAction = useBlockAction();
+
+  function confirmRemoval() {
+    showConfirmation({
+      title: `Remove ${friend.displayName}?`,
+      description:
+        "You'll stop seeing each other's posts, your streak ends, and your chat becomes read-only.",
+      confirmTitle: 'Remove',
+      onConfirm: () => removal.mutate(friend.id),
+    });
+  }
+
+  return () =>
+    showMenu({
+      title: friend.displayName,
+      actions: [
+        { title: 'Remove friend', icon: UserMinus, onPress: confirmRemoval },
+        createBlockAction(friend),
+      ],
+    });
+}

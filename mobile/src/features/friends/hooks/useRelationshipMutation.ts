@@ -1,0 +1,19 @@
+import { type MutationMeta, useMutation } from '@tanstack/react-query';
+
+import type { HttpClient } from '../../../api/httpClient';
+import { useAccount } from '../../../context/AccountContext';
+
+/** For a request that changes who is a friend or blocked. That can change any list, so every query reloads. */
+export function useRelationshipMutation<Input, Result>(
+  sendRequest: (http: HttpClient, input: Input) => Promise<Result>,
+  meta?: MutationMeta,
+) {
+  const { http, queryClient } = useAccount();
+  return useMutation({
+    meta,
+    mutationFn: (input: Input) => sendRequest(http, input),
+    onSettled() {
+      void queryClient.invalidateQueries();
+    },
+  });
+}

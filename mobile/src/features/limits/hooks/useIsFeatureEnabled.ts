@@ -1,0 +1,5 @@
+import type { Feature } from '@sameroll/contracts/limits';
+
+export function useIsFeatureEnabled(_feature: Feature): boolean {
+  return true;
+}

@@ -1,0 +1,3 @@
+export type AlbumRoutes = {
+  AlbumDetail: { albumId: string };
+};

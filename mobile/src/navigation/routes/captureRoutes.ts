@@ -1,0 +1,5 @@
+import type { LocalPhoto } from '../../offline/pendingOperation';
+
+export type CaptureRoutes = {
+  Compose: { photo: LocalPhoto; caption?: string };
+};

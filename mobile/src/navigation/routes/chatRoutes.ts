@@ -1,0 +1,3 @@
+export type ChatRoutes = {
+  Thread: { chatId: string };
+};

@@ -1,0 +1,5 @@
+export type FriendsTabName = 'friends' | 'requests' | 'best' | 'find';
+
+export type FriendRoutes = {
+  Friends: { tab: FriendsTabName } | undefined;
+};

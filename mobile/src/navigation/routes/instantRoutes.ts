@@ -1,0 +1,3 @@
+export type InstantRoutes = {
+  InstantViewer: { instantId: string };
+};

@@ -1,0 +1,3 @@
+export type ParentRoutes = {
+  ParentHome: undefined;
+};

@@ -1,0 +1,3 @@
+export type WorkoutRoutes = {
+  WorkoutDetail: { sourceId: string };
+};

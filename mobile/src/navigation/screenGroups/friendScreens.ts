@@ -1,0 +1,6 @@
+import { FriendTabsScreen } from '../../screens/main/FriendTabsScreen';
+import type { ScreenGroup } from './screenGroup';
+
+export const friendScreens: ScreenGroup = {
+  Friends: { component: FriendTabsScreen },
+};

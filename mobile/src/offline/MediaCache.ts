@@ -1,0 +1,161 @@
+import type { MediaSize } from '@sameroll/contracts/media';
+
+import type { FileStore } from '../device/storage';
+
+const MEDIA_CACHE_MAX_BYTE_COUNT = 300 * 1024 * 1024;
+// Listing the directory is slow, so the size is checked once per this many added files.
+const TRIM_INTERVAL_FILE_COUNT = 25;
+const SIZES_LARGEST_FIRST: MediaSize[] = ['full', 'feed', 'thumbnail'];
+
+interface MediaCacheOptions {
+  fileStore: FileStore;
+  directory: string;
+  apiUrl: string;
+  headers: Record<string, string>;
+  maxByteCount?: number;
+}
+
+function getFileName(mediaKey: string, size: MediaSize): string {
+  return `${mediaKey}-${size}.jpg`;
+}
+
+/** One account's downloaded photos. Image cannot send the bearer header on Android, so it shows these files. */
+export class MediaCache {
+  /** Least recently used first. */
+  private fileNames = new Set<string>();
+  private readonly pendingWrites = new Map<string, Promise<string>>();
+  private addedFileCount = 0;
+  private isErased = false;
+
+  constructor(private readonly options: MediaCacheOptions) {}
+
+  async loadIndex(): Promise<void> {
+    const { fileStore, directory } = this.options;
+    await fileStore.createDirectory(directory);
+    const files = await fileStore.listFiles(directory);
+    files.sort((first, second) => first.modifiedAt - second.modifiedAt);
+    this.fileNames = new Set(files.map(file => file.name));
+  }
+
+  /** The path of the cached file of that size, else of the largest cached size. */
+  findCachedPath(mediaKey: string, preferredSize: MediaSize): string | null {
+    const fileName = [preferredSize, ...SIZES_LARGEST_FIRST]
+      .map(size => getFileName(mediaKey, size))
+      .find(name => this.fileNames.has(name));
+    return fileName ? this.getPath(fileName) : null;
+  }
+
+  /** Resolves the path of the file, downloading it unless it is cached. */
+  loadMedia(mediaKey: string, size: MediaSize): Promise<string> {
+    const { fileStore, apiUrl, headers } = this.options;
+    return this.ensureFile(getFileName(mediaKey, size), async path => {
+      const url = `${apiUrl}/media/${mediaKey}?size=${size}`;
+      const { statusCode } = await fileStore.downloadFile({
+        url,
+        headers,
+        path,
+      });
+      if (statusCode !== 200) {
+        throw new Error(
+          `Download of media ${mediaKey} failed with status ${statusCode}`,
+        );
+      }
+    });
+  }
+
+  /** Caches a photo that this device uploaded, so that it shows without a download. */
+  async storeUpload(mediaKey: string, sourcePath: string): Promise<void> {
+    await this.ensureFile(getFileName(mediaKey, 'full'), path =>
+      this.options.fileStore.copyFile(sourcePath, path),
+    );
+  }
+
+  async evictMedia(mediaKey: string): Promise<void> {
+    const fileNames = SIZES_LARGEST_FIRST.map(size =>
+      getFileName(mediaKey, size),
+    );
+    await Promise.allSettled(
+      fileNames.flatMap(name => this.pendingWrites.get(name) ?? []),
+    );
+    await Promise.all(fileNames.map(name => this.deleteFile(name)));
+  }
+
+  async eraseAll(): Promise<void> {
+    this.isErased = true;
+    this.fileNames.clear();
+    await this.options.fileStore.deletePath(this.options.directory);
+  }
+
+  private getPath(fileName: string): string {
+    return `${this.options.directory}/${fileName}`;
+  }
+
+  private ensureFile(
+    fileName: string,
+    writeFile: (path: string) => Promise<void>,
+  ): Promise<string> {
+    const write =
+      this.pendingWrites.get(fileName) ??
+      this.writeIfMissing(fileName, writeFile).finally(() =>
+        this.pendingWrites.delete(fileName),
+      );
+    this.pendingWrites.set(fileName, write);
+    return write;
+  }
+
+  private async writeIfMissing(
+    fileName: string,
+    writeFile: (path: string) => Promise<void>,
+  ): Promise<string> {
+    const path = this.getPath(fileName);
+    // The OS can delete cached files at any time, so the index alone is not proof.
+    if (!(await this.options.fileStore.hasFile(path))) {
+      await this.writeAtomically(path, writeFile);
+      if (this.addedFileCount % TRIM_INTERVAL_FILE_COUNT === 0) {
+        await this.trimToMaxSize();
+      }
+      this.addedFileCount += 1;
+    }
+    this.fileNames.delete(fileName);
+    this.fileNames.add(fileName);
+    return path;
+  }
+
+  private async writeAtomically(
+    path: string,
+    writeFile: (path: string) => Promise<void>,
+  ): Promise<void> {
+    const { fileStore, directory } = this.options;
+    const temporaryPath = `${path}.partial`;
+    await fileStore.createDirectory(directory);
+    try {
+      await writeFile(temporaryPath);
+      await fileStore.moveFile(temporaryPath, path);
+    } finally {
+      await fileStore.deletePath(this.isErased ? directory : temporaryPath);
+    }
+  }
+
+  private async trimToMaxSize(): Promise<void> {
+    const {
+      fileStore,
+      directory,
+      maxByteCount = MEDIA_CACHE_MAX_BYTE_COUNT,
+    } = this.options;
+    const files = await fileStore.listFiles(directory);
+    const byteCounts = new Map(files.map(file => [file.name, file.byteCount]));
+    let totalByteCount = files.reduce((sum, file) => sum + file.byteCount, 0);
+    for (const fileName of [...this.fileNames]) {
+      if (totalByteCount > maxByteCount && !this.pendingWrites.has(fileName)) {
+        totalByteCount -= byteCounts.get(fileName) ?? 0;
+        await this.deleteFile(fileName);
+      }
+    }
+  }
+
+  private async deleteFile(fileName: string): Promise<void> {
+    if (this.fileNames.delete(fileName)) {
+      await this.options.fileStore.deletePath(this.getPath(fileName));
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import {
+  isTransientError,
+  RequestError,
+  type RequestErrorCode,
+} from '../api/RequestError';
+
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
+// Also guards against a device clock that is ahead of unlockAt.
+const MIN_PAUSE_MS = 15_000;
+
+type FailureOutcome =
+  | { action: 'drop' }
+  | { action: 'pause'; delayMs: number }
+  | { action: 'retry'; delayMs: number }
+  | { action: 'fail'; errorCode: RequestErrorCode };
+
+/** Decides what happens to an operation after error. Only 'retry' spends one of its retries. */
+export function classifyFailure(
+  error: unknown,
+  retryCount: number,
+  isOnline: boolean,
+): FailureOutcome {
+  const requestError =
+    error instanceof RequestError
+      ? error
+      : new RequestError('internal_error', String(error));
+  const { code, details } = requestError;
+  if (code === 'content_deleted') {
+    return { action: 'drop' };
+  }
+  if (details.unlockAt) {
+    return {
+      action: 'pause',
+      delayMs: Math.max(
+        Date.parse(details.unlockAt) - Date.now(),
+        MIN_PAUSE_MS,
+      ),
+    };
+  }
+  if (details.retryAfterSeconds !== undefined) {
+    return { action: 'pause', delayMs: details.retryAfterSeconds * 1000 };
+  }
+  if (code === 'unauthenticated' || !isOnline) {
+    return { action: 'pause', delayMs: MIN_PAUSE_MS };
+  }
+  const delayMs = RETRY_DELAYS_MS[retryCount];
+  return isTransientError(requestError) && delayMs !== undefined
+    ? { action: 'retry', delayMs }
+    : { action: 'fail', errorCode: code };
+}

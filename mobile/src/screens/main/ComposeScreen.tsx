@@ -1,0 +1,81 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { DateStamp } from '../../components/DateStamp';
+import { PillButton } from '../../components/PillButton';
+import { PrintFrame } from '../../components/PrintFrame';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionLabel } from '../../components/SectionLabel';
+import { TitleBar } from '../../components/TitleBar';
+import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
+import { CaptionInput } from '../../features/compose/components/CaptionInput';
+import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
+import { usePostForm } from '../../features/compose/hooks/usePostForm';
+import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
+import { LocalImage } from '../../features/media/components/LocalImage';
+import { getDisplayAspectRatio } from '../../features/media/lib/aspectRatio';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+import { navigateToTab } from '../../navigation/routes/useRootNavigation';
+import { SPACING } from '../../theme/metrics';
+
+export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
+  const { photo } = route.params;
+  const { control, handleSubmit } = usePostForm(route.params.caption);
+  const audienceField = useController({ control, name: 'audience' }).field;
+  const posting = useEnqueuePost();
+
+  const submitForm = handleSubmit(({ caption, audience }) =>
+    posting.mutate(
+      { photo, payload: { caption, ...audience } },
+      { onSuccess: () => navigateToTab(navigation, 'Journal') },
+    ),
+  );
+
+  return (
+    <ScreenFrame
+      header={
+        <TitleBar variant="centered" dismissButton="back" title="New post" />
+      }
+      footer={
+        <PillButton
+          title={getPostButtonTitle(audienceField.value)}
+          isBusy={posting.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollBody>
+        <View style={styles.summary}>
+          <PrintFrame style={styles.print}>
+            <View
+              accessible
+              role="img"
+              aria-label="Your developed photo"
+              style={[
+                styles.photo,
+                { aspectRatio: getDisplayAspectRatio(photo) },
+              ]}
+            >
+              <LocalImage path={photo.path} style={StyleSheet.absoluteFill} />
+              <DateStamp takenAt={photo.takenAt} height={11} />
+            </View>
+          </PrintFrame>
+          <CaptionInput control={control} style={styles.caption} />
+        </View>
+        <SectionLabel title="Who can see it" />
+        <AudiencePicker
+          audience={audienceField.value}
+          onChange={audienceField.onChange}
+        />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACING.md },
+  print: { width: '48%', alignSelf: 'flex-start' },
+  photo: { overflow: 'hidden' },
+  caption: { flex: 1 },
+});
