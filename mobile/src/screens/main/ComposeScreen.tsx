@@ -21,7 +21,7 @@ import { SPACING } from '../../theme/metrics';
 
 export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
   const { photo } = route.params;
-  const { control, handleSubmit } = usePostForm(route.params.caption);
+  const { control, handleSubmit } = usePostForm();
   const audienceField = useController({ control, name: 'audience' }).field;
   const posting = useEnqueuePost();
 
