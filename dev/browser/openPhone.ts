@@ -31,7 +31,7 @@ export async function openPhone(page: Page, userKey?: SeedUserKey) {
       app.getByRole('button', { name, exact: true }).click(),
     pressTab: (name: string | RegExp) => app.getByRole('tab', { name }).click(),
     fillField: (name: string | RegExp, text: string) =>
-      app.getByRole('textbox', { name }).fill(text),
+      app.getByRole('textbox', { name, exact: true }).fill(text),
     /** A cold start that keeps the keychain, the key-value store and the files. */
     restartApp: () => launchApp('/'),
     setOnline: (isOnline: boolean) =>

@@ -6,12 +6,14 @@ import {
 import { connect } from 'node:net';
 import { pipeline, type Duplex } from 'node:stream';
 
+import type { ErrorCode } from '@sameroll/contracts/errors';
+
 /** Matches `METHOD /path`, without the query: a string exactly, a RegExp by test. */
 type RoutePattern = string | RegExp;
 
 type Fault =
   | { type: 'dropResponse' }
-  | { type: 'fail'; statusCode: number }
+  | { type: 'fail'; statusCode: number; code: ErrorCode }
   | { type: 'pause'; resumed: Promise<void> };
 
 interface FaultRule {
@@ -47,9 +49,13 @@ export class NetworkProxy {
     this.addRule(pattern, { type: 'dropResponse' });
   }
 
-  /** Answers matching requests with statusCode, unforwarded, until the result is called. */
-  failRequests(pattern: RoutePattern, statusCode = 503): () => void {
-    return this.addRule(pattern, { type: 'fail', statusCode });
+  /** Answers matching requests with an API error, unforwarded, until the result is called. */
+  failRequests(
+    pattern: RoutePattern,
+    statusCode = 500,
+    code: ErrorCode = 'internal_error',
+  ): () => void {
+    return this.addRule(pattern, { type: 'fail', statusCode, code });
   }
 
   /** Delays matching requests until the result is called. */
@@ -74,9 +80,14 @@ export class NetworkProxy {
     this.requests.push(route);
     const fault = this.takeFault(route);
     if (fault?.type === 'fail') {
-      request
-        .resume()
-        .on('end', () => response.writeHead(fault.statusCode).end());
+      const body = JSON.stringify({
+        code: fault.code,
+        message: 'Injected fault',
+      });
+      response.writeHead(fault.statusCode, {
+        'Content-Type': 'application/json',
+      });
+      request.resume().on('end', () => response.end(body));
       return;
     }
     if (fault?.type === 'pause') {

@@ -1,3 +1,4 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { render, type RenderResult } from '@testing-library/react-native';
 
 import { SamerollApp } from '../../mobile/src/app/SamerollApp';
@@ -21,6 +22,9 @@ export async function createSignedInDevice(
 /** Cold-starts the app, after closing the one that runs on device. `screen` then queries it. */
 export function launchApp(device: TestDevice): RenderResult {
   closeApp(device);
+  // A new process starts with these singletons in their initial state.
+  focusManager.setFocused(undefined);
+  onlineManager.setOnline(true);
   // Real responses and socket events update the app at any time, not only inside act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const app = render(<SamerollApp device={device} apiUrl={device.apiUrl} />);

@@ -59,6 +59,8 @@ export async function createPreviewDevice() {
 
   device.camera.setPhotoSource(createSceneSource(DEFAULT_SCENE_NAME));
   device.camera.permission.status = 'granted';
+  // The region of the seeded phone numbers.
+  device.systemSettings.region = 'US';
   device.systemSettings.timeZone =
     Intl.DateTimeFormat().resolvedOptions().timeZone;
   device.contactStore.contacts = CONTACTS;

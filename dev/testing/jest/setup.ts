@@ -18,8 +18,9 @@ Object.assign(globalThis, {
 
 Dimensions.set({ window: WINDOW, screen: WINDOW });
 
-// A query can wait for the backend, for an animation, or for the first transform of a screen.
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty cache, the first test of a file also waits for Babel to transform the app.
+configure({ asyncUtilTimeout: 60_000 });
+afterEach(() => configure({ asyncUtilTimeout: 20_000 }));
 
 afterEach(runTestCleanups);
 
