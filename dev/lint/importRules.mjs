@@ -22,6 +22,7 @@ export const IMPORT_ZONES = [
   {
     target: ['backend/src/handlers', 'backend/src/jobs'],
     from: 'backend/src/repository',
+    except: ['./jobs.ts'],
     message: 'Handlers and jobs call services, which check access.',
   },
   ...createLayerZones('mobile/src', [

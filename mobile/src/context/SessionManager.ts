@@ -50,7 +50,7 @@ export class SessionManager {
       // Offline, the token cannot be revoked, but no copy of it remains and it expires unused.
       revokeSession(account.http).catch(() => undefined);
     }
-    await this.endSession(() => account?.storage.eraseAll());
+    await this.endSession({ keepsUnsentWork: false });
   }
 
   closeAccount(): void {
@@ -84,15 +84,17 @@ export class SessionManager {
         account.lastRequestError.getValue()?.code === 'unauthenticated' &&
         this.getAccount() === account
       ) {
-        void this.endSession();
+        void this.endSession({ keepsUnsentWork: true });
       }
     });
     this.state.setValue({ status: 'signedIn', account, isParent });
   }
 
-  private async endSession(
-    eraseUnsentWork?: () => Promise<void> | undefined,
-  ): Promise<void> {
+  private async endSession({
+    keepsUnsentWork,
+  }: {
+    keepsUnsentWork: boolean;
+  }): Promise<void> {
     const { secureStore, pushGateway } = this.environment.device;
     const account = this.getAccount();
     this.state.setValue({ status: 'loading' });
@@ -101,7 +103,8 @@ export class SessionManager {
     await Promise.allSettled([
       secureStore.deleteSecret(),
       pushGateway.unregister(),
-      account?.eraseCaches().finally(eraseUnsentWork),
+      account?.eraseCaches(),
+      keepsUnsentWork ? undefined : account?.storage.eraseAll(),
     ]);
     this.state.setValue({ status: 'signedOut' });
   }
