@@ -2,6 +2,7 @@
  * The SQL predicates behind every access check. Each parameter is a SQL expression written by
  * the caller, a column or a named binding such as ':viewerId', and never a value from a request.
  */
+import { buildFeatureEnabledSql } from './disabledFeatures';
 
 /** True unless either user has blocked the other, or userId's account is suspended or deleted. */
 export function buildUserVisibleSql(userId: string, viewerId: string): string {
@@ -21,6 +22,7 @@ export function buildPostVisibleSql(
     ${postAlias}.author_id = ${viewerId}
     or (
       ${buildUserVisibleSql(`${postAlias}.author_id`, viewerId)}
+      and (${postAlias}.workout_id is null or ${buildFeatureEnabledSql(viewerId, 'workouts')})
       and exists (
         select from friendships author_friendship
         where author_friendship.user_id = ${postAlias}.author_id

@@ -17,7 +17,7 @@ export async function up(db: Knex): Promise<void> {
       check ((deleted_at is null) = (snap_id is not null or workout_id is not null))
     );
     create index posts_feed_index on posts (author_id, created_at desc, id desc)
-      include (visibility, deleted_at);
+      include (visibility, workout_id, deleted_at);
     create index posts_journal_index on posts (author_id, local_taken_at desc, id desc)
       where deleted_at is null;
 
