@@ -4,6 +4,8 @@ import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import sharp from 'sharp';
 
+import { PALETTES } from '../../mobile/src/theme/palettes';
+
 const MOBILE_DIRECTORY = path.join(import.meta.dirname, '../../mobile');
 const MARK_PATH = path.join(MOBILE_DIRECTORY, 'assets/app-mark.svg');
 const DRAWABLE_DIRECTORY = path.join(
@@ -17,8 +19,7 @@ const ASSET_CATALOG_DIRECTORY = path.join(
 
 const MARK_VIEW_BOX_SIZE = 48;
 const LAUNCH_MARK_SIZE = 120;
-const light = { background: '#F7EFE3', primary: '#A8451A' };
-const dark = { background: '#16110D', primary: '#F2A45E' };
+const { light, dark } = PALETTES;
 
 /** A square of canvasSize with the mark centred in it at markSize. */
 interface Icon {

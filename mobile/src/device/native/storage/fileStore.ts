@@ -1,12 +1,12 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { v4 as generateUuid } from 'uuid';
 
+import { generateId } from '../../../utils/generateId';
 import type { FileStore } from '../../storage';
 import { mapFileEntries } from './fileEntryMapping';
 import { convertPathToUri } from './fileUri';
 
 export function generateTemporaryJpegPath(): string {
-  return `${fs.CachesDirectoryPath}/${generateUuid()}.jpg`;
+  return `${fs.CachesDirectoryPath}/${generateId()}.jpg`;
 }
 
 export const fileStore: FileStore = {

@@ -11,21 +11,21 @@ import {
   usesMetricSystem,
 } from 'react-native-localize';
 
+import { ObservableValue } from '../../../utils/ObservableValue';
 import type { DisplayPreferences, SystemSettings } from '../../system';
 
 export function createSystemSettings(): SystemSettings {
-  const listeners = new Set<() => void>();
-  let preferences: DisplayPreferences = {
+  const preferences = new ObservableValue<DisplayPreferences>({
     isDark: Appearance.getColorScheme() === 'dark',
     isHighContrast: false,
     isReducedMotion: false,
     isScreenReaderEnabled: false,
-  };
+  });
 
   function setPreference(name: keyof DisplayPreferences, value: boolean) {
-    if (preferences[name] !== value) {
-      preferences = { ...preferences, [name]: value };
-      listeners.forEach(listener => listener());
+    const current = preferences.getValue();
+    if (current[name] !== value) {
+      preferences.setValue({ ...current, [name]: value });
     }
   }
 
@@ -67,18 +67,12 @@ export function createSystemSettings(): SystemSettings {
   }
 
   return {
-    getDisplayPreferences: () => preferences,
+    getDisplayPreferences: preferences.getValue,
+    subscribe: preferences.subscribe,
     getRegion: getCountry,
     getTimeZone,
     usesMetricSystem,
     announceText: text => AccessibilityInfo.announceForAccessibility(text),
     openSettings: () => Linking.openSettings(),
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
   };
 }
