@@ -8,8 +8,9 @@ export const INVITE_CODE_LENGTH = 8;
 
 export const inviteCodeSchema = z
   .string()
-  .max(64)
-  .overwrite(normalizeCode)
+  .max(200)
+  // The shared message ends with a colon and the code, and people paste all of it.
+  .overwrite(text => normalizeCode(text.slice(text.lastIndexOf(':') + 1)))
   .regex(/^[A-Z0-9]{8}$/, `must be ${INVITE_CODE_LENGTH} letters or digits`);
 
 export const friendSchema = userSummarySchema.extend({

@@ -1,5 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  LegendList,
+  type LegendListProps,
+  type LegendListRef,
+} from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
@@ -21,6 +26,7 @@ interface QueryListProps<Item> {
   keyExtractor: (item: Item) => string;
   renderItem: (info: { item: Item; index: number }) => ReactNode;
   estimatedItemSize: number;
+  onViewableItemsChanged?: LegendListProps<Item>['onViewableItemsChanged'];
   gap?: number;
   skeleton: ReactNode;
   emptyMessage: ReactNode;
@@ -42,6 +48,8 @@ export function QueryList<Item>({
   const { colors } = useActiveTheme();
   const paddingBottom = useBottomInset() + SPACING.lg;
   const refreshControl = usePullToRefresh(query.refetch);
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   const { data, hasNextPage, fetchNextPage } = query;
 
   if (!data?.length) {
@@ -77,6 +85,7 @@ export function QueryList<Item>({
   return (
     <LegendList
       {...listProps}
+      ref={listRef}
       data={data}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
@@ -94,6 +103,10 @@ export function QueryList<Item>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  content: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
   nextPage: { paddingVertical: SPACING.lg },
 });

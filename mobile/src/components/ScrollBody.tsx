@@ -1,6 +1,9 @@
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { SPACING } from '../theme/metrics';
 import { FooterHeightContext, useBottomInset } from './ScreenFrame';
@@ -10,6 +13,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScrollBodyProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -17,6 +21,7 @@ interface ScrollBodyProps {
 
 /** The padded, scrolling body of a ScreenFrame. It keeps the focused field above the keyboard. */
 export function ScrollBody({
+  ref,
   onRefresh,
   contentStyle,
   children,
@@ -27,6 +32,7 @@ export function ScrollBody({
 
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

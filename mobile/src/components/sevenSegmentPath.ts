@@ -1,7 +1,12 @@
 export const GLYPH_HEIGHT = 20;
 
 const DIGIT_ADVANCE = 14;
-const NARROW_ADVANCE = 6;
+const NARROW_ADVANCES: Record<string, number> = {
+  ' ': 11,
+  "'": 5,
+  ':': 6,
+  '.': 6,
+};
 const HALF_STROKE = 1.25;
 const SEGMENT_GAP = 0.35;
 const SLANT = 0.12;
@@ -79,7 +84,7 @@ export function buildSevenSegmentPath(text: string): {
       );
       path += `M${points.join('L')}Z`;
     }
-    offsetX += /[\d-]/.test(character) ? DIGIT_ADVANCE : NARROW_ADVANCE;
+    offsetX += NARROW_ADVANCES[character] ?? DIGIT_ADVANCE;
   }
   return { path, width: offsetX };
 }

@@ -17,7 +17,7 @@ export function InviteCodeCard() {
   const sharing = useMutation({
     mutationFn: () =>
       shareSheet.shareText(
-        `Add me on Sameroll. My invite code is ${formatCode(inviteCode)}`,
+        `Add me on Sameroll. My invite code: ${formatCode(inviteCode)}`,
       ),
   });
 

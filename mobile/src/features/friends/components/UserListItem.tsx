@@ -8,6 +8,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { useSheets } from '../../../components/SheetProvider';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { UserLine } from '../../../components/UserLine';
+import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from '../hooks/useBlockAction';
 import { useFriendRequests } from '../hooks/useFriendRequests';
 import { useFriends } from '../hooks/useFriends';
@@ -34,6 +35,7 @@ export function UserListItem({
   const relationship = useRelationship(user.id);
   const declining = useRelationshipMutation(deleteFriendRequest);
   const createBlockAction = useBlockAction();
+  const createReportAction = useReportAction();
 
   return (
     <SurfaceCard style={styles.card}>
@@ -62,7 +64,10 @@ export function UserListItem({
           onPress={() =>
             showMenu({
               title: user.displayName,
-              actions: [createBlockAction(user)],
+              actions: [
+                createReportAction({ kind: 'user', id: user.id }),
+                createBlockAction(user),
+              ],
             })
           }
         />

@@ -3,6 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { deleteFriend } from '../../../api/friends';
 import { useSheets } from '../../../components/SheetProvider';
+import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from './useBlockAction';
 import { useRelationshipMutation } from './useRelationshipMutation';
 
@@ -11,6 +12,7 @@ export function useFriendMenu(friend: UserSummary): () => void {
   const { showMenu, showConfirmation } = useSheets();
   const removal = useRelationshipMutation(deleteFriend);
   const createBlockAction = useBlockAction();
+  const createReportAction = useReportAction();
 
   function confirmRemoval() {
     showConfirmation({
@@ -27,6 +29,7 @@ export function useFriendMenu(friend: UserSummary): () => void {
       title: friend.displayName,
       actions: [
         { title: 'Remove friend', icon: UserMinus, onPress: confirmRemoval },
+        createReportAction({ kind: 'user', id: friend.id }),
         createBlockAction(friend),
       ],
     });
