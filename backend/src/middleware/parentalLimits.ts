@@ -1,19 +1,37 @@
+import { isFeatureDisabled } from '@sameroll/contracts/limits';
 import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../services/dependencies';
-import { assertFeatureEnabled } from '../services/featureAccess';
+import { createFeatureDisabledError } from '../services/featureAccess';
+import { getActiveRestrictions } from '../services/lockAccess';
+import { ServiceError } from '../utils/serviceError';
 
+/** Applies each route's `feature` and `isAllowedWhenLocked`. It runs no query for a user without a parent. */
 export function registerParentalLimits(
   server: FastifyInstance,
   dependencies: Dependencies,
 ): void {
   server.addHook('onRequest', async request => {
-    const { feature } = request.routeOptions.config;
-    if (feature && request.session.hasParentLink) {
-      await assertFeatureEnabled(
-        dependencies.db,
-        request.session.userId,
-        feature,
+    const { access, feature, isAllowedWhenLocked } =
+      request.routeOptions.config;
+    const isExempt =
+      access === 'public' || request.is404 || (isAllowedWhenLocked && !feature);
+    if (isExempt || !request.session.hasParentLink) {
+      return;
+    }
+
+    const { disabled, lock } = await getActiveRestrictions(
+      dependencies,
+      request.session.userId,
+    );
+    if (feature && isFeatureDisabled(disabled, feature)) {
+      throw createFeatureDisabledError(feature);
+    }
+    if (lock && !isAllowedWhenLocked) {
+      throw new ServiceError(
+        lock.reason,
+        `a parental limit locks this route until ${lock.unlockAt}`,
+        { unlockAt: lock.unlockAt },
       );
     }
   });

@@ -1,13 +1,13 @@
-import type { Feature } from '@sameroll/contracts/limits';
+import { type Feature, listRequiredFeatures } from '@sameroll/contracts/limits';
 
 import { type Database, queryRows } from '../db/database';
 
-/** True unless a parent has turned the feature off for the SQL expression userId. Instants need DMs. */
+/** True unless a parent has turned the feature off for the SQL expression userId. */
 export function buildFeatureEnabledSql(
   userId: string,
   feature: Feature,
 ): string {
-  const requiredFeatures = feature === 'instants' ? 'instants,dms' : feature;
+  const requiredFeatures = listRequiredFeatures(feature).join(',');
   return `not exists (
     select from parent_links
     where parent_links.teen_id = ${userId} and parent_links.disabled && '{${requiredFeatures}}'

@@ -4,6 +4,13 @@ import type { Database } from '../db/database';
 import { isFeatureEnabled } from '../repository/disabledFeatures';
 import { ServiceError } from '../utils/serviceError';
 
+export function createFeatureDisabledError(feature: Feature): ServiceError {
+  return new ServiceError(
+    'feature_disabled',
+    `feature ${feature} is disabled by a parent`,
+  );
+}
+
 /** For a feature that depends on the resource, such as a chat's kind. Otherwise declare it on the route. */
 export async function assertFeatureEnabled(
   db: Database,
@@ -11,10 +18,7 @@ export async function assertFeatureEnabled(
   feature: Feature,
 ): Promise<void> {
   if (!(await isFeatureEnabled(db, userId, feature))) {
-    throw new ServiceError(
-      'feature_disabled',
-      `feature ${feature} is disabled by a parent`,
-    );
+    throw createFeatureDisabledError(feature);
   }
 }
 

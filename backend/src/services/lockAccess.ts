@@ -1,0 +1,38 @@
+import type { Feature } from '@sameroll/contracts/limits';
+import { calculateLock, type Lock } from '@sameroll/contracts/lock';
+
+import { findLimits } from '../repository/parentLinks';
+import type { Dependencies } from './dependencies';
+import { buildLockSchedule, getFirstEpochMinute } from './lockSchedule';
+
+// Today's limit can adjoin quiet hours that start at midnight.
+const LOCK_RANGE = { pastDayCount: 0, futureDayCount: 1 };
+
+/** What applies to the user at this moment, from one query. */
+export async function getActiveRestrictions(
+  { db, clock }: Pick<Dependencies, 'db' | 'clock'>,
+  userId: string,
+): Promise<{ disabled: Feature[]; lock: Lock | null }> {
+  const currentTime = clock.getCurrentTime();
+  const limits = await findLimits(
+    db,
+    userId,
+    getFirstEpochMinute(currentTime, LOCK_RANGE),
+  );
+  if (!limits) {
+    return { disabled: [], lock: null };
+  }
+  const schedule = buildLockSchedule(limits, currentTime, LOCK_RANGE);
+  return {
+    disabled: limits.disabled,
+    lock: calculateLock(schedule, currentTime.getTime()),
+  };
+}
+
+/** Where a Session is at hand, check its hasParentLink first to save the query. */
+export async function isUserLocked(
+  dependencies: Pick<Dependencies, 'db' | 'clock'>,
+  userId: string,
+): Promise<boolean> {
+  return (await getActiveRestrictions(dependencies, userId)).lock !== null;
+}
