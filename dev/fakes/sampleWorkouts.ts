@@ -1,10 +1,15 @@
+import {
+  convertToRadians,
+  measureCumulativeDistancesM,
+  METERS_PER_DEGREE,
+} from '@sameroll/contracts/routeGeometry';
+
 import type {
   DeviceWorkout,
   RecordedPoint,
 } from '../../mobile/src/device/health';
 import type { WorkoutRecord } from './FakeHealthStore';
 
-const METERS_PER_DEGREE = 111_195;
 const DAY_MS = 86_400_000;
 const POINT_COUNT = 600;
 
@@ -38,20 +43,6 @@ const SAMPLE_LOOPS = [
   },
 ] as const;
 
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
-function measureDistanceM(points: RecordedPoint[]): number {
-  return points.reduce((totalM, point, index) => {
-    const previous = points[index - 1] ?? point;
-    const northDegrees = point.lat - previous.lat;
-    const eastDegrees =
-      (point.lon - previous.lon) * Math.cos(toRadians(point.lat));
-    return totalM + Math.hypot(northDegrees, eastDegrees) * METERS_PER_DEGREE;
-  }, 0);
-}
-
 /** Derives the times and the distance of a workout from its route. */
 export function createWorkoutRecord(
   sourceId: string,
@@ -67,7 +58,7 @@ export function createWorkoutRecord(
       start: new Date(startTime).toISOString(),
       end: new Date(endTime).toISOString(),
       durationSeconds: Math.round((endTime - startTime) / 1000),
-      distanceM: Math.round(measureDistanceM(points)),
+      distanceM: Math.round(measureCumulativeDistancesM(points).at(-1) ?? 0),
     },
     points,
   };
@@ -93,7 +84,8 @@ function createLoopPoints(
       lat: loop.lat + radiusDegrees * Math.sin(angle),
       lon:
         loop.lon +
-        (radiusDegrees * Math.cos(angle)) / Math.cos(toRadians(loop.lat)),
+        (radiusDegrees * Math.cos(angle)) /
+          Math.cos(convertToRadians(loop.lat)),
       alt: 90 + loop.climbM * climbFactor,
       timestamp: startTime + Math.round(progress * loop.minutes * 60_000),
     };

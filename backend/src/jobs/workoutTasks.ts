@@ -1,3 +1,10 @@
-import type { Task } from './task';
+import { deleteUnreferencedWorkouts } from '../services/workouts';
+import { defineScheduledTask, type Task } from './task';
 
-export const workoutTasks: Task[] = [];
+export const workoutTasks: Task[] = [
+  defineScheduledTask(
+    'deleteUnreferencedWorkouts',
+    '25 * * * *',
+    deleteUnreferencedWorkouts,
+  ),
+];

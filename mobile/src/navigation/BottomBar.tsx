@@ -4,14 +4,15 @@ import {
 } from '@react-navigation/bottom-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
-import Footprints from 'lucide-react-native/icons/footprints';
 import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end';
-import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useProfile } from '../features/profile/hooks/useProfile';
+import { useSwapSlot } from '../features/swap/hooks/useSwapSlot';
+import { SWAP_TABS } from '../features/swap/lib/swapTabs';
 import { RADIUS, SPACING } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
@@ -25,15 +26,37 @@ const FIXED_TABS = {
   Chats: { title: 'Chats', icon: MessageCircle },
 };
 
-const SWAP_TABS = {
-  albums: { title: 'Albums', icon: Images },
-  workouts: { title: 'Workouts', icon: Footprints },
-};
+const DOUBLE_TAP_MAX_DELAY_MS = 250;
+/** Less than the width of a tab, so that quick presses of two tabs are not a double tap. */
+const DOUBLE_TAP_MAX_DISTANCE = 28;
 
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(buildStyles);
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const tabs = { ...FIXED_TABS, Swap: SWAP_TABS[useProfile().swapTab] };
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const { swapTab, canSwap, showSwapPicker } = useSwapSlot();
+  // The tabs do not wait for this gesture to fail, so a single tap has no delay.
+  const doubleTap = useTapGesture({
+    testID: 'bottom-bar-double-tap',
+    enabled: canSwap,
+    numberOfTaps: 2,
+    maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
+    maxDistance: DOUBLE_TAP_MAX_DISTANCE,
+    runOnJS: true,
+    onActivate: showSwapPicker,
+  });
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+
+  const tabs = {
+    ...FIXED_TABS,
+    Swap: {
+      ...SWAP_TABS[swapTab],
+      onSwap: canSwap ? showSwapPicker : undefined,
+    },
+  };
 
   return (
     <View
@@ -43,23 +66,25 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
-      <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => (
-          <BottomBarTab
-            key={route.key}
-            {...tabs[route.name as keyof TabRoutes]}
-            isSelected={index === state.index}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(route.name);
-            }}
-          />
-        ))}
-      </View>
+      <GestureDetector gesture={doubleTap}>
+        <View role="tablist" style={styles.bar}>
+          {state.routes.map((route, index) => (
+            <BottomBarTab
+              key={route.key}
+              {...tabs[route.name as keyof TabRoutes]}
+              isSelected={index === state.index}
+              onPress={() => {
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(route.name);
+              }}
+            />
+          ))}
+        </View>
+      </GestureDetector>
     </View>
   );
 }

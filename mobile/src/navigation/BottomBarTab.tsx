@@ -9,6 +9,8 @@ import { RADIUS } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
 
+const SWAP_ACTIONS = [{ name: 'swap', label: 'Swap this tab' }];
+
 interface BottomBarTabProps {
   title: string;
   icon: IconGlyph;
@@ -17,6 +19,8 @@ interface BottomBarTabProps {
   isShutter?: boolean;
   hasUnread?: boolean;
   onPress: () => void;
+  /** Offered as an accessibility action, because screen readers consume the double tap. */
+  onSwap?: () => void;
 }
 
 export function BottomBarTab({
@@ -26,6 +30,7 @@ export function BottomBarTab({
   isShutter,
   hasUnread,
   onPress,
+  onSwap,
 }: BottomBarTabProps) {
   const styles = useStyles(buildStyles);
   return (
@@ -33,7 +38,10 @@ export function BottomBarTab({
       role="tab"
       label={hasUnread ? `${title}, unread` : title}
       aria-selected={isSelected}
+      accessibilityActions={onSwap && SWAP_ACTIONS}
+      onAccessibilityAction={onSwap}
       onPress={onPress}
+      onLongPress={onSwap}
       style={styles.tab}
     >
       {isShutter && !isSelected ? (

@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
-import { useProfile } from '../features/profile/hooks/useProfile';
+import { useSwapSlot } from '../features/swap/hooks/useSwapSlot';
 import { AlbumsScreen } from '../screens/main/AlbumsScreen';
 import { CameraScreen } from '../screens/main/CameraScreen';
 import { ChatsScreen } from '../screens/main/ChatsScreen';
@@ -17,7 +17,7 @@ import type { TabRoutes } from './routes/rootRoutes';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function SwapScreen() {
-  return useProfile().swapTab === 'workouts' ? (
+  return useSwapSlot().swapTab === 'workouts' ? (
     <WorkoutsScreen />
   ) : (
     <AlbumsScreen />

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '../../../components/ThemedText';
+import { SPACING } from '../../../theme/metrics';
+import { useUnits } from '../hooks/useUnits';
+import { listStatistics, type WorkoutTotals } from '../lib/formatWorkout';
+
+export function StatisticsRow({ workout }: { workout: WorkoutTotals }) {
+  const units = useUnits();
+  return (
+    <View style={styles.row}>
+      {listStatistics(workout, units).map(({ label, text }) => (
+        <View key={label} accessible style={styles.statistic}>
+          <ThemedText variant="overline" color="textSecondary">
+            {label}
+          </ThemedText>
+          <ThemedText variant="title">{text}</ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: { flexGrow: 1 },
+});
