@@ -26,6 +26,7 @@
   }
 
   section {
+    align-content: start;
     display: grid;
     gap: 8px;
     padding: 12px 16px;
