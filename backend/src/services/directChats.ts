@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Transaction } from '../db/database';
+import {
+  buildPairKey,
+  insertChat,
+  insertMembers,
+  lockDirectChatRow,
+} from '../repository/chatWrites';
+import { lockUserPair } from '../repository/friendships';
+import { createIdConflictError } from '../utils/serviceError';
+import { assertFeatureEnabled } from './featureAccess';
+import { assertFriends, assertOtherUser } from './friendships';
+
+/** Locks the DM of two friends and returns its id. A pair without one gets it under newChatId. */
+export async function lockOrCreateDirectChat(
+  transaction: Transaction,
+  userId: string,
+  friendId: string,
+  createdAt: Date,
+  newChatId: string = randomUUID(),
+): Promise<string> {
+  assertOtherUser(userId, friendId);
+  await assertFeatureEnabled(transaction, userId, 'dms');
+  await lockUserPair(transaction, userId, friendId);
+  await assertFriends(transaction, userId, [friendId]);
+  const chatId = await lockDirectChatRow(transaction, userId, friendId);
+  if (chatId) {
+    return chatId;
+  }
+  const isInserted = await insertChat(transaction, {
+    id: newChatId,
+    kind: 'dm',
+    pairKey: buildPairKey(userId, friendId),
+    createdAt,
+  });
+  if (!isInserted) {
+    throw createIdConflictError(newChatId);
+  }
+  await insertMembers(transaction, newChatId, [userId, friendId], createdAt);
+  return newChatId;
+}

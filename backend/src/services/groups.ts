@@ -1,0 +1,137 @@
+import { type Chat, GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
+
+import type { Transaction } from '../db/database';
+import { findMemberIds, type Membership } from '../repository/chatReads';
+import {
+  deleteChat,
+  deleteMember,
+  insertMembers,
+  lockChatsOfUser,
+  replaceChatOwner,
+  updateChatName,
+} from '../repository/chatWrites';
+import { ServiceError } from '../utils/serviceError';
+import { lockGroup } from './chatAccess';
+import { getChat, publishChatChanged } from './chats';
+import type { Dependencies } from './dependencies';
+import { assertRecipientAvailable } from './featureAccess';
+import { assertFriends } from './friendships';
+
+function assertGroupOwner({ chatId, userId, ownerId }: Membership): void {
+  if (userId !== ownerId) {
+    throw new ServiceError(
+      'owner_required',
+      `only the owner can rename group ${chatId} or remove its members`,
+    );
+  }
+}
+
+/** Adds those inviteeIds that are not members yet. The caller has locked or just created the group. */
+export async function admitMembers(
+  transaction: Transaction,
+  inviterId: string,
+  chatId: string,
+  inviteeIds: string[],
+  joinedAt: Date,
+): Promise<void> {
+  const memberIds = await findMemberIds(transaction, chatId);
+  const newIds = inviteeIds.filter(id => !memberIds.includes(id));
+  const allIds = [...memberIds, ...newIds];
+  if (allIds.length > GROUP_MAX_MEMBER_COUNT) {
+    throw new ServiceError(
+      'group_full',
+      `a group holds at most ${GROUP_MAX_MEMBER_COUNT} members, requested ${allIds.length}`,
+    );
+  }
+  // Current members are checked too, so that the result never reveals a member who is hidden by a block.
+  await assertFriends(
+    transaction,
+    inviterId,
+    inviteeIds.filter(id => id !== inviterId),
+  );
+  for (const newId of newIds) {
+    await assertRecipientAvailable(transaction, newId, 'groups');
+  }
+  await insertMembers(transaction, chatId, newIds, joinedAt);
+  await publishChatChanged(transaction, allIds, chatId);
+}
+
+/** The caller has locked the group. It passes to the longest-standing member, or is deleted with its last. */
+async function endMembership(
+  transaction: Transaction,
+  chatId: string,
+  memberId: string,
+): Promise<void> {
+  if (!(await deleteMember(transaction, chatId, memberId))) {
+    return;
+  }
+  const remainingIds = await findMemberIds(transaction, chatId);
+  const [successorId] = remainingIds;
+  if (successorId) {
+    await replaceChatOwner(transaction, chatId, memberId, successorId);
+  } else {
+    await deleteChat(transaction, chatId);
+  }
+  await publishChatChanged(transaction, [...remainingIds, memberId], chatId);
+}
+
+export async function addGroupMembers(
+  dependencies: Dependencies,
+  userId: string,
+  chatId: string,
+  inviteeIds: string[],
+): Promise<Chat> {
+  await dependencies.db.transaction(async transaction => {
+    await lockGroup(transaction, userId, chatId);
+    const joinedAt = dependencies.clock.getCurrentTime();
+    await admitMembers(transaction, userId, chatId, inviteeIds, joinedAt);
+  });
+  return getChat(dependencies, userId, chatId);
+}
+
+/** A member leaves by removing themselves. */
+export function removeGroupMember(
+  { db }: Dependencies,
+  userId: string,
+  chatId: string,
+  memberId: string,
+): Promise<void> {
+  return db.transaction(async transaction => {
+    const membership = await lockGroup(transaction, userId, chatId);
+    if (memberId !== userId) {
+      assertGroupOwner(membership);
+    }
+    await endMembership(transaction, chatId, memberId);
+  });
+}
+
+export async function renameGroup(
+  dependencies: Dependencies,
+  userId: string,
+  chatId: string,
+  name: string,
+): Promise<Chat> {
+  await dependencies.db.transaction(async transaction => {
+    assertGroupOwner(await lockGroup(transaction, userId, chatId));
+    await updateChatName(transaction, chatId, name);
+    const memberIds = await findMemberIds(transaction, chatId);
+    await publishChatChanged(transaction, memberIds, chatId);
+  });
+  return getChat(dependencies, userId, chatId);
+}
+
+/** For account deletion: deletes the user's DMs and removes the user from every group. */
+export async function leaveAllChats(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  for (const chat of await lockChatsOfUser(transaction, userId)) {
+    if (chat.kind === 'group') {
+      await endMembership(transaction, chat.id, userId);
+    } else {
+      const memberIds = await findMemberIds(transaction, chat.id);
+      await deleteChat(transaction, chat.id);
+      await publishChatChanged(transaction, memberIds, chat.id);
+    }
+  }
+}
