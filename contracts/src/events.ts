@@ -7,3 +7,19 @@ export type ChangeEvent =
   | { type: 'chat.changed'; payload: { chatId: string } }
   | { type: 'instant.opened'; payload: { instantId: string } }
   | { type: 'instant.screenshot'; payload: { instantId: string } };
+
+/** The server sends a heartbeat this often, since React Native does not report protocol pings. */
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+
+/** Everything that the server sends over the socket. */
+export type SocketEvent =
+  | ChangeEvent
+  | { type: 'notification.created'; payload: Record<string, never> }
+  | { type: 'heartbeat'; payload: Record<string, never> };
+
+export const SOCKET_CLOSE_CODES = {
+  /** Events may have been missed. The client reconnects and catches up. */
+  eventsInterrupted: 1013,
+  sessionRevoked: 4401,
+  tooManyConnections: 4429,
+};

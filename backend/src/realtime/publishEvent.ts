@@ -15,6 +15,11 @@ export type PublishedEvent =
   /** A null sessionId means every session of the recipient. */
   | { type: 'session.revoked'; payload: { sessionId: string | null } };
 
+export interface EventEnvelope {
+  recipientIds: string[];
+  event: PublishedEvent;
+}
+
 /** Inside a transaction, the event is delivered only if that transaction commits. */
 export async function publishEvent(
   db: Database,
@@ -29,7 +34,7 @@ export async function publishEvent(
     const payload = JSON.stringify({
       recipientIds: recipientIds.slice(index, index + RECIPIENT_BATCH_SIZE),
       event,
-    });
+    } satisfies EventEnvelope);
     await db.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, payload]);
   }
 }

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+
+import { publishEvent } from '@sameroll/backend/realtime/publishEvent';
+import type { SocketEvent } from '@sameroll/contracts/events';
+import { WebSocket } from 'ws';
+
+import type { TestBackend } from './testBackend';
+import type { TestUser } from './testUser';
+
+type EventType = SocketEvent['type'];
+type EventOfType<Type> = Extract<SocketEvent, { type: Type }>;
+
+const EVENT_TIMEOUT_MS = 20_000;
+
+/** Opens GET /ws as user, and rejects if the handshake is refused. The socket closes with the backend. */
+export async function openTestSocket(
+  backend: Pick<TestBackend, 'db' | 'url'>,
+  user: Pick<TestUser, 'id' | 'token'>,
+) {
+  const webSocket = new WebSocket(`${backend.url}/ws`, {
+    headers: { authorization: `Bearer ${user.token}` },
+  });
+  const events: SocketEvent[] = [];
+  webSocket.on('message', (data: Buffer) => {
+    const event = JSON.parse(data.toString()) as SocketEvent;
+    if (event.type !== 'heartbeat') {
+      events.push(event);
+    }
+  });
+  const closeCode = new Promise<number>(resolve =>
+    webSocket.on('close', resolve),
+  );
+  await once(webSocket, 'open');
+
+  /** Removes and returns the oldest matching event, waiting for one if necessary. */
+  async function waitForEvent<Type extends EventType>(
+    type: Type,
+    isMatch: (event: EventOfType<Type>) => boolean = () => true,
+  ): Promise<EventOfType<Type>> {
+    const signal = AbortSignal.timeout(EVENT_TIMEOUT_MS);
+    for (;;) {
+      const index = events.findIndex(
+        event => event.type === type && isMatch(event as EventOfType<Type>),
+      );
+      if (index >= 0) {
+        return events.splice(index, 1)[0] as EventOfType<Type>;
+      }
+      await once(webSocket, 'message', { signal }).catch(() => {
+        throw new Error(
+          `Expected a ${type} event, received ${JSON.stringify(events)}`,
+        );
+      });
+    }
+  }
+
+  /** Removes and returns every event published so far. A marker event proves that none is still in transit. */
+  async function drainEvents(type?: EventType): Promise<SocketEvent[]> {
+    const albumId = randomUUID();
+    await publishEvent(backend.db, [user.id], {
+      type: 'album.changed',
+      payload: { albumId },
+    });
+    await waitForEvent(
+      'album.changed',
+      ({ payload }) => payload.albumId === albumId,
+    );
+    return events.splice(0).filter(event => !type || event.type === type);
+  }
+
+  return {
+    webSocket,
+    waitForEvent,
+    drainEvents,
+    /** Resolves the close code. */
+    waitForClose: () => closeCode,
+  };
+}
