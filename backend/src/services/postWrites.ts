@@ -23,6 +23,7 @@ import {
   ServiceError,
 } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
+import { assertFeatureEnabled } from './featureAccess';
 import { getVisiblePost } from './postReads';
 import { requireOwnSnap } from './snaps';
 
@@ -43,6 +44,7 @@ async function requireOwnWorkout(
   ownerId: string,
   workoutId: string,
 ) {
+  await assertFeatureEnabled(transaction, ownerId, 'workouts');
   const workout = await lockOwnWorkout(transaction, ownerId, workoutId);
   if (!workout) {
     throw createNotFoundError('workout', workoutId);

@@ -72,6 +72,7 @@ export function buildSevenSegmentPath(text: string): {
   path: string;
   width: number;
 } {
+  'worklet';
   let path = '';
   let offsetX = 0;
   for (const character of text) {
