@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { createPortal } from 'react-dom';
 
-import appMarkUrl from './appMark.svg';
+import appMarkUrl from './appMark.svg?url';
 import type { PreviewDevice } from './device/createPreviewDevice';
 import { AccountSections } from './panel/AccountSections';
 import { CameraSection } from './panel/CameraSection';
