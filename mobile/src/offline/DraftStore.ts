@@ -79,21 +79,12 @@ export class DraftStore {
     return draft;
   }
 
-  /** Does nothing when the draft has been deleted. */
-  async updateDraft(
+  /** If the write fails, the values still last until the app closes. */
+  storePostForm(
     snapId: string,
-    changes: Partial<Pick<Draft, 'caption' | 'audience' | 'photoSize'>>,
-  ): Promise<void> {
-    const draft = this.findDraft(snapId);
-    if (draft) {
-      const updatedDraft = { ...draft, ...changes };
-      this.drafts.setValue(
-        this.drafts
-          .getValue()
-          .map(other => (other === draft ? updatedDraft : other)),
-      );
-      await this.storage.writeValue(KEY_PREFIX + snapId, updatedDraft);
-    }
+    values: Pick<Draft, 'caption' | 'audience'>,
+  ): void {
+    this.updateDraft(snapId, values).catch(() => undefined);
   }
 
   /** Replaces the unfiltered capture with the filtered JPEG. */
@@ -106,12 +97,15 @@ export class DraftStore {
     await this.fileStore.deletePath(this.getCapturePath(snapId));
   }
 
+  /** Never rejects: a draft that could not be deleted is offered again at the next start. */
   async deleteDraft(snapId: string): Promise<void> {
     this.drafts.setValue(
       this.drafts.getValue().filter(draft => draft.snapId !== snapId),
     );
-    await this.fileStore.deletePath(this.getDirectory(snapId));
-    await this.storage.deleteValue(KEY_PREFIX + snapId);
+    await this.fileStore
+      .deletePath(this.getDirectory(snapId))
+      .then(() => this.storage.deleteValue(KEY_PREFIX + snapId))
+      .catch(() => undefined);
   }
 
   /** Null until the filtered photo is stored. */
@@ -134,6 +128,23 @@ export class DraftStore {
 
   getCapturePath(snapId: string): string {
     return `${this.getDirectory(snapId)}/capture.jpg`;
+  }
+
+  /** Does nothing when the draft has been deleted. */
+  private async updateDraft(
+    snapId: string,
+    changes: Partial<Draft>,
+  ): Promise<void> {
+    const draft = this.findDraft(snapId);
+    if (draft) {
+      const updatedDraft = { ...draft, ...changes };
+      this.drafts.setValue(
+        this.drafts
+          .getValue()
+          .map(other => (other === draft ? updatedDraft : other)),
+      );
+      await this.storage.writeValue(KEY_PREFIX + snapId, updatedDraft);
+    }
   }
 
   private getPhotoPath(snapId: string): string {

@@ -1,3 +1,12 @@
+import { CameraView } from '../../features/camera/components/CameraView';
+import { useResumeDraft } from '../../features/camera/hooks/useResumeDraft';
+import { ThemeScope } from '../../theme/ThemeScope';
+
 export function CameraScreen() {
-  return null;
+  useResumeDraft();
+  return (
+    <ThemeScope isAlwaysDark>
+      <CameraView />
+    </ThemeScope>
+  );
 }

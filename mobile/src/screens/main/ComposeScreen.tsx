@@ -8,10 +8,12 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TitleBar } from '../../components/TitleBar';
+import { useAccount } from '../../context/AccountContext';
 import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
+import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
 import { CaptionInput } from '../../features/compose/components/CaptionInput';
+import { useDraftPostForm } from '../../features/compose/hooks/useDraftPostForm';
 import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
-import { usePostForm } from '../../features/compose/hooks/usePostForm';
 import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
 import { LocalImage } from '../../features/media/components/LocalImage';
 import { getDisplayAspectRatio } from '../../features/media/lib/aspectRatio';
@@ -21,14 +23,20 @@ import { SPACING } from '../../theme/metrics';
 
 export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
   const { photo } = route.params;
-  const { control, handleSubmit } = usePostForm();
+  const { draftStore } = useAccount();
+  const { control, handleSubmit } = useDraftPostForm(photo.snapId);
   const audienceField = useController({ control, name: 'audience' }).field;
-  const posting = useEnqueuePost();
+  const posting = useEnqueuePost(draftStore.findDraft(photo.snapId)?.postId);
 
   const submitForm = handleSubmit(({ caption, audience }) =>
     posting.mutate(
       { photo, payload: { caption, ...audience } },
-      { onSuccess: () => navigateToTab(navigation, 'Journal') },
+      {
+        onSuccess() {
+          void draftStore.deleteDraft(photo.snapId);
+          navigateToTab(navigation, 'Journal');
+        },
+      },
     ),
   );
 
@@ -63,6 +71,10 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
           </PrintFrame>
           <CaptionInput control={control} style={styles.caption} />
         </View>
+        <CaptionChipsField
+          control={control}
+          suggestions={photo.captionSuggestions}
+        />
         <SectionLabel title="Who can see it" />
         <AudiencePicker
           audience={audienceField.value}

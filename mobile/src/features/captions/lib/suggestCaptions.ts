@@ -9,9 +9,9 @@ import {
 
 const DAYS_PER_WEEK = 7;
 
-export type CaptionSuggestions = [string, string, string];
+type CaptionSuggestions = [string, string, string];
 
-interface CaptionContext {
+export interface CaptionContext {
   /** ISO 8601 with the UTC offset of the capture, which gives the local weekday and hour. */
   takenAt: string;
   workoutType?: keyof typeof WORKOUT_PHRASES;

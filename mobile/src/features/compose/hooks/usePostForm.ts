@@ -19,14 +19,17 @@ const postFormSchema = z.object({
 
 export type PostFormValues = z.infer<typeof postFormSchema>;
 
-export function usePostForm(caption = '') {
+export function usePostForm({
+  caption = '',
+  audience,
+}: Partial<PostFormValues> = {}) {
   const { defaultVisibility } = useProfile();
   return useForm<PostFormValues>({
     resolver: zodResolver(postFormSchema),
     mode: 'onChange',
     defaultValues: {
       caption,
-      audience: { visibility: defaultVisibility, audienceIds: [] },
+      audience: audience ?? { visibility: defaultVisibility, audienceIds: [] },
     },
   });
 }

@@ -1,0 +1,84 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useAccount } from '../../../context/AccountContext';
+import { useDevice } from '../../../context/DeviceContext';
+import type { Draft } from '../../../offline/DraftStore';
+import { filterDraftPhoto } from '../lib/filterDraftPhoto';
+
+const ANIMATION_DURATION_MS = 4000;
+const COUNTDOWN_INTERVAL_MS = 200;
+
+/** Filters the draft's photo while the 4 s animation runs. A photo that is already filtered shows at once. */
+export function useDevelopment(draft: Draft) {
+  const device = useDevice();
+  const { draftStore } = useAccount();
+  const photo = draftStore.getLocalPhoto(draft);
+  const [isNewCapture] = useState(photo === null);
+  const { progress, remainingSeconds } = useCountdown(
+    isNewCapture ? ANIMATION_DURATION_MS : 0,
+  );
+  const filtering = useQuery({
+    queryKey: ['draftFilter', draft.snapId],
+    queryFn: () => filterDraftPhoto(device, draftStore, draft).then(() => null),
+    enabled: photo === null,
+    networkMode: 'always',
+    retry: false,
+    gcTime: 0,
+  });
+  const isComplete = photo !== null && remainingSeconds === 0;
+
+  useEffect(() => {
+    if (isComplete && isNewCapture) {
+      device.haptics.playFeedback('success');
+      device.systemSettings.announceText('Your snap is ready');
+    }
+  }, [device, isComplete, isNewCapture]);
+
+  return {
+    photo,
+    progress,
+    remainingSeconds,
+    isComplete,
+    hasFailed: photo === null && filtering.isError,
+    retryFilter: () => filtering.refetch(),
+  };
+}
+
+/** progress goes from 0 to 1 on the UI thread, so it keeps moving while the filter blocks the JS thread. */
+function useCountdown(durationMs: number) {
+  const progress = useSharedValue(durationMs === 0 ? 1 : 0);
+  const [endTime] = useState(() => Date.now() + durationMs);
+  const [remainingSeconds, setRemainingSeconds] = useState(durationMs / 1000);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) {
+      return;
+    }
+    // The print reads the reduced motion setting itself, and then only fades.
+    progress.set(
+      withTiming(1, {
+        duration: durationMs,
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+    const timer = setInterval(
+      () =>
+        setRemainingSeconds(
+          Math.max(0, Math.ceil((endTime - Date.now()) / 1000)),
+        ),
+      COUNTDOWN_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [durationMs, endTime, isRunning, progress]);
+
+  return { progress, remainingSeconds };
+}

@@ -1,0 +1,16 @@
+import { DevelopingView } from '../../features/camera/components/DevelopingView';
+import { useDrafts } from '../../features/camera/hooks/useDrafts';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+import { ThemeScope } from '../../theme/ThemeScope';
+
+export function DevelopingScreen({ route }: ScreenProps<'Developing'>) {
+  const { snapId, destination } = route.params;
+  const draft = useDrafts().find(candidate => candidate.snapId === snapId);
+
+  // The draft is deleted just before this screen closes.
+  return draft ? (
+    <ThemeScope isAlwaysDark>
+      <DevelopingView key={snapId} draft={draft} destination={destination} />
+    </ThemeScope>
+  ) : null;
+}
