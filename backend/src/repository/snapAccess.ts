@@ -1,4 +1,5 @@
 import { buildPostVisibleSql } from './accessPredicates';
+import { buildSnapInChatSql } from './chatPredicates';
 
 /** True when viewerId may see the image of the snaps row named snapAlias. */
 export function buildSnapVisibleSql(
@@ -11,5 +12,6 @@ export function buildSnapVisibleSql(
       select from posts
       where posts.snap_id = ${snapAlias}.id and ${buildPostVisibleSql('posts', viewerId)}
     )
+    or ${buildSnapInChatSql(snapAlias, viewerId)}
   )`;
 }

@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import { ROUTE_PLUGINS } from '../handlers/routes';
+import { registerWebSocketSupport } from '../handlers/socket';
 import { registerAuthentication } from '../middleware/authentication';
 import { registerParentalLimits } from '../middleware/parentalLimits';
 import { registerRequestRateLimit } from '../middleware/requestRateLimit';
@@ -48,6 +49,7 @@ export function createServer(
     );
   });
   server.register(helmet);
+  registerWebSocketSupport(server);
 
   server.addHook('onRequest', async (_request, reply) => {
     // Without it, the phones' HTTP stacks keep responses on disk after sign-out or revocation.

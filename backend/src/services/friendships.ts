@@ -3,6 +3,7 @@ import type { Friend } from '@sameroll/contracts/friends';
 
 import type { Database, Transaction } from '../db/database';
 import { publishEvent } from '../realtime/publishEvent';
+import { lockDirectChatRow } from '../repository/chatWrites';
 import {
   deleteFriendship,
   filterFriendIds,
@@ -73,6 +74,8 @@ export async function endFriendship(
   userId: string,
   otherId: string,
 ): Promise<void> {
+  // Orders the end of the friendship against messages that are being sent.
+  await lockDirectChatRow(transaction, userId, otherId);
   if (await deleteFriendship(transaction, userId, otherId)) {
     await publishFriendsChanged(transaction, [userId, otherId]);
   }

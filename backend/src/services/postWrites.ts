@@ -24,6 +24,7 @@ import {
 } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
 import { assertFeatureEnabled } from './featureAccess';
+import { eraseSnapMessages } from './messageLog';
 import { getVisiblePost } from './postReads';
 import { requireOwnSnap } from './snaps';
 
@@ -152,6 +153,7 @@ export function deletePost(
     await publishPostChanged(transaction, postId);
     await markPostDeleted(transaction, postId, clock.getCurrentTime());
     if (snap) {
+      await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
       await deleteMedia(transaction, [snap.mediaKey]);
     }
     if (workoutId) {
