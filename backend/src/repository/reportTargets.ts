@@ -2,6 +2,7 @@ import type { ReportTarget } from '@sameroll/contracts/reports';
 
 import { type Database, queryRows } from '../db/database';
 import { buildPostVisibleSql, buildUserVisibleSql } from './accessPredicates';
+import { buildMessageVisibleSql } from './chatPredicates';
 import { buildSnapVisibleSql } from './snapAccess';
 
 /** What an operator needs to judge a report. */
@@ -31,12 +32,9 @@ const TARGET_SQL_BY_KIND: Record<ReportTarget['kind'], string> = {
   message: `
     select messages.sender_id as "ownerId", messages.snap_id as "snapId",
       concat_ws(' / ', messages.text, polls.question, array_to_string(polls.options, ' / ')) as text
-    from messages
-    join chat_members on chat_members.chat_id = messages.chat_id and chat_members.user_id = :viewerId
-    left join polls on polls.message_id = messages.id
+    from messages left join polls on polls.message_id = messages.id
     where messages.id = :targetId and messages.deleted_at is null
-      and messages.created_at >= chat_members.joined_at
-      and ${buildUserVisibleSql('messages.sender_id', ':viewerId')}`,
+      and ${buildMessageVisibleSql('messages', ':viewerId')}`,
   snap: `
     select owner_id as "ownerId", '' as text, id as "snapId" from snaps
     where id = :targetId and ${buildSnapVisibleSql('snaps', ':viewerId')}`,

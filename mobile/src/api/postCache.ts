@@ -106,16 +106,18 @@ export async function reloadCachedPost(
   postId: string,
 ): Promise<void> {
   const { http, queryClient } = clients;
-  const queryKey = getPostQueryKey(postId);
-  if (
-    queryClient.getQueryState(queryKey) ??
-    findListEntry(queryClient, postId)
-  ) {
+  const postQuery = createPostQuery(clients, postId);
+  const commentsQuery = createCommentsQuery(http, postId);
+  const isCached =
+    queryClient.getQueryState(postQuery.queryKey) ??
+    findListEntry(queryClient, postId);
+  if (isCached) {
     // A request that is already running may predate the change.
-    await queryClient.cancelQueries({ queryKey });
+    await queryClient.cancelQueries(postQuery);
+    await queryClient.cancelQueries(commentsQuery);
     await Promise.all([
-      queryClient.prefetchQuery(createPostQuery(clients, postId)),
-      queryClient.invalidateQueries(createCommentsQuery(http, postId)),
+      queryClient.prefetchQuery(postQuery),
+      queryClient.invalidateQueries(commentsQuery),
     ]);
   }
 }

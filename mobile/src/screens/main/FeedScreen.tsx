@@ -5,20 +5,16 @@ import { AppMark } from '../../components/AppMark';
 import { QueryList } from '../../components/QueryList';
 import { RoundButton } from '../../components/RoundButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import {
-  SkeletonShape,
-  SkeletonUserLine,
-} from '../../components/SkeletonShape';
 import { StatusMessage } from '../../components/StatusMessage';
-import { SurfaceCard } from '../../components/SurfaceCard';
 import { TitleBar } from '../../components/TitleBar';
 import { useHasIncomingRequests } from '../../features/friends/hooks/useFriendRequests';
 import { useFriends } from '../../features/friends/hooks/useFriends';
 import { EmptyFeedMessage } from '../../features/posts/components/EmptyFeedMessage';
 import { FeedCard } from '../../features/posts/components/FeedCard';
+import { PostSkeleton } from '../../features/posts/components/PostSkeleton';
 import { useFeed } from '../../features/posts/hooks/useFeed';
 import { useRootNavigation } from '../../navigation/routes/useRootNavigation';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { useActiveTheme } from '../../theme/ThemeScope';
 
 export function FeedScreen() {
@@ -51,13 +47,8 @@ export function FeedScreen() {
         renderItem={({ item }) => <FeedCard post={item} />}
         estimatedItemSize={600}
         gap={SPACING.md}
-        skeleton={
-          <SurfaceCard>
-            <SkeletonUserLine />
-            <SkeletonShape height={400} borderRadius={RADIUS.photo} />
-            <SkeletonShape width="70%" height={14} />
-          </SurfaceCard>
-        }
+        onViewableItemsChanged={({ end }) => feed.reportLastVisibleIndex(end)}
+        skeleton={<PostSkeleton />}
         emptyMessage={<EmptyFeedMessage hasFriends={hasFriends} />}
         footer={<StatusMessage icon={CircleCheck} title="You're caught up" />}
       />

@@ -1,47 +1,58 @@
 import type { Post } from '@sameroll/contracts/posts';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { RoundButton } from '../../../components/RoundButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
-import { ThemedText } from '../../../components/ThemedText';
 import { UserLine } from '../../../components/UserLine';
-import { RADIUS, SPACING } from '../../../theme/metrics';
+import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { SPACING } from '../../../theme/metrics';
 import { formatRelativeTime } from '../../../utils/formatTime';
-import { SnapImage } from '../../media/components/SnapImage';
-import { getDisplayAspectRatio } from '../../media/lib/aspectRatio';
+import { BoostBar } from '../../boosts/components/BoostBar';
+import { CommentCountButton } from '../../comments/components/CommentCountButton';
+import { useFriendPostMenu } from '../hooks/useFriendPostMenu';
+import { PostContent } from './PostContent';
 
 export const FeedCard = memo(function FeedCard({ post }: { post: Post }) {
+  const navigation = useRootNavigation();
+  const showPostMenu = useFriendPostMenu(post);
+  const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
+
   return (
-    <SurfaceCard>
-      <UserLine
-        user={post.author}
-        subtitle={formatRelativeTime(post.createdAt)}
-      />
-      {post.snap && (
-        <View
-          accessible
-          role="img"
-          aria-label={`Photo by ${post.author.displayName}`}
+    // Screen readers skip this wrapper, and open the post from its photo or its comment count.
+    <Pressable accessible={false} onPress={openPost}>
+      <SurfaceCard>
+        <UserLine
+          user={post.author}
+          subtitle={formatRelativeTime(post.createdAt)}
         >
-          <SnapImage
-            snap={post.snap}
-            size="feed"
-            stampHeight={15}
-            style={[
-              styles.photo,
-              { aspectRatio: getDisplayAspectRatio(post.snap) },
-            ]}
+          <RoundButton
+            variant="plain"
+            icon={Ellipsis}
+            label={`Options for the post by ${post.author.displayName}`}
+            onPress={showPostMenu}
           />
+        </UserLine>
+        <PostContent
+          post={post}
+          photoHint="Opens the post"
+          onPressPhoto={openPost}
+        />
+        <View style={styles.reactions}>
+          <BoostBar post={post} />
+          <CommentCountButton post={post} onPress={openPost} />
         </View>
-      )}
-      {post.caption ? (
-        <ThemedText style={styles.caption}>{post.caption}</ThemedText>
-      ) : null}
-    </SurfaceCard>
+      </SurfaceCard>
+    </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  photo: { borderRadius: RADIUS.photo },
-  caption: { paddingHorizontal: SPACING.xs },
+  reactions: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
 });

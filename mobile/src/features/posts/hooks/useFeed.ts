@@ -1,12 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { FEED_PAGE_SIZE } from '@sameroll/contracts/posts';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 
 import { flattenPages } from '../../../api/pages';
-import { createFeedQuery, FEED_QUERY_KEY } from '../../../api/posts';
+import { createFeedQuery } from '../../../api/posts';
 import { useAccount } from '../../../context/AccountContext';
-import { useRefetchOnFocus } from '../../../utils/useRefetchOnFocus';
+import { useIsForeground } from '../../../context/DeviceContext';
+import { useIsOnline } from '../../../context/useIsOnline';
+import type { Account } from '../../../context/openAccount';
+
+const PREFETCHED_PHOTO_COUNT = 3;
+
+/** Replaces all loaded pages with a new first page. A plain refetch would request each of them again. */
+function reloadFirstPage(
+  { http, queryClient }: Account,
+  options?: { staleTime: number },
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...createFeedQuery(http),
+    ...options,
+    pages: 1,
+  });
+}
 
 export function useFeed() {
-  const { http } = useAccount();
-  useRefetchOnFocus(FEED_QUERY_KEY);
-  return useInfiniteQuery({ ...createFeedQuery(http), select: flattenPages });
+  const account = useAccount();
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const lastVisibleIndexRef = useRef(0);
+  const { data, error, isPaused, hasNextPage, fetchNextPage } =
+    useInfiniteQuery({
+      ...createFeedQuery(account.http),
+      select: flattenPages,
+      refetchOnMount: false,
+      refetchOnReconnect: false,
+      refetchOnWindowFocus: false,
+    });
+
+  useFocusEffect(
+    useCallback(() => {
+      // Further down, a reload would take away the posts that the user is reading.
+      const isOnFirstPage = lastVisibleIndexRef.current < FEED_PAGE_SIZE;
+      if (isForeground && isOnline && isOnFirstPage) {
+        void reloadFirstPage(account);
+      }
+    }, [account, isForeground, isOnline]),
+  );
+
+  function reportLastVisibleIndex(index: number) {
+    lastVisibleIndexRef.current = index;
+    const nextPosts = data?.slice(
+      index + 1,
+      index + 1 + PREFETCHED_PHOTO_COUNT,
+    );
+    for (const { snap } of nextPosts ?? []) {
+      if (snap && isOnline) {
+        // The card repeats a failed download, and shows that failure.
+        account.mediaCache
+          .loadMedia(snap.mediaKey, 'feed')
+          .catch(() => undefined);
+      }
+    }
+  }
+
+  return {
+    data,
+    error,
+    isPaused,
+    hasNextPage,
+    fetchNextPage,
+    refetch: () => reloadFirstPage(account, { staleTime: 0 }),
+    reportLastVisibleIndex,
+  };
 }

@@ -1,0 +1,32 @@
+import type { Post } from '@sameroll/contracts/posts';
+import { useMutation } from '@tanstack/react-query';
+
+import { removeCachedPost } from '../../../api/postCache';
+import { deletePost } from '../../../api/posts';
+import { useAccount } from '../../../context/AccountContext';
+import type { PendingOperation } from '../../../offline/pendingOperation';
+
+/** A payload of any kind refers to a snap by its id. */
+function holdsSnap(operation: PendingOperation, snapId: string): boolean {
+  return JSON.stringify(operation).includes(`"${snapId}"`);
+}
+
+export function useDeletePost() {
+  const { http, queryClient, queue } = useAccount();
+  return useMutation({
+    async mutationFn({ id, snapId }: Post) {
+      await deletePost(http, id);
+      // Otherwise the queue would upload the deleted photo again, for an album or a chat.
+      for (const operation of queue.operations.getValue()) {
+        if (snapId && holdsSnap(operation, snapId)) {
+          await queue.removeOperation(operation.id);
+        }
+      }
+    },
+    onSuccess(_result, { id }) {
+      removeCachedPost(queryClient, id);
+      // The snap has also left every album and chat.
+      void queryClient.invalidateQueries();
+    },
+  });
+}

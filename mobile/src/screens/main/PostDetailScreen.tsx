@@ -1,0 +1,102 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { hasErrorCode } from '../../api/RequestError';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { ScrollBody } from '../../components/ScrollBody';
+import { StatusMessage } from '../../components/StatusMessage';
+import { SurfaceCard } from '../../components/SurfaceCard';
+import { TitleBar } from '../../components/TitleBar';
+import { BoostBar } from '../../features/boosts/components/BoostBar';
+import { CommentComposer } from '../../features/comments/components/CommentComposer';
+import { CommentList } from '../../features/comments/components/CommentList';
+import { useComments } from '../../features/comments/hooks/useComments';
+import { PostContent } from '../../features/posts/components/PostContent';
+import { PostSkeleton } from '../../features/posts/components/PostSkeleton';
+import { PostTitleBar } from '../../features/posts/components/PostTitleBar';
+import { useDeletePost } from '../../features/posts/hooks/useDeletePost';
+import { usePost } from '../../features/posts/hooks/usePost';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+
+export function PostDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PostDetail'>) {
+  const { postId } = route.params;
+  const postQuery = usePost(postId);
+  const commentsQuery = useComments(postId);
+  const deletion = useDeletePost();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const post = postQuery.data;
+  // While the author's own deletion closes the screen, the post stays on it.
+  const isGone =
+    hasErrorCode(postQuery.error, 'not_found') &&
+    !deletion.isPending &&
+    !deletion.isSuccess;
+  const goBack = () => navigation.goBack();
+
+  if (!post || isGone) {
+    return (
+      <ScreenFrame
+        header={
+          <TitleBar variant="compact" dismissButton="back" title="Post" />
+        }
+      >
+        <ScrollBody>
+          {isGone ? (
+            <StatusMessage
+              icon={ImageOff}
+              title="This post isn't available"
+              description="It was deleted, or it's no longer shared with you."
+              action={{ title: 'Go back', onPress: goBack }}
+            />
+          ) : (
+            <QueryFallback query={postQuery} skeleton={<PostSkeleton />} />
+          )}
+        </ScrollBody>
+      </ScreenFrame>
+    );
+  }
+
+  function scrollToNewComment() {
+    // The row has its layout one frame after it mounts.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
+  return (
+    <ScreenFrame
+      header={
+        <PostTitleBar
+          post={post}
+          onDelete={() => deletion.mutate(post, { onSuccess: goBack })}
+        />
+      }
+      footer={
+        <CommentComposer
+          key={postId}
+          postId={postId}
+          onEnqueued={scrollToNewComment}
+        />
+      }
+    >
+      <ScrollBody
+        ref={scrollRef}
+        onRefresh={() =>
+          Promise.all([postQuery.refetch(), commentsQuery.refetch()])
+        }
+      >
+        <SurfaceCard>
+          <PostContent
+            post={post}
+            photoHint="Shows the photo full screen"
+            onPressPhoto={snap => navigation.navigate('PhotoViewer', { snap })}
+          />
+          <BoostBar showsNames post={post} />
+        </SurfaceCard>
+        <CommentList post={post} query={commentsQuery} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
