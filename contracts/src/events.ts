@@ -1,3 +1,5 @@
+import type { Message } from './messages';
+
 /** Events that carry ids only, and reach the recipients' sockets as they were published. */
 export type ChangeEvent =
   | { type: 'friends.changed'; payload: Record<string, never> }
@@ -14,6 +16,7 @@ export const HEARTBEAT_INTERVAL_MS = 25_000;
 /** Everything that the server sends over the socket. */
 export type SocketEvent =
   | ChangeEvent
+  | { type: 'message.changed'; payload: { message: Message } }
   | { type: 'notification.created'; payload: Record<string, never> }
   | { type: 'heartbeat'; payload: Record<string, never> };
 

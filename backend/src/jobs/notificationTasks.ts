@@ -1,3 +1,10 @@
-import type { Task } from './task';
+import { deleteOldNotifications } from '../services/notifications';
+import { defineScheduledTask, type Task } from './task';
 
-export const notificationTasks: Task[] = [];
+export const notificationTasks: Task[] = [
+  defineScheduledTask(
+    'deleteOldNotifications',
+    '50 * * * *',
+    deleteOldNotifications,
+  ),
+];

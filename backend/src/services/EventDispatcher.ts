@@ -13,6 +13,7 @@ import type { Session } from '../repository/sessions';
 import { hasSession } from '../repository/socketSessions';
 import { ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
+import { loadMessageByViewer } from './messageReads';
 
 /** Delivers published events to this process's sockets. A socket that could miss one is closed, so that its client catches up. */
 export class EventDispatcher {
@@ -60,7 +61,7 @@ export class EventDispatcher {
     const connection = new Connection(socket, session.userId, session.id);
     this.registry.addConnection(connection);
     socket.on('close', () => this.registry.removeConnection(connection));
-    this.enqueueResult([connection], this.closeIfRevoked(connection));
+    this.enqueueResult(connection, this.closeIfRevoked(connection));
   }
 
   /** A revocation between authentication and registration found no socket to close. Events wait for this check. */
@@ -74,13 +75,34 @@ export class EventDispatcher {
     const connections = [...new Set(recipientIds)].flatMap(userId =>
       this.registry.getConnections(userId),
     );
+    if (connections.length === 0) {
+      return;
+    }
     switch (event.type) {
       case 'session.revoked':
         return this.closeSessions(connections, event.payload.sessionId);
       case 'message.changed':
-        return;
+        return this.dispatchMessage(connections, event.payload.messageId);
       default:
         connections.forEach(connection => connection.enqueueEvent(event));
+    }
+  }
+
+  private dispatchMessage(connections: Connection[], messageId: string): void {
+    const viewerIds = [...new Set(connections.map(({ userId }) => userId))];
+    const messages = loadMessageByViewer(
+      this.dependencies,
+      messageId,
+      viewerIds,
+    );
+    for (const connection of connections) {
+      this.enqueueResult(
+        connection,
+        messages.then(messageByViewer => {
+          const message = messageByViewer.get(connection.userId);
+          return message && { type: 'message.changed', payload: { message } };
+        }),
+      );
     }
   }
 
@@ -96,13 +118,14 @@ export class EventDispatcher {
   }
 
   private enqueueResult(
-    connections: Connection[],
+    connection: Connection,
     result: Promise<SocketEvent | undefined>,
   ): void {
-    const event = result.catch((error: unknown) =>
-      this.interruptConnections(connections, error),
+    connection.enqueueEvent(
+      result.catch((error: unknown) =>
+        this.interruptConnections([connection], error),
+      ),
     );
-    connections.forEach(connection => connection.enqueueEvent(event));
   }
 
   private interruptConnections(

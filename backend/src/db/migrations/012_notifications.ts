@@ -12,9 +12,14 @@ export async function up(db: Knex): Promise<void> {
       album_id uuid references albums on delete cascade,
       message_id uuid references messages on delete cascade,
       emoji text,
-      created_at timestamptz(3) not null
+      -- A notification replaces the recipient's earlier one with the same collapse_key.
+      collapse_key text collate "C" not null,
+      is_read boolean not null default false,
+      created_at timestamptz(3) not null,
+      unique (recipient_id, collapse_key)
     );
     create index on notifications (recipient_id, created_at desc, id desc);
+    create index on notifications (created_at);
     create index on notifications (actor_id);
     create index on notifications (post_id) where post_id is not null;
     create index on notifications (comment_id) where comment_id is not null;

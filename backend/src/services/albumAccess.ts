@@ -1,0 +1,53 @@
+import type { Album } from '@sameroll/contracts/albums';
+
+import type { Database, Transaction } from '../db/database';
+import { publishEvent } from '../realtime/publishEvent';
+import {
+  findVisibleAlbum,
+  lockAlbum,
+  type LockedAlbum,
+} from '../repository/albums';
+import { createNotFoundError, ServiceError } from '../utils/serviceError';
+
+export async function getVisibleAlbum(
+  db: Database,
+  viewerId: string,
+  albumId: string,
+): Promise<Album> {
+  const album = await findVisibleAlbum(db, viewerId, albumId);
+  if (!album) {
+    throw createNotFoundError('album', albumId);
+  }
+  return album;
+}
+
+export async function lockAlbumAsMember(
+  transaction: Transaction,
+  userId: string,
+  albumId: string,
+): Promise<LockedAlbum> {
+  const album = await lockAlbum(transaction, albumId);
+  if (!album?.memberIds.includes(userId)) {
+    throw createNotFoundError('album', albumId);
+  }
+  return album;
+}
+
+export function assertAlbumOwner(album: LockedAlbum, userId: string): void {
+  if (album.ownerId !== userId) {
+    throw new ServiceError(
+      'owner_required',
+      `only the owner of album ${album.id} can do this`,
+    );
+  }
+}
+
+export function publishAlbumChanged(
+  transaction: Transaction,
+  album: Pick<LockedAlbum, 'id' | 'memberIds'>,
+): Promise<void> {
+  return publishEvent(transaction, album.memberIds, {
+    type: 'album.changed',
+    payload: { albumId: album.id },
+  });
+}
