@@ -30,9 +30,7 @@ export async function runScenario({
   await phone.app.getByText('Use phone camera').waitFor();
   await captureScreen(phone, 'systemCamera');
 
-  await phone.panel
-    .getByRole('checkbox', { name: 'Camera', exact: true })
-    .check();
+  await phone.panel.getByLabel('Deny camera').check();
   await phone.restartApp();
   await phone.app.getByText('Camera access is off').waitFor();
   await captureScreen(phone, 'denied');

@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
   // Touches must reach the preview, which focuses on a tap and zooms on a pinch.
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   dimmed: { backgroundColor: FILM_COLORS.scrim },
-  message: { flexGrow: 1 },
+  // Takes back most of StatusMessage's padding, so that its button fits on the smallest phones.
+  message: { flexGrow: 1, marginVertical: -SPACING.lg },
 });
