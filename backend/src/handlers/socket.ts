@@ -27,15 +27,6 @@ export const registerSocketRoutes: RoutePlugin = async (
   server,
   { dependencies },
 ) => {
-  if (!server.hasDecorator('websocketServer')) {
-    registerWebSocketSupport(server);
-    await server.after();
-    server.addHook('onResponse', async request => {
-      if (request.headers.upgrade) {
-        request.raw.socket.destroy();
-      }
-    });
-  }
   const dispatcher = new EventDispatcher(dependencies, server.log);
   server.addHook('onReady', () => dispatcher.startDispatching());
   server.addHook('onClose', () => dispatcher.stopDispatching());

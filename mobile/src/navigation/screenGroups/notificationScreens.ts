@@ -1,3 +1,6 @@
+import { ActivityScreen } from '../../screens/main/ActivityScreen';
 import type { ScreenGroup } from './screenGroup';
 
-export const notificationScreens: ScreenGroup = {};
+export const notificationScreens: ScreenGroup = {
+  Activity: { component: ActivityScreen },
+};

@@ -1,7 +1,50 @@
-import type { OperationHandler } from '../pendingOperation';
+import type { Snap } from '@sameroll/contracts/snaps';
 
-export const albumSnapOperation: OperationHandler = {
+import {
+  createAlbumItemsQuery,
+  putAlbumSnap,
+  reloadAlbum,
+} from '../../api/albums';
+import { updatePages } from '../../api/pages';
+import type { LocalPhoto, OperationHandler } from '../pendingOperation';
+import type { PendingOperationQueue } from '../PendingOperationQueue';
+
+export interface AlbumSnapPayload {
+  albumId: string;
+  snapId: string;
+  /** Set when the server already has the snap, so the operation has no photo. */
+  snap?: Snap;
+}
+
+export const albumSnapOperation: OperationHandler<AlbumSnapPayload> = {
   kind: 'albumSnap',
-  sendOperation: () =>
-    Promise.reject(new Error('albumSnap operations are not implemented')),
+  async sendOperation({ http, queryClient }, { payload }) {
+    const { albumId, snapId } = payload;
+    const item = await putAlbumSnap(http, albumId, snapId);
+    queryClient.setQueryData(
+      createAlbumItemsQuery(http, albumId).queryKey,
+      data =>
+        updatePages(data, (items, pageIndex) => [
+          ...(pageIndex === 0 ? [item] : []),
+          ...items.filter(other => other.snapId !== snapId),
+        ]),
+    );
+    void reloadAlbum(queryClient, albumId);
+  },
 };
+
+/** Queues a new photo, or a snap that the server has, for an album. */
+export function enqueueAlbumSnap(
+  queue: PendingOperationQueue,
+  albumId: string,
+  source: LocalPhoto | Snap,
+): Promise<void> {
+  const content =
+    'path' in source
+      ? { payload: { albumId, snapId: source.snapId }, photo: source }
+      : { payload: { albumId, snapId: source.id, snap: source } };
+  return queue.enqueueOperation(albumSnapOperation, {
+    ...content,
+    id: `${albumId}-${content.payload.snapId}`,
+  });
+}
