@@ -1,16 +1,16 @@
-import type { Instant } from '@sameroll/contracts/instants';
+import { type Instant, instantSchema } from '@sameroll/contracts/instants';
 
 import type { Database } from '../db/database';
+import { findInstants } from '../repository/instants';
 
-/** The body of each message as the viewer sees it, by message id. The caller has checked access. */
+/** The body of each message, by message id. Sender and recipient get the same one. The caller has checked access. */
 export async function loadInstantBodies(
   db: Database,
   _viewerId: string,
   messageIds: string[],
-  _currentTime: Date,
+  currentTime: Date,
 ): Promise<Map<string, Instant>> {
-  const rows = await db('instants')
-    .whereIn('id', messageIds)
-    .select<(Instant & { id: string })[]>({ id: 'id' }, 'state');
-  return new Map(rows.map(({ id, ...body }) => [id, body]));
+  const rows = await findInstants(db, messageIds, currentTime);
+  // Parsing strips mediaKey and the opening ids, which no client may receive.
+  return new Map(rows.map(row => [row.id, instantSchema.parse(row)]));
 }

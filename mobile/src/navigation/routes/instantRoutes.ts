@@ -1,3 +1,8 @@
+import type { UserSummary } from '@sameroll/contracts/users';
+
+import type { LocalPhoto } from '../../offline/pendingOperation';
+
 export type InstantRoutes = {
-  InstantViewer: { instantId: string };
+  SendInstant: { photo: LocalPhoto; recipientId?: string };
+  InstantViewer: { instantId: string; sender: UserSummary };
 };
