@@ -1,3 +1,4 @@
 export type ChatRoutes = {
   Thread: { chatId: string };
+  GroupDetails: { chatId: string };
 };

@@ -1,0 +1,96 @@
+import { KeyboardAwareLegendList } from '@legendapp/list/keyboard';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '../../../components/RoundButton';
+import { SPACING } from '../../../theme/metrics';
+import type { Thread } from '../hooks/useThread';
+import { isPendingMessage, type ThreadRow } from '../lib/threadRows';
+import { MessageListItem } from './MessageListItem';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+
+interface MessageListProps {
+  rows: ThreadRow[];
+  thread: Thread;
+  isInGroup: boolean;
+}
+
+export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<LegendListRef>(null);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const { hasOlderMessages, olderPage } = thread;
+  const lastEntry = rows.at(-1)?.entry;
+  const lastPendingId =
+    lastEntry && isPendingMessage(lastEntry) && lastEntry.id;
+
+  useEffect(
+    () => listRef.current?.getState().listen('isNearEnd', setIsNearEnd),
+    [],
+  );
+
+  // Sending returns to the end of the thread. An incoming message leaves the scroll position alone.
+  useEffect(() => {
+    if (lastPendingId) {
+      void listRef.current?.scrollToEnd();
+    }
+  }, [lastPendingId]);
+
+  function loadOlderPage() {
+    if (hasOlderMessages && !olderPage.isPending) {
+      olderPage.mutate();
+    }
+  }
+
+  return (
+    <>
+      <KeyboardAwareLegendList
+        ref={listRef}
+        data={rows}
+        keyExtractor={row => row.entry.id}
+        getItemType={row => row.entry.kind}
+        renderItem={({ item }) => (
+          <MessageListItem {...item} isInGroup={isInGroup} />
+        )}
+        estimatedItemSize={64}
+        recycleItems={false}
+        alignItemsAtEnd
+        initialScrollAtEnd
+        maintainScrollAtEnd
+        maintainVisibleContentPosition
+        onStartReached={loadOlderPage}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={
+          hasOlderMessages ? (
+            <OlderMessagesStatus olderPage={olderPage} />
+          ) : null
+        }
+        // The composer gives up the home indicator's inset above the keyboard, so the list rises that much less.
+        keyboardOffset={insets.bottom}
+        keyboardDismissMode="interactive"
+        style={styles.list}
+      />
+      {!isNearEnd && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={styles.endButton}
+        >
+          <RoundButton
+            icon={ChevronDown}
+            label="Go to the latest message"
+            onPress={() => listRef.current?.scrollToEnd()}
+          />
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  endButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.sm },
+});

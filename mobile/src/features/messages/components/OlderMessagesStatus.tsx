@@ -1,0 +1,48 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { PillButton } from '../../../components/PillButton';
+import { ThemedText } from '../../../components/ThemedText';
+import { CONTROL_HEIGHT } from '../../../theme/metrics';
+import { useActiveTheme } from '../../../theme/ThemeScope';
+import type { Thread } from '../hooks/useThread';
+
+/** Heads a thread whose history continues further back. */
+export function OlderMessagesStatus({ olderPage }: Pick<Thread, 'olderPage'>) {
+  const { colors } = useActiveTheme();
+
+  function renderStatus() {
+    if (olderPage.isPaused) {
+      return (
+        <ThemedText variant="caption" color="textSecondary" align="center">
+          Earlier messages need a connection
+        </ThemedText>
+      );
+    }
+    if (olderPage.isPending) {
+      return (
+        <ActivityIndicator
+          aria-label="Loading earlier messages"
+          color={colors.primary}
+        />
+      );
+    }
+    return (
+      <PillButton
+        title={
+          olderPage.isError
+            ? "Couldn't load more – tap to retry"
+            : 'Show earlier messages'
+        }
+        variant="plain"
+        isCompact
+        onPress={() => olderPage.mutate()}
+      />
+    );
+  }
+
+  return <View style={styles.status}>{renderStatus()}</View>;
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: CONTROL_HEIGHT.row, justifyContent: 'center' },
+});

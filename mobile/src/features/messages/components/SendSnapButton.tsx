@@ -1,0 +1,68 @@
+import type { Chat } from '@sameroll/contracts/chats';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Camera from 'lucide-react-native/icons/camera';
+
+import { RoundButton } from '../../../components/RoundButton';
+import { useSheets } from '../../../components/SheetProvider';
+import { useAccount } from '../../../context/AccountContext';
+import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { findPeer, getChatTitle } from '../../chats/lib/chatNames';
+import { JournalSnapPickerSheet } from '../../journal/components/JournalSnapPickerSheet';
+import { useIsFeatureEnabled } from '../../limits/hooks/useIsFeatureEnabled';
+import { useEnqueueMessage } from '../hooks/useEnqueueMessage';
+
+export function SendSnapButton({ chat }: { chat: Chat }) {
+  const { userId } = useAccount();
+  const navigation = useRootNavigation();
+  const { showMenu, showSheet } = useSheets();
+  const enqueueing = useEnqueueMessage();
+  const areInstantsEnabled = useIsFeatureEnabled('instants');
+  const instantRecipientId = areInstantsEnabled
+    ? findPeer(chat, userId)?.id
+    : undefined;
+
+  function openCamera() {
+    navigation.navigate('Capture', {
+      destination: {
+        kind: 'chat',
+        chatId: chat.id,
+        name: getChatTitle(chat, userId),
+        instantRecipientId,
+      },
+    });
+  }
+
+  function showJournalPicker() {
+    showSheet(closeSheet => (
+      <JournalSnapPickerSheet
+        confirmTitle="Send to chat"
+        onConfirm={snaps => {
+          closeSheet();
+          snaps.forEach(snap => enqueueing.mutate({ chatId: chat.id, snap }));
+        }}
+        onClose={closeSheet}
+      />
+    ));
+  }
+
+  function openMenu() {
+    showMenu({
+      title: 'Send a snap',
+      actions: [
+        {
+          title: 'Take a photo',
+          subtitle: instantRecipientId && 'As a snap or an Instant',
+          icon: Camera,
+          onPress: openCamera,
+        },
+        {
+          title: 'From your Journal',
+          icon: BookOpen,
+          onPress: showJournalPicker,
+        },
+      ],
+    });
+  }
+
+  return <RoundButton icon={Camera} label="Send a snap" onPress={openMenu} />;
+}

@@ -1,0 +1,59 @@
+import type { Chat } from '@sameroll/contracts/chats';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useMemo } from 'react';
+
+import { QueryFallback } from '../../../components/QueryFallback';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { StatusMessage } from '../../../components/StatusMessage';
+import { useAccount } from '../../../context/AccountContext';
+import { messageOperation } from '../../../offline/operations/messageOperation';
+import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
+import { useReadMarker } from '../hooks/useReadMarker';
+import type { Thread } from '../hooks/useThread';
+import { buildThreadRows } from '../lib/threadRows';
+import { MessageList } from './MessageList';
+import { MessageListItem } from './MessageListItem';
+import { ThreadSkeleton } from './ThreadSkeleton';
+
+export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
+  const { userId } = useAccount();
+  const operations = usePendingOperations(messageOperation);
+  const { messages, query } = thread;
+  const isInGroup = chat.kind === 'group';
+  useReadMarker(chat, messages?.at(-1)?.sequenceNumber);
+
+  const rows = useMemo(
+    () =>
+      buildThreadRows(
+        messages ?? [],
+        operations.filter(({ payload }) => payload.chatId === chat.id),
+        userId,
+      ),
+    [messages, operations, chat.id, userId],
+  );
+
+  if (!messages) {
+    return (
+      <ScrollBody onRefresh={query.refetch}>
+        <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
+        {rows.map(row => (
+          <MessageListItem key={row.entry.id} {...row} isInGroup={isInGroup} />
+        ))}
+      </ScrollBody>
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <ScrollBody onRefresh={query.refetch}>
+        <StatusMessage
+          icon={MessageCircle}
+          title="No messages yet"
+          description={
+            chat.isReadOnly ? undefined : 'Say hello, or send a snap.'
+          }
+        />
+      </ScrollBody>
+    );
+  }
+  return <MessageList rows={rows} thread={thread} isInGroup={isInGroup} />;
+}

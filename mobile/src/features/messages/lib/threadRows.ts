@@ -1,0 +1,52 @@
+import type { Message } from '@sameroll/contracts/messages';
+
+import type { MessagePayload } from '../../../offline/operations/messageOperation';
+import type { PendingOperation } from '../../../offline/pendingOperation';
+import { formatDayLabel } from './messageTime';
+
+export type PendingMessage = PendingOperation<MessagePayload>;
+
+type ThreadEntry = Message | PendingMessage;
+
+/** A row depends on its predecessor only, so a new message changes no other row. */
+export interface ThreadRow {
+  entry: ThreadEntry;
+  /** Set on the first row of each local day. */
+  dayLabel: string | null;
+  /** Whether the row begins a run of messages from one sender. */
+  isFirstOfRun: boolean;
+}
+
+export function isPendingMessage(entry: ThreadEntry): entry is PendingMessage {
+  return 'payload' in entry;
+}
+
+function getLocalDate({ createdAt }: ThreadEntry): string {
+  return new Date(createdAt).toDateString();
+}
+
+/** The sent messages, then the pending ones that the server has not confirmed yet. */
+export function buildThreadRows(
+  messages: Message[],
+  pendingMessages: PendingMessage[],
+  viewerId: string,
+): ThreadRow[] {
+  const sentIds = new Set(messages.map(message => message.id));
+  const entries = [
+    ...messages,
+    ...pendingMessages.filter(({ id }) => !sentIds.has(id)),
+  ];
+  const getSenderId = (entry: ThreadEntry) =>
+    isPendingMessage(entry) ? viewerId : entry.senderId;
+
+  return entries.map((entry, index) => {
+    const previous = entries[index - 1];
+    const isNewDay =
+      !previous || getLocalDate(previous) !== getLocalDate(entry);
+    return {
+      entry,
+      dayLabel: isNewDay ? formatDayLabel(entry.createdAt) : null,
+      isFirstOfRun: isNewDay || getSenderId(previous) !== getSenderId(entry),
+    };
+  });
+}
