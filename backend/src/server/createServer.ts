@@ -19,6 +19,7 @@ import type { Dependencies } from '../services/dependencies';
 import { createLogger } from '../utils/logger';
 import { ServiceError } from '../utils/serviceError';
 import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
 
 const JSON_BODY_MAX_BYTE_COUNT = 256 * 1024;
 // Long enough for the largest upload on a slow mobile connection.
@@ -72,6 +73,7 @@ export function createServer(
   registerRequestRateLimit(server);
   registerParentalLimits(server, dependencies);
 
+  registerOpenApi(server);
   for (const routePlugin of ROUTE_PLUGINS) {
     server.register(routePlugin, { dependencies });
   }

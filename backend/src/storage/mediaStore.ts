@@ -1,4 +1,5 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type MediaSize, mediaSizeSchema } from '@sameroll/contracts/media';
@@ -15,6 +16,7 @@ export interface MediaStore {
   readRendition(mediaKey: string, name: RenditionName): Promise<Buffer>;
   /** Resolves when the files are already gone. */
   deleteRenditions(mediaKey: string): Promise<void>;
+  assertWritable(): Promise<void>;
 }
 
 const RENDITION_NAMES: RenditionName[] = [
@@ -43,6 +45,12 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
     },
     readRendition: (mediaKey, name) =>
       readFile(getRenditionPath(mediaKey, name)),
+    async assertWritable() {
+      const filePath = path.join(mediaDirectory, `.probe-${randomUUID()}`);
+      await writeFile(filePath, 'probe').finally(() =>
+        rm(filePath, { force: true }),
+      );
+    },
     async deleteRenditions(mediaKey) {
       await Promise.all(
         RENDITION_NAMES.map(name =>

@@ -1,9 +1,10 @@
+import { takePhoto } from './cameraSteps';
 import { fillField, pressButton, pressTab } from './interactions';
 
 /** Takes a photo and opens Compose with caption. Starts on any tab. */
 export async function composePost(caption: string): Promise<void> {
   await pressTab('Camera');
-  await pressButton('Take photo');
+  await takePhoto();
   await pressButton('Post');
   await fillField('Caption', caption);
 }

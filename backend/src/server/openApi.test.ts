@@ -1,0 +1,17 @@
+import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
+import { expect, test } from 'vitest';
+
+const backend = await setUpTestBackend();
+const { paths } = (await backend.anonymous.get('/openapi.json')).body;
+
+test("describes a route's body from its schema", () => {
+  const { schema } =
+    paths['/posts'].post.requestBody.content['application/json'];
+
+  expect(schema.required).toEqual(['id', 'visibility']);
+});
+
+test('requires the bearer token except on public routes', () => {
+  expect(paths['/feed'].get.security).toEqual([{ bearerToken: [] }]);
+  expect(paths['/auth/start'].post.security).toEqual([]);
+});
