@@ -12,7 +12,10 @@ async function startGateway(statusCode) {
     reply.code(statusCode).send();
   });
   onTestFinished(() => gateway.close());
-  return { url: await gateway.listen({ host: '127.0.0.1' }), receivedBodies };
+  return {
+    url: await gateway.listen({ host: '127.0.0.1', port: 0 }),
+    receivedBodies,
+  };
 }
 
 test('posts the message to the gateway as JSON', async () => {

@@ -1,4 +1,5 @@
 import { buildPostVisibleSql } from './accessPredicates';
+import { buildSnapInAlbumSql } from './albumPredicates';
 import { buildSnapInChatSql } from './chatPredicates';
 
 /** True when viewerId may see the image of the snaps row named snapAlias. */
@@ -12,6 +13,7 @@ export function buildSnapVisibleSql(
       select from posts
       where posts.snap_id = ${snapAlias}.id and ${buildPostVisibleSql('posts', viewerId)}
     )
+    or ${buildSnapInAlbumSql(snapAlias, viewerId)}
     or ${buildSnapInChatSql(snapAlias, viewerId)}
   )`;
 }

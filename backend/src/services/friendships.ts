@@ -14,6 +14,8 @@ import {
 import { buildSinglePage } from '../utils/pagination';
 import { ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
+import { expireInstantsBetween } from './instantExpiry';
+import { endStreak } from './streaks';
 
 function createNotFriendsError(otherId: string): ServiceError {
   return new ServiceError('not_friends', `user ${otherId} is not a friend`);
@@ -77,6 +79,8 @@ export async function endFriendship(
   // Orders the end of the friendship against messages that are being sent.
   await lockDirectChatRow(transaction, userId, otherId);
   if (await deleteFriendship(transaction, userId, otherId)) {
+    await expireInstantsBetween(transaction, userId, otherId);
+    await endStreak(transaction, userId, otherId);
     await publishFriendsChanged(transaction, [userId, otherId]);
   }
 }

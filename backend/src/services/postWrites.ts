@@ -22,6 +22,7 @@ import {
   createNotFoundError,
   ServiceError,
 } from '../utils/serviceError';
+import { publishSnapAlbumsChanged } from './albumItems';
 import type { Dependencies } from './dependencies';
 import { assertFeatureEnabled } from './featureAccess';
 import { eraseSnapMessages } from './messageLog';
@@ -154,6 +155,7 @@ export function deletePost(
     await markPostDeleted(transaction, postId, clock.getCurrentTime());
     if (snap) {
       await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
+      await publishSnapAlbumsChanged(transaction, snap.id);
       await deleteMedia(transaction, [snap.mediaKey]);
     }
     if (workoutId) {

@@ -33,6 +33,7 @@ async function startTestQueue(device = createDevice()) {
   await queue.startQueue();
   return {
     queue,
+    handler,
     device,
     sendPayload,
     enqueuePayload: payload =>
@@ -64,6 +65,18 @@ test('fails an operation after 3 retries', async () => {
   expect(queue.operations.getValue()).toMatchObject([
     { errorCode: 'internal_error' },
   ]);
+});
+
+test('keeps retrying an unattended operation', async () => {
+  const { queue, handler, sendPayload, enqueuePayload } =
+    await startTestQueue();
+  handler.isUnattended = true;
+  sendPayload.mockRejectedValue(SERVER_ERROR);
+
+  await enqueuePayload('first');
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+  expect(queue.operations.getValue()).toMatchObject([{ errorCode: null }]);
 });
 
 test('skips an operation that the server refused', async () => {

@@ -115,6 +115,10 @@ export class PendingOperationQueue {
     return this.options.photoStore.getPath(snapId);
   }
 
+  private findHandler(kind: string): OperationHandler | undefined {
+    return this.options.handlers.find(handler => handler.kind === kind);
+  }
+
   private findOperation(id: string): PendingOperation | undefined {
     return this.operations.getValue().find(operation => operation.id === id);
   }
@@ -174,9 +178,9 @@ export class PendingOperationQueue {
   }
 
   private async attemptOperation(operation: PendingOperation): Promise<void> {
-    const { handlers, context, photoStore } = this.options;
+    const { context, photoStore } = this.options;
     try {
-      const handler = handlers.find(({ kind }) => kind === operation.kind);
+      const handler = this.findHandler(operation.kind);
       if (!handler) {
         throw new Error(
           `No handler is registered for operation kind ${operation.kind}`,
@@ -193,7 +197,7 @@ export class PendingOperationQueue {
   }
 
   private async handleFailure(
-    { id, retryCount }: PendingOperation,
+    { id, kind, retryCount }: PendingOperation,
     error: unknown,
   ): Promise<void> {
     const isOnline =
@@ -202,7 +206,12 @@ export class PendingOperationQueue {
     if (!this.unsubscribeFromNetwork) {
       return;
     }
-    const outcome = classifyFailure(error, retryCount, isOnline);
+    const isUnattended = this.findHandler(kind)?.isUnattended ?? false;
+    const outcome = classifyFailure(error, {
+      retryCount,
+      isOnline,
+      isUnattended,
+    });
     switch (outcome.action) {
       case 'drop':
         return this.removeOperation(id);

@@ -14,11 +14,16 @@ type FailureOutcome =
   | { action: 'retry'; delayMs: number }
   | { action: 'fail'; errorCode: RequestErrorCode };
 
+interface FailureContext {
+  retryCount: number;
+  isOnline: boolean;
+  isUnattended: boolean;
+}
+
 /** Decides what happens to an operation after error. Only 'retry' spends one of its retries. */
 export function classifyFailure(
   error: unknown,
-  retryCount: number,
-  isOnline: boolean,
+  { retryCount, isOnline, isUnattended }: FailureContext,
 ): FailureOutcome {
   const requestError =
     error instanceof RequestError
@@ -42,6 +47,11 @@ export function classifyFailure(
   }
   if (code === 'unauthenticated' || !isOnline) {
     return { action: 'pause', delayMs: MIN_PAUSE_MS };
+  }
+  if (isUnattended) {
+    return isTransientError(requestError)
+      ? { action: 'pause', delayMs: MIN_PAUSE_MS }
+      : { action: 'drop' };
   }
   const delayMs = RETRY_DELAYS_MS[retryCount];
   return isTransientError(requestError) && delayMs !== undefined

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { RoundButton } from '../../../components/RoundButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { UserLine } from '../../../components/UserLine';
+import { StreakBadge } from '../../streaks/components/StreakBadge';
 import { useFriendMenu } from '../hooks/useFriendMenu';
 import { useSetBestFriend } from '../hooks/useSetBestFriend';
 
@@ -21,6 +22,7 @@ export const FriendListItem = memo(function FriendListItem({
   return (
     <SurfaceCard style={styles.card}>
       <UserLine user={friend}>
+        <StreakBadge friendId={friend.id} />
         <RoundButton
           role="checkbox"
           aria-checked={friend.isBestFriend}

@@ -1,8 +1,11 @@
 import type { UserSummary } from '@sameroll/contracts/users';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { deleteFriend } from '../../../api/friends';
 import { useSheets } from '../../../components/SheetProvider';
+import { useOpenDirectChat } from '../../chats/hooks/useOpenDirectChat';
+import { useIsFeatureEnabled } from '../../limits/hooks/useIsFeatureEnabled';
 import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from './useBlockAction';
 import { useRelationshipMutation } from './useRelationshipMutation';
@@ -13,6 +16,16 @@ export function useFriendMenu(friend: UserSummary): () => void {
   const removal = useRelationshipMutation(deleteFriend);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
+  const openDirectChat = useOpenDirectChat();
+  const messageActions = useIsFeatureEnabled('dms')
+    ? [
+        {
+          title: 'Message',
+          icon: MessageCircle,
+          onPress: () => openDirectChat(friend.id),
+        },
+      ]
+    : [];
 
   function confirmRemoval() {
     showConfirmation({
@@ -28,6 +41,7 @@ export function useFriendMenu(friend: UserSummary): () => void {
     showMenu({
       title: friend.displayName,
       actions: [
+        ...messageActions,
         { title: 'Remove friend', icon: UserMinus, onPress: confirmRemoval },
         createReportAction({ kind: 'user', id: friend.id }),
         createBlockAction(friend),
