@@ -3,52 +3,40 @@ import {
   measureCumulativeDistancesM,
   METERS_PER_DEGREE,
 } from '@sameroll/contracts/routeGeometry';
+import type { WorkoutType } from '@sameroll/contracts/workouts';
 
-import type {
-  DeviceWorkout,
-  RecordedPoint,
-} from '../../mobile/src/device/health';
+import type { Coordinate, RecordedPoint } from '../../mobile/src/device/health';
 import type { WorkoutRecord } from './FakeHealthStore';
 
-const DAY_MS = 86_400_000;
-const POINT_COUNT = 600;
+const HOUR_MS = 3_600_000;
+const POINT_COUNT = 1500;
 
-const SAMPLE_LOOPS = [
-  {
-    type: 'run',
-    ageDays: 1,
-    minutes: 34,
-    lat: 38.73,
-    lon: -9.19,
-    radiusM: 760,
-    climbM: 70,
-  },
-  {
-    type: 'hike',
-    ageDays: 3,
-    minutes: 185,
-    lat: 46.62,
-    lon: 12.3,
-    radiusM: 1300,
-    climbM: 520,
-  },
-  {
-    type: 'ride',
-    ageDays: 6,
-    minutes: 82,
-    lat: 38.79,
-    lon: -9.42,
-    radiusM: 4200,
-    climbM: 380,
-  },
-] as const;
+const SAMPLE_LOOPS = {
+  run: { minutes: 38, lat: 38.73, lon: -9.19, radiusM: 760, climbM: 70 },
+  hike: { minutes: 185, lat: 46.62, lon: 12.3, radiusM: 1300, climbM: 520 },
+  ride: { minutes: 82, lat: 38.79, lon: -9.42, radiusM: 4200, climbM: 380 },
+};
+
+/** Returns the coordinate that is eastM and northM from origin. */
+export function offsetCoordinate(
+  origin: Coordinate,
+  eastM: number,
+  northM: number,
+): Coordinate {
+  const eastDegrees =
+    eastM / METERS_PER_DEGREE / Math.cos(convertToRadians(origin.lat));
+  return {
+    lat: origin.lat + northM / METERS_PER_DEGREE,
+    lon: ((origin.lon + eastDegrees + 540) % 360) - 180,
+  };
+}
 
 /** Derives the times and the distance of a workout from its route. */
 export function createWorkoutRecord(
   sourceId: string,
-  type: DeviceWorkout['type'],
+  type: WorkoutType,
   points: RecordedPoint[],
-): WorkoutRecord {
+): Required<Pick<WorkoutRecord, 'workout' | 'points'>> {
   const startTime = points[0]?.timestamp ?? 0;
   const endTime = Math.max(startTime, points.at(-1)?.timestamp ?? 0);
   return {
@@ -64,51 +52,47 @@ export function createWorkoutRecord(
   };
 }
 
-function createLoopPoints(
-  loop: (typeof SAMPLE_LOOPS)[number],
-  ageDays: number,
-): RecordedPoint[] {
-  const startTime = new Date().setHours(8, 10, 0, 0) - ageDays * DAY_MS;
-  return Array.from({ length: POINT_COUNT }, (_, index) => {
+/** A loop that started ageHours ago. Each ageHours gives another outline. */
+export function createSampleWorkout(type: WorkoutType, ageHours: number) {
+  const loop = SAMPLE_LOOPS[type];
+  const startTime = Date.now() - ageHours * HOUR_MS;
+  const durationMs = (loop.minutes * 60 + ageHours) * 1000;
+  const points = Array.from({ length: POINT_COUNT }, (_, index) => {
     const progress = index / (POINT_COUNT - 1);
     const angle = progress * 2 * Math.PI;
-    // Harmonics, shifted by ageDays, give each loop an irregular outline of its own.
-    const radiusFactor =
-      1 +
-      0.28 * Math.sin(2 * angle + ageDays) +
-      0.16 * Math.sin(5 * angle + 2 * ageDays) +
-      0.04 * Math.sin(13 * angle);
-    const radiusDegrees = (loop.radiusM * radiusFactor) / METERS_PER_DEGREE;
-    const climbFactor = Math.sin(angle / 2) ** 2 + 0.08 * Math.sin(4 * angle);
+    const radiusM =
+      loop.radiusM *
+      (1 +
+        0.3 * Math.sin(2 * angle + ageHours) +
+        0.17 * Math.sin(3 * angle + 3 * ageHours) +
+        0.1 * Math.sin(7 * angle + 2 * ageHours) +
+        0.025 * Math.sin(19 * angle) +
+        0.008 * Math.sin(47 * angle));
+    const direction = angle + ageHours + 0.13 * Math.sin(5 * angle + ageHours);
+    const climbFactor =
+      Math.sin(angle / 2) ** 2 +
+      0.08 * Math.sin(4 * angle) +
+      0.03 * Math.sin(11 * angle);
     return {
-      lat: loop.lat + radiusDegrees * Math.sin(angle),
-      lon:
-        loop.lon +
-        (radiusDegrees * Math.cos(angle)) /
-          Math.cos(convertToRadians(loop.lat)),
+      ...offsetCoordinate(
+        loop,
+        radiusM * Math.cos(direction),
+        radiusM * Math.sin(direction),
+      ),
       alt: 90 + loop.climbM * climbFactor,
-      timestamp: startTime + Math.round(progress * loop.minutes * 60_000),
+      timestamp: startTime + Math.round(progress * durationMs),
     };
   });
+  return createWorkoutRecord(`sample-${type}-${ageHours}`, type, points);
 }
 
 /** Returns a run, a hike and a ride with routes, a run that needs consent, and one without a route. */
 export function createSampleWorkouts(): WorkoutRecord[] {
-  const createRun = (sourceId: string, ageDays: number) =>
-    createWorkoutRecord(
-      sourceId,
-      'run',
-      createLoopPoints(SAMPLE_LOOPS[0], ageDays),
-    );
   return [
-    ...SAMPLE_LOOPS.map(loop =>
-      createWorkoutRecord(
-        `sample-${loop.type}`,
-        loop.type,
-        createLoopPoints(loop, loop.ageDays),
-      ),
-    ),
-    { ...createRun('sample-consent', 8), requiresConsent: true },
-    { workout: createRun('sample-treadmill', 11).workout },
+    createSampleWorkout('run', 2),
+    createSampleWorkout('hike', 69),
+    createSampleWorkout('ride', 140),
+    { ...createSampleWorkout('run', 190), requiresConsent: true },
+    { workout: createSampleWorkout('run', 262).workout },
   ];
 }

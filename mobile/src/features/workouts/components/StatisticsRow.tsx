@@ -2,14 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
-import { useUnits } from '../hooks/useUnits';
-import { listStatistics, type WorkoutTotals } from '../lib/formatWorkout';
+import type { Statistic } from '../lib/formatWorkout';
 
-export function StatisticsRow({ workout }: { workout: WorkoutTotals }) {
-  const units = useUnits();
+export function StatisticsRow({ statistics }: { statistics: Statistic[] }) {
   return (
     <View style={styles.row}>
-      {listStatistics(workout, units).map(({ label, text }) => (
+      {statistics.map(({ label, text }) => (
         <View key={label} accessible style={styles.statistic}>
           <ThemedText variant="overline" color="textSecondary">
             {label}

@@ -5,9 +5,11 @@ import { IconBadge } from '../../../components/IconBadge';
 import { RoundButton } from '../../../components/RoundButton';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
+import { useUnits } from '../hooks/useUnits';
 import {
   formatWorkoutDate,
   formatWorkoutTitle,
+  listStatistics,
   type WorkoutTotals,
 } from '../lib/formatWorkout';
 import { WORKOUT_ICONS } from '../lib/workoutIcons';
@@ -31,6 +33,7 @@ export function WorkoutCard({
   isCompact = false,
   onPlay,
 }: WorkoutCardProps) {
+  const units = useUnits();
   const hasRoute = outline !== null;
   return (
     <RouteBackdrop style={styles.card}>
@@ -58,7 +61,7 @@ export function WorkoutCard({
         )}
       </View>
       {hasRoute && !isCompact && <RouteOutline outline={outline} size={210} />}
-      <StatisticsRow workout={workout} />
+      <StatisticsRow statistics={listStatistics(workout, units)} />
     </RouteBackdrop>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '@sameroll/contracts/workouts';
 
 import type { Coordinate, RecordedPoint } from '../../../device/health';
+import { splitAtGaps } from './splitAtGaps';
 
 // Spikes and gaps are measured against the median step and not by speed, which broken timestamps would falsify.
 const SPIKE = { minDistanceM: 30, minStepCount: 5, maxPointCount: 5 };
@@ -70,22 +71,6 @@ function removeSpikes(
     }
   });
   return keptPoints;
-}
-
-/** Splits points between each pair of neighbours for which isGap is true. */
-export function splitAtGaps<Point>(
-  points: Point[],
-  isGap: (previous: Point, next: Point) => boolean,
-): Point[][] {
-  const segments: Point[][] = [];
-  points.forEach((point, index) => {
-    const previous = points[index - 1];
-    if (!previous || isGap(previous, point)) {
-      segments.push([]);
-    }
-    segments.at(-1)?.push(point);
-  });
-  return segments;
 }
 
 /** A spike at the start or the end has no way back, so it appears as a short segment of its own. */

@@ -82,3 +82,12 @@ export function listStatistics(
         };
   return [distance, time, rate];
 }
+
+/** "5.2 km · 34:05", or the time alone. */
+export function formatTotals(
+  { distanceM, durationSeconds }: WorkoutTotals,
+  units: Units,
+): string {
+  const time = formatElapsedTime(durationSeconds);
+  return distanceM ? `${formatDistance(distanceM, units)} · ${time}` : time;
+}

@@ -13,6 +13,8 @@ const CLIMB_THRESHOLD_M = 3;
 
 /** A route as series of TRACK_SAMPLE_COUNT values, evenly spaced along it. */
 export interface Track {
+  /** Includes the gaps. */
+  lengthM: number;
   eastM: number[];
   northM: number[];
   /** Null when no point has an altitude. */
@@ -22,9 +24,8 @@ export interface Track {
   isConnected: boolean[];
 }
 
-/** Returns the fractional index into route of each sample. */
-function locateSamples(route: RoutePoint[]): number[] {
-  const distancesM = measureCumulativeDistancesM(route);
+/** Returns the fractional index into distancesM of each sample. */
+function locateSamples(distancesM: number[]): number[] {
   const totalM = distancesM.at(-1) ?? 0;
   let index = 0;
   return createFractions(TRACK_SAMPLE_COUNT).map(fraction => {
@@ -52,7 +53,8 @@ function fillAltitudes(route: RoutePoint[]): number[] | null {
 
 /** route must have at least two points. */
 export function resampleRoute(route: RoutePoint[]): Track {
-  const positions = locateSamples(route);
+  const distancesM = measureCumulativeDistancesM(route);
+  const positions = locateSamples(distancesM);
   const resampleSeries = (values: number[]) =>
     positions.map(position =>
       sampleSeries(values, position / (route.length - 1)),
@@ -61,6 +63,7 @@ export function resampleRoute(route: RoutePoint[]): Track {
   const altitudesM = fillAltitudes(route);
 
   return {
+    lengthM: distancesM.at(-1) ?? 0,
     eastM: resampleSeries(eastM),
     northM: resampleSeries(northM),
     altitudesM:

@@ -1,0 +1,126 @@
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '../../components/PillButton';
+import { QueryFallback } from '../../components/QueryFallback';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SkeletonShape } from '../../components/SkeletonShape';
+import { TitleBar } from '../../components/TitleBar';
+import { useWorkoutDraftPhoto } from '../../features/camera/hooks/useDrafts';
+import { useFinishDraft } from '../../features/camera/hooks/useFinishDraft';
+import { suggestCaptions } from '../../features/captions/lib/suggestCaptions';
+import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
+import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
+import { CaptionInput } from '../../features/compose/components/CaptionInput';
+import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
+import { usePostForm } from '../../features/compose/hooks/usePostForm';
+import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
+import { SharePreview } from '../../features/workouts/components/SharePreview';
+import { UnsentCaptionGuard } from '../../features/workouts/components/UnsentCaptionGuard';
+import { WorkoutSnapField } from '../../features/workouts/components/WorkoutSnapField';
+import { useRouteLookup } from '../../features/workouts/hooks/useRouteLookup';
+import { useWorkoutUpload } from '../../features/workouts/hooks/useWorkoutUpload';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+import { navigateToTab } from '../../navigation/routes/useRootNavigation';
+import { RADIUS, SPACING } from '../../theme/metrics';
+
+export function ShareWorkoutScreen({
+  navigation,
+  route,
+}: ScreenProps<'ShareWorkout'>) {
+  const { workout } = route.params;
+  const { sourceId, type: workoutType } = workout;
+  const lookup = useRouteLookup(workout);
+  const upload = useWorkoutUpload(workout);
+  const photo = useWorkoutDraftPhoto(sourceId);
+  const finishDraft = useFinishDraft();
+  const { control, handleSubmit } = usePostForm();
+  const audienceField = useController({ control, name: 'audience' }).field;
+  const posting = useEnqueuePost();
+
+  const submitForm = handleSubmit(({ caption, audience }) =>
+    posting.mutate(
+      { photo, payload: { caption, ...audience, workout: upload } },
+      { onSuccess: () => photo && finishDraft(photo.snapId) },
+    ),
+  );
+
+  // An effect, so that UnsentCaptionGuard has unmounted before the screen closes.
+  useEffect(() => {
+    if (posting.isSuccess) {
+      navigateToTab(navigation, 'Journal');
+    }
+  }, [navigation, posting.isSuccess]);
+
+  function openCamera() {
+    navigation.navigate('Capture', {
+      destination: { kind: 'workout', sourceId, workoutType },
+    });
+  }
+
+  return (
+    <ScreenFrame
+      header={
+        <TitleBar
+          variant="centered"
+          dismissButton="back"
+          title={`Share your ${workoutType}`}
+        />
+      }
+      footer={
+        <PillButton
+          title={getPostButtonTitle(audienceField.value)}
+          isDisabled={!upload}
+          isBusy={posting.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {!posting.isSuccess && <UnsentCaptionGuard control={control} />}
+      <ScrollBody>
+        <SectionLabel title="What friends will see" />
+        {upload && lookup.data ? (
+          <SharePreview
+            upload={upload}
+            lookup={lookup.data}
+            onPlay={() =>
+              navigation.push('Flyover', { workout, isPreview: true })
+            }
+          />
+        ) : (
+          <QueryFallback
+            query={lookup}
+            skeleton={
+              <SkeletonShape height={330} borderRadius={RADIUS.photo} />
+            }
+          />
+        )}
+        <View style={styles.content}>
+          <WorkoutSnapField
+            photo={photo}
+            onAdd={openCamera}
+            onRemove={finishDraft}
+          />
+          <CaptionInput control={control} style={styles.caption} />
+        </View>
+        <CaptionChipsField
+          control={control}
+          suggestions={suggestCaptions({ takenAt: workout.start, workoutType })}
+        />
+        <SectionLabel title="Who can see it" />
+        <AudiencePicker
+          audience={audienceField.value}
+          onChange={audienceField.onChange}
+        />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: 'row', gap: SPACING.md },
+  caption: { flex: 1 },
+});
