@@ -1,0 +1,52 @@
+import type { Album } from '@sameroll/contracts/albums';
+import type { UserSummary } from '@sameroll/contracts/users';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+
+import { deleteAlbumMember } from '../../../api/albums';
+import type { MenuAction } from '../../../components/MenuSheet';
+import { useSheets } from '../../../components/SheetProvider';
+import { useAccount } from '../../../context/AccountContext';
+import { useBlockAction } from '../../friends/hooks/useBlockAction';
+import { useReportAction } from '../../reports/hooks/useReportAction';
+import { useAlbumExitActions } from './useAlbumExitActions';
+import { useAlbumMutation } from './useAlbumMutation';
+
+export function useAlbumMemberMenu(
+  album: Album,
+): (member: UserSummary) => void {
+  const { userId } = useAccount();
+  const { showMenu, showConfirmation } = useSheets();
+  const { leaveAction } = useAlbumExitActions(album);
+  const buildBlockAction = useBlockAction();
+  const buildReportAction = useReportAction();
+  const removal = useAlbumMutation(album.id, deleteAlbumMember);
+
+  function buildRemoveAction(member: UserSummary): MenuAction {
+    return {
+      title: 'Remove from album',
+      icon: UserMinus,
+      isDestructive: true,
+      onPress: () =>
+        showConfirmation({
+          title: `Remove ${member.displayName}?`,
+          description: 'Their snaps leave the album too.',
+          confirmTitle: 'Remove',
+          onConfirm: () => removal.mutate(member.id),
+        }),
+    };
+  }
+
+  function buildActions(member: UserSummary): MenuAction[] {
+    if (member.id === userId) {
+      return [leaveAction];
+    }
+    return [
+      ...(album.ownerId === userId ? [buildRemoveAction(member)] : []),
+      buildReportAction({ kind: 'user', id: member.id }),
+      buildBlockAction(member),
+    ];
+  }
+
+  return member =>
+    showMenu({ title: member.displayName, actions: buildActions(member) });
+}

@@ -1,0 +1,23 @@
+import { renameAlbum } from '../../api/albums';
+import { AlbumForm } from '../../features/albums/components/AlbumForm';
+import { useAlbumMutation } from '../../features/albums/hooks/useAlbumMutation';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+
+export function RenameAlbumScreen({
+  navigation,
+  route,
+}: ScreenProps<'RenameAlbum'>) {
+  const renaming = useAlbumMutation(route.params.albumId, renameAlbum, {
+    meta: { hasInlineError: true },
+  });
+  return (
+    <AlbumForm
+      title="Rename album"
+      submitTitle="Save"
+      initialName={route.params.name}
+      mutation={renaming}
+      onSubmit={renaming.mutate}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
