@@ -91,17 +91,18 @@ export function listMinutesBefore(
   return Array.from({ length: minuteCount }, (_, index) => firstMinute + index);
 }
 
-/** Reports the minuteCount minutes before endTime as used. */
-export function reportUsage(
+/** Reports the minuteCount minutes before endTime as used, and returns the resulting limits. */
+export async function reportUsage(
   backend: InjectableBackend,
   teen: TestUser,
   minuteCount: number,
   endTime: Date | string = backend.clock.getCurrentTime(),
 ): Promise<OwnLimits> {
-  return requireSuccess(
-    teen.post<OwnLimits>('/usage', {
+  await requireSuccess(
+    teen.post('/usage', {
       sentAt: backend.clock.getCurrentTime().toISOString(),
       epochMinutes: listMinutesBefore(endTime, minuteCount),
     }),
   );
+  return requireSuccess(teen.get<OwnLimits>('/limits'));
 }

@@ -3,25 +3,29 @@ import { ownLimitsSchema } from '@sameroll/contracts/parents';
 
 import { getOwnLimits } from '../services/parentLinks';
 import { recordUsage } from '../services/usage';
-import type { RoutePlugin } from './routePlugin';
+import { NO_CONTENT_RESPONSE, type RoutePlugin } from './routePlugin';
 
 export const registerLimitRoutes: RoutePlugin = async (
   server,
   { dependencies },
 ) => {
   const config = { isAllowedWhenLocked: true };
-  const response = { 200: ownLimitsSchema };
 
-  server.get('/limits', { config, schema: { response } }, ({ session }) =>
-    getOwnLimits(dependencies, session.userId),
+  server.get(
+    '/limits',
+    { config, schema: { response: { 200: ownLimitsSchema } } },
+    ({ session }) => getOwnLimits(dependencies, session.userId),
   );
 
   server.post(
     '/usage',
-    { config, schema: { body: usageReportSchema, response } },
-    async ({ session, body }) => {
+    {
+      config,
+      schema: { body: usageReportSchema, response: NO_CONTENT_RESPONSE },
+    },
+    async ({ session, body }, reply) => {
       await recordUsage(dependencies, session.userId, body);
-      return getOwnLimits(dependencies, session.userId);
+      return reply.code(204).send();
     },
   );
 };

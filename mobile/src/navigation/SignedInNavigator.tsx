@@ -1,5 +1,10 @@
-import type { ComponentType } from 'react';
+import { isFeatureDisabled } from '@sameroll/contracts/limits';
+import { type ComponentType, type ReactNode, useContext } from 'react';
 
+import { LockGuard } from '../features/limits/components/LockGuard';
+import { useIsLocked } from '../features/limits/hooks/useIsLocked';
+import { DisabledFeaturesContext } from '../features/limits/lib/LimitsContext';
+import { useStartsInParentMode } from '../features/parents/hooks/useStartsInParentMode';
 import { RootStack, STACK_SCREEN_OPTIONS } from './RootStack';
 import type { RootRoutes } from './routes/rootRoutes';
 import { albumScreens } from './screenGroups/albumScreens';
@@ -10,11 +15,13 @@ import { instantScreens } from './screenGroups/instantScreens';
 import { notificationScreens } from './screenGroups/notificationScreens';
 import { parentScreens } from './screenGroups/parentScreens';
 import { postScreens } from './screenGroups/postScreens';
+import type { ScreenGroup } from './screenGroups/screenGroup';
 import { settingsScreens } from './screenGroups/settingsScreens';
 import { workoutScreens } from './screenGroups/workoutScreens';
 import { TabNavigator } from './TabNavigator';
 
-const SCREENS = {
+const SCREENS: ScreenGroup = {
+  Tabs: { component: TabNavigator },
   ...albumScreens,
   ...captureScreens,
   ...chatScreens,
@@ -27,18 +34,39 @@ const SCREENS = {
   ...workoutScreens,
 };
 
+function renderLockGuard({ children }: { children: ReactNode }) {
+  return <LockGuard>{children}</LockGuard>;
+}
+
+/** Applies each screen's declaration: a disabled feature removes it, and a lock covers it. */
 export function SignedInNavigator() {
+  const startsInParentMode = useStartsInParentMode();
+  const isLocked = useIsLocked();
+  const disabled = useContext(DisabledFeaturesContext);
+  const enabledScreens = Object.entries(SCREENS).filter(
+    ([, { feature }]) => !feature || !isFeatureDisabled(disabled, feature),
+  );
+
   return (
-    <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <RootStack.Screen name="Tabs" component={TabNavigator} />
-      {Object.entries(SCREENS).map(([name, { component, options }]) => (
-        <RootStack.Screen
-          key={name}
-          name={name as keyof RootRoutes}
-          component={component as ComponentType}
-          options={options}
-        />
-      ))}
+    <RootStack.Navigator
+      initialRouteName={startsInParentMode ? 'ParentHome' : 'Tabs'}
+      screenOptions={STACK_SCREEN_OPTIONS}
+    >
+      {enabledScreens.map(
+        ([name, { component, options, isAllowedWhenLocked }]) => (
+          <RootStack.Screen
+            key={name}
+            name={name as keyof RootRoutes}
+            component={component as ComponentType}
+            layout={isAllowedWhenLocked ? undefined : renderLockGuard}
+            options={
+              isLocked && !isAllowedWhenLocked
+                ? { ...options, gestureEnabled: false }
+                : options
+            }
+          />
+        ),
+      )}
     </RootStack.Navigator>
   );
 }

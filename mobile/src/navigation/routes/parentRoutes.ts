@@ -1,3 +1,6 @@
 export type ParentRoutes = {
   ParentHome: undefined;
+  LinkTeen: undefined;
+  Restrictions: undefined;
+  ReadOnlyChats: undefined;
 };

@@ -1,5 +1,8 @@
-import type { Feature } from '@sameroll/contracts/limits';
+import { type Feature, isFeatureDisabled } from '@sameroll/contracts/limits';
+import { useContext } from 'react';
 
-export function useIsFeatureEnabled(_feature: Feature): boolean {
-  return true;
+import { DisabledFeaturesContext } from '../lib/LimitsContext';
+
+export function useIsFeatureEnabled(feature: Feature): boolean {
+  return !isFeatureDisabled(useContext(DisabledFeaturesContext), feature);
 }
