@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { useHasUnreadChats } from '../features/chats/hooks/useChats';
 import { useSwapSlot } from '../features/swap/hooks/useSwapSlot';
 import { SWAP_TABS } from '../features/swap/lib/swapTabs';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -34,6 +35,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(buildStyles);
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const hasUnreadChats = useHasUnreadChats();
   const { swapTab, canSwap, showSwapPicker } = useSwapSlot();
   // The tabs do not wait for this gesture to fail, so a single tap has no delay.
   const doubleTap = useTapGesture({
@@ -52,6 +54,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
 
   const tabs = {
     ...FIXED_TABS,
+    Chats: { ...FIXED_TABS.Chats, hasUnread: hasUnreadChats },
     Swap: {
       ...SWAP_TABS[swapTab],
       onSwap: canSwap ? showSwapPicker : undefined,
