@@ -4,9 +4,11 @@ import type { Message } from './messages';
 export type ChangeEvent =
   | { type: 'friends.changed'; payload: Record<string, never> }
   | { type: 'limits.changed'; payload: Record<string, never> }
+  | { type: 'streaks.changed'; payload: Record<string, never> }
   | { type: 'post.changed'; payload: { postId: string } }
   | { type: 'album.changed'; payload: { albumId: string } }
   | { type: 'chat.changed'; payload: { chatId: string } }
+  | { type: 'chat.read'; payload: { chatId: string; sequenceNumber: number } }
   | { type: 'instant.opened'; payload: { instantId: string } }
   | { type: 'instant.screenshot'; payload: { instantId: string } };
 

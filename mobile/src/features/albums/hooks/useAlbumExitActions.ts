@@ -11,6 +11,7 @@ import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { useAlbumMutation } from './useAlbumMutation';
 
 /** The menu entries that end the user's access to the album, and close its screen. */
 export function useAlbumExitActions(
