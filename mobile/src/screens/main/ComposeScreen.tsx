@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,36 +9,26 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TitleBar } from '../../components/TitleBar';
-import { useAccount } from '../../context/AccountContext';
+import { AlbumPickerRow } from '../../features/albums/components/AlbumPickerRow';
 import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
 import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
 import { CaptionInput } from '../../features/compose/components/CaptionInput';
 import { useDraftPostForm } from '../../features/compose/hooks/useDraftPostForm';
-import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
+import { usePostDraft } from '../../features/compose/hooks/usePostDraft';
 import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
 import { LocalImage } from '../../features/media/components/LocalImage';
 import { getDisplayAspectRatio } from '../../features/media/lib/aspectRatio';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
-import { navigateToTab } from '../../navigation/routes/useRootNavigation';
 import { SPACING } from '../../theme/metrics';
 
-export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
+export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { photo } = route.params;
-  const { draftStore } = useAccount();
   const { control, handleSubmit } = useDraftPostForm(photo.snapId);
   const audienceField = useController({ control, name: 'audience' }).field;
-  const posting = useEnqueuePost(draftStore.findDraft(photo.snapId)?.postId);
-
-  const submitForm = handleSubmit(({ caption, audience }) =>
-    posting.mutate(
-      { photo, payload: { caption, ...audience } },
-      {
-        onSuccess() {
-          void draftStore.deleteDraft(photo.snapId);
-          navigateToTab(navigation, 'Journal');
-        },
-      },
-    ),
+  const [albumId, setAlbumId] = useState<string | null>(null);
+  const posting = usePostDraft(photo);
+  const submitForm = handleSubmit(values =>
+    posting.mutate({ ...values, albumId }),
   );
 
   return (
@@ -80,6 +71,7 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
           audience={audienceField.value}
           onChange={audienceField.onChange}
         />
+        <AlbumPickerRow albumId={albumId} onChange={setAlbumId} />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useDevice, useIsForeground } from '../../../context/DeviceContext';
 import type { CameraHandle, CameraPosition } from '../../../device/camera';
+import { useIsLocked } from '../../limits/hooks/useIsLocked';
 import { useCameraPermission } from './useCameraPermission';
 
 export type CameraSession = ReturnType<typeof useCameraSession>;
@@ -11,7 +12,8 @@ export type CameraSession = ReturnType<typeof useCameraSession>;
 export function useCameraSession() {
   const { camera } = useDevice();
   const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isLocked = useIsLocked();
+  const isActive = useIsForeground() && isFocused && !isLocked;
   const { permission, requestPermission } = useCameraPermission(isActive);
   const cameraRef = useRef<CameraHandle>(null);
   const [position, setPosition] = useState<CameraPosition>('back');

@@ -7,6 +7,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { ThemeScope } from '../../../theme/ThemeScope';
+import { useIsLocked } from '../../limits/hooks/useIsLocked';
 
 /** Returns a function that asks, then deletes the draft and leaves the screen. Android's Back calls it too. */
 export function useDiscardDraft(snapId: string): () => void {
@@ -14,6 +15,7 @@ export function useDiscardDraft(snapId: string): () => void {
   const { backButton } = useDevice();
   const navigation = useRootNavigation();
   const { showSheet } = useSheets();
+  const isLocked = useIsLocked();
 
   const confirmDiscard = useCallback(
     () =>
@@ -39,10 +41,12 @@ export function useDiscardDraft(snapId: string): () => void {
     useCallback(
       () =>
         backButton.subscribe(() => {
-          confirmDiscard();
-          return true;
+          if (!isLocked) {
+            confirmDiscard();
+          }
+          return !isLocked;
         }),
-      [backButton, confirmDiscard],
+      [backButton, confirmDiscard, isLocked],
     ),
   );
 

@@ -3,15 +3,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import type { CaptureDestination } from '../../../offline/DraftStore';
-import { albumSnapOperation } from '../../../offline/operations/albumSnapOperation';
-import { messageOperation } from '../../../offline/operations/messageOperation';
+import { enqueueAlbumSnap } from '../../../offline/operations/albumSnapOperation';
 import type { LocalPhoto } from '../../../offline/pendingOperation';
+import { useEnqueueMessage } from '../../messages/hooks/useEnqueueMessage';
 import { useCloseCaptureFlow, useFinishDraft } from './useFinishDraft';
 
 /** Passes a developed photo to its destination, or to the Compose screen when it has none. */
 export function useSubmitPhoto(destination: CaptureDestination | undefined) {
   const { queue } = useAccount();
   const navigation = useRootNavigation();
+  const { mutateAsync: enqueueMessage } = useEnqueueMessage();
   const closeCaptureFlow = useCloseCaptureFlow();
   const finishDraft = useFinishDraft();
 
@@ -24,20 +25,10 @@ export function useSubmitPhoto(destination: CaptureDestination | undefined) {
           // The workout's screen reads the draft, and finishes it when it posts.
           return closeCaptureFlow();
         case 'album':
-          await queue.enqueueOperation(albumSnapOperation, {
-            payload: { albumId: destination.albumId },
-            photo,
-          });
+          await enqueueAlbumSnap(queue, destination.albumId, photo);
           return finishDraft(photo.snapId);
         case 'chat':
-          await queue.enqueueOperation(messageOperation, {
-            payload: {
-              chatId: destination.chatId,
-              kind: 'snap',
-              body: { snapId: photo.snapId },
-            },
-            photo,
-          });
+          await enqueueMessage({ chatId: destination.chatId, photo });
           return finishDraft(photo.snapId);
       }
     },
