@@ -13,7 +13,7 @@ import type { Draft } from '../../../offline/DraftStore';
 import { filterDraftPhoto } from '../lib/filterDraftPhoto';
 
 const ANIMATION_DURATION_MS = 4000;
-const COUNTDOWN_INTERVAL_MS = 200;
+const SECOND_MS = 1000;
 
 /** Filters the draft's photo while the 4 s animation runs. A photo that is already filtered shows at once. */
 export function useDevelopment(draft: Draft) {
@@ -54,8 +54,9 @@ export function useDevelopment(draft: Draft) {
 /** progress goes from 0 to 1 on the UI thread, so it keeps moving while the filter blocks the JS thread. */
 function useCountdown(durationMs: number) {
   const progress = useSharedValue(durationMs === 0 ? 1 : 0);
-  const [endTime] = useState(() => Date.now() + durationMs);
-  const [remainingSeconds, setRemainingSeconds] = useState(durationMs / 1000);
+  const [remainingSeconds, setRemainingSeconds] = useState(
+    durationMs / SECOND_MS,
+  );
   const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
@@ -71,11 +72,8 @@ function useCountdown(durationMs: number) {
       }),
     );
     const timer = setInterval(
-      () =>
-        setRemainingSeconds(
-          Math.max(0, Math.ceil((endTime - Date.now()) / 1000)),
-        ),
-      COUNTDOWN_INTERVAL_MS,
+      () => setRemainingSeconds(seconds => Math.max(0, seconds - 1)),
+      SECOND_MS,
     );
     return () => clearInterval(timer);
   }, [durationMs, endTime, isRunning, progress]);
