@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import moment from 'moment';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { InstantMessage } from '../../../api/instants';
@@ -13,6 +12,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
+import { formatMessageTime } from '../../messages/lib/messageTime';
 import { getInstantStatus, INSTANT_STATUSES } from '../lib/instantStatus';
 import { createAttemptQuery } from '../lib/openingAttempts';
 
@@ -38,7 +38,7 @@ export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
   const { icon, title: statusTitle } = INSTANT_STATUSES[status];
   const title = isUnviewed && isLocked ? 'View it later' : statusTitle;
   const subtitle = isUnviewed ? 'Instant · opens once' : 'Instant';
-  const time = moment(message.createdAt).format('HH:mm');
+  const time = formatMessageTime(message.createdAt);
 
   function openViewer() {
     Keyboard.dismiss();

@@ -1,0 +1,49 @@
+import {
+  INSTANT_LIFETIME_DAYS,
+  INSTANT_VIEWING_SECONDS,
+} from '@sameroll/contracts/instants';
+import { StyleSheet, View } from 'react-native';
+
+import { PrintFrame } from '../../../components/PrintFrame';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { ThemedText } from '../../../components/ThemedText';
+import type { LocalPhoto } from '../../../offline/pendingOperation';
+import { SPACING } from '../../../theme/metrics';
+import { LocalImage } from '../../media/components/LocalImage';
+import { getDisplayAspectRatio } from '../../media/lib/aspectRatio';
+
+export function InstantSummary({ photo }: { photo: LocalPhoto }) {
+  return (
+    <SurfaceCard style={styles.card}>
+      <PrintFrame
+        accessible
+        role="img"
+        aria-label="Your developed photo"
+        style={styles.print}
+      >
+        <LocalImage
+          path={photo.path}
+          style={{ aspectRatio: getDisplayAspectRatio(photo) }}
+        />
+      </PrintFrame>
+      <View style={styles.texts}>
+        <ThemedText variant="title">One friend, one look</ThemedText>
+        <ThemedText variant="caption" color="textSecondary">
+          They get {INSTANT_VIEWING_SECONDS} seconds, and{' '}
+          {INSTANT_LIFETIME_DAYS} days to open it. You don't keep a copy.
+        </ThemedText>
+      </View>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+  },
+  print: { width: '36%', transform: [{ rotate: '-2deg' }] },
+  texts: { flex: 1, gap: SPACING.xs },
+});

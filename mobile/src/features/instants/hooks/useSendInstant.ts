@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { applyMessage } from '../../../api/chatCache';
+import { type InstantMessage, sendInstant } from '../../../api/instants';
+import { uploadJpeg } from '../../../api/media';
+import { hasErrorCode } from '../../../api/RequestError';
+import { useShowToast } from '../../../components/ToastProvider';
+import { useAccount } from '../../../context/AccountContext';
+import { useDevice } from '../../../context/DeviceContext';
+import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import type { LocalPhoto } from '../../../offline/pendingOperation';
+import { useFinishDraft } from '../../camera/hooks/useFinishDraft';
+
+/** Sends photo to the recipientId given to mutate, then deletes its draft and opens the DM. */
+export function useSendInstant(photo: LocalPhoto) {
+  const account = useAccount();
+  const { fileStore } = useDevice();
+  const navigation = useRootNavigation();
+  const finishDraft = useFinishDraft();
+  const showToast = useShowToast();
+  const uploadedMediaKey = useRef<string>(null);
+
+  async function uploadPhoto(): Promise<string> {
+    const base64 = await fileStore.readBase64(photo.path);
+    const { mediaKey } = await uploadJpeg(account.http, base64, 'instant');
+    uploadedMediaKey.current = mediaKey;
+    return mediaKey;
+  }
+
+  async function sendPhoto(recipientId: string): Promise<InstantMessage> {
+    // snapId is fixed at capture, so no retry, restart or change of recipient makes a second Instant.
+    const sendUpload = (mediaKey: string) =>
+      sendInstant(account.http, { id: photo.snapId, recipientId, mediaKey });
+    try {
+      return await sendUpload(
+        uploadedMediaKey.current ?? (await uploadPhoto()),
+      );
+    } catch (error) {
+      if (!hasErrorCode(error, 'media_not_found')) {
+        throw error;
+      }
+      return sendUpload(await uploadPhoto());
+    }
+  }
+
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: sendPhoto,
+    onSuccess(message, recipientId) {
+      // The user can have left the screen, or discarded the photo, during the upload.
+      const isScreenOpen = navigation.isFocused();
+      applyMessage(account, message);
+      if (account.draftStore.findDraft(photo.snapId)) {
+        finishDraft(photo.snapId);
+      }
+      if (isScreenOpen) {
+        navigation.navigate(
+          'Thread',
+          { chatId: message.chatId },
+          { pop: true },
+        );
+      }
+      if (message.body.recipientId !== recipientId) {
+        showToast(
+          'This Instant had already gone to the friend you picked first.',
+        );
+      } else if (!isScreenOpen) {
+        showToast('Instant sent');
+      }
+    },
+    onError() {
+      if (!navigation.isFocused()) {
+        showToast("Couldn't send your Instant");
+      }
+    },
+  });
+}

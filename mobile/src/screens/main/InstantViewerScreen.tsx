@@ -1,0 +1,81 @@
+import { StackActions } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FocusedStatusBar } from '../../components/ScreenFrame';
+import { TitleBar } from '../../components/TitleBar';
+import { UserAvatar } from '../../components/UserAvatar';
+import { useIsForeground } from '../../context/DeviceContext';
+import { InstantPhoto } from '../../features/instants/components/InstantPhoto';
+import { OpeningStatus } from '../../features/instants/components/OpeningStatus';
+import { useInstantImage } from '../../features/instants/hooks/useInstantImage';
+import { useScreenshotReport } from '../../features/instants/hooks/useScreenshotReport';
+import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+import { ThemeScope } from '../../theme/ThemeScope';
+import { getFirstName } from '../../utils/formatNames';
+
+export function InstantViewerScreen({
+  navigation,
+  route,
+}: ScreenProps<'InstantViewer'>) {
+  const { instantId, sender } = route.params;
+  const insets = useSafeAreaInsets();
+  const isForeground = useIsForeground();
+  const { image, error, retryDownload } = useInstantImage(instantId);
+  const isScreenshotted = useScreenshotReport(instantId, image !== undefined);
+
+  // With a target, pop removes this route rather than the top one, so a second call does nothing.
+  const closeViewer = useCallback(
+    () =>
+      navigation.dispatch({
+        ...StackActions.pop(),
+        target: navigation.getState().key,
+      }),
+    [navigation],
+  );
+
+  useEffect(() => {
+    if (!isForeground) {
+      closeViewer();
+    }
+  }, [closeViewer, isForeground]);
+
+  return (
+    <ThemeScope isAlwaysDark>
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <FocusedStatusBar />
+        <TitleBar
+          variant="compact"
+          dismissButton="close"
+          leading={<UserAvatar user={sender} />}
+          title={sender.displayName}
+          subtitle="Instant · opens once"
+        />
+        {image ? (
+          <InstantPhoto
+            image={image}
+            senderName={getFirstName(sender)}
+            isScreenshotted={isScreenshotted}
+            onClose={closeViewer}
+          />
+        ) : (
+          <OpeningStatus
+            error={error}
+            onRetry={retryDownload}
+            onClose={closeViewer}
+          />
+        )}
+      </View>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: 'black' },
+});
