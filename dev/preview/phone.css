@@ -71,3 +71,8 @@ body > [style*='safe-area-inset'] {
     600 16px system-ui,
     sans-serif;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
