@@ -70,7 +70,7 @@ test('starts a range when the zone changed before the last send ahead of the mis
 test.each([
   ['a 25-hour day', 'America/New_York', '2027-11-06', '2027-11-08T05:00Z'],
   ['a 23-hour day', 'America/New_York', '2027-03-13', '2027-03-15T04:00Z'],
-  ['a skipped midnight', 'America/Havana', '2027-03-12', '2027-03-14T05:00Z'],
+  ['a skipped midnight', 'America/Havana', '2026-03-06', '2026-03-08T05:00Z'],
   ['a 45-minute offset', 'Asia/Kathmandu', '2027-05-01', '2027-05-02T18:15Z'],
 ])(
   'sets the deadline at the end of the next local date for %s',
