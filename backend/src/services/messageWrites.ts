@@ -11,6 +11,7 @@ import type { Dependencies } from './dependencies';
 import { appendMessage, eraseMessage } from './messageLog';
 import { buildMessage } from './messageReads';
 import { requireOwnSnap } from './snaps';
+import { recordStreakActivity } from './streaks';
 
 /** What a stored message must match for a request to count as its repeat. */
 interface MessageIdentity {
@@ -71,8 +72,11 @@ export function sendMessage(
     if (input.kind === 'snap') {
       await requireOwnSnap(transaction, senderId, input.body.snapId);
     }
-    await lockWritableChat(transaction, senderId, chatId);
+    const { peerId } = await lockWritableChat(transaction, senderId, chatId);
     const createdAt = dependencies.clock.getCurrentTime();
+    if (peerId) {
+      await recordStreakActivity(transaction, senderId, peerId, createdAt);
+    }
     return appendMessage(transaction, {
       ...identity,
       ...input.body,

@@ -12,7 +12,12 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
 import { formatPreviewTime } from '../../messages/lib/messageTime';
-import { getChatTitle } from '../lib/chatNames';
+import {
+  formatStreak,
+  StreakBadge,
+} from '../../streaks/components/StreakBadge';
+import { useChatStreakCount } from '../hooks/useChatStreakCount';
+import { findPeer, getChatTitle } from '../lib/chatNames';
 import { getChatPreview, getPendingPreview } from '../lib/chatPreview';
 import type { ChatRow } from '../lib/chatRows';
 import { ChatAvatar } from './ChatAvatar';
@@ -26,6 +31,8 @@ export const ChatListItem = memo(function ChatListItem({
   const { userId } = useAccount();
   const { isUnread, isMuted, lastMessage } = chat;
   const title = getChatTitle(chat, userId);
+  const peer = findPeer(chat, userId);
+  const streakCount = useChatStreakCount(chat);
   const time = lastMessage && formatPreviewTime(lastMessage.createdAt);
   const preview = pendingMessage
     ? getPendingPreview(pendingMessage)
@@ -35,6 +42,7 @@ export const ChatListItem = memo(function ChatListItem({
     isUnread && 'unread',
     preview.text,
     time,
+    streakCount > 0 && formatStreak(streakCount),
     isMuted && 'muted',
   ];
 
@@ -56,6 +64,7 @@ export const ChatListItem = memo(function ChatListItem({
             >
               {title}
             </ThemedText>
+            {peer && <StreakBadge friendId={peer.id} variant="inline" />}
             {isMuted && (
               <Icon glyph={BellOff} color="textSecondary" size={14} />
             )}

@@ -7,6 +7,8 @@ import { TitleBar } from '../../../components/TitleBar';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
+import { StreakBadge } from '../../streaks/components/StreakBadge';
+import { useChatStreakCount } from '../hooks/useChatStreakCount';
 import { useDirectChatMenu } from '../hooks/useDirectChatMenu';
 import { findPeer, formatMemberNames, getChatTitle } from '../lib/chatNames';
 import { ChatAvatar } from './ChatAvatar';
@@ -38,6 +40,7 @@ function GroupDetailsButton({ chatId }: { chatId: string }) {
 export function ThreadTitleBar({ chat }: { chat: Chat }) {
   const { userId } = useAccount();
   const peer = findPeer(chat, userId);
+  const hasStreak = useChatStreakCount(chat) > 0;
   const description = peer
     ? `@${peer.username}`
     : formatMemberNames(chat, userId);
@@ -47,7 +50,13 @@ export function ThreadTitleBar({ chat }: { chat: Chat }) {
       variant="compact"
       dismissButton="back"
       title={getChatTitle(chat, userId)}
-      subtitle={description}
+      subtitle={
+        peer && hasStreak ? (
+          <StreakBadge friendId={peer.id} variant="caption" />
+        ) : (
+          description
+        )
+      }
       leading={<ChatAvatar chat={chat} size={44} />}
       trailing={
         peer ? (

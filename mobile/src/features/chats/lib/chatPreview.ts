@@ -5,6 +5,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 
 import type { IconGlyph } from '../../../components/Icon';
 import { getFirstName } from '../../../utils/formatNames';
+import { getInstantPreview } from '../../instants/lib/instantStatus';
 import type { PendingMessage } from '../../messages/lib/threadRows';
 
 interface ChatPreview {
@@ -42,7 +43,7 @@ export function getChatPreview(chat: Chat, viewerId: string): ChatPreview {
         text: hasSenderName ? `${senderName} sent a snap` : 'Sent a snap',
       };
     case 'instant':
-      return { text: 'Instant' };
+      return getInstantPreview(message, viewerId);
     case 'poll':
       return { text: 'Poll' };
     case 'game':

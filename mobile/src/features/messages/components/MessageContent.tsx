@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
 import { getFirstName } from '../../../utils/formatNames';
+import { InstantBubble } from '../../instants/components/InstantBubble';
 import { formatMessageTime } from '../lib/messageTime';
 import { SnapPrint } from './SnapPrint';
 import { TextBubble } from './TextBubble';
@@ -51,7 +52,7 @@ export function MessageContent({
         </PressableArea>
       );
     case 'instant':
-      return <ThemedText>Instant</ThemedText>;
+      return <InstantBubble message={message} onLongPress={onOpenMenu} />;
     case 'poll':
       return (
         <Pressable accessible={false} onLongPress={onOpenMenu}>
