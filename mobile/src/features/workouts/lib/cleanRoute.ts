@@ -17,10 +17,11 @@ import { splitAtGaps } from './splitAtGaps';
 const SPIKE = { minDistanceM: 30, minStepCount: 5, maxPointCount: 5 };
 const GAP = { minDistanceM: 250, minStepCount: 15 };
 const DUPLICATE_MAX_DISTANCE_M = 0.2;
+const MAIN_SEGMENT_MIN_LENGTH_M = 300;
 
 export interface CleanedRoute {
   points: RoutePoint[];
-  /** The start and the end, both as recorded and after cleaning. */
+  /** Every position that can be the true start or end. */
   endpoints: Coordinate[];
 }
 
@@ -108,8 +109,19 @@ function roundToDecimals(value: number, decimalCount: number): number {
   return Math.round(value * 10 ** decimalCount) / 10 ** decimalCount;
 }
 
-function getEndpoints(points: Coordinate[]): Coordinate[] {
-  return [...points.slice(0, 1), ...points.slice(-1)];
+/** A recording can begin or end with fixes far from the user, so each reading of it contributes its two ends. */
+function listEndpoints(
+  recordedPoints: Coordinate[],
+  segments: Coordinate[][],
+): Coordinate[] {
+  const mainSegments = segments.filter(
+    segment =>
+      (measureCumulativeDistancesM(segment).at(-1) ?? 0) >
+      MAIN_SEGMENT_MIN_LENGTH_M,
+  );
+  return [recordedPoints, segments.flat(), mainSegments.flat()].flatMap(
+    points => [...points.slice(0, 1), ...points.slice(-1)],
+  );
 }
 
 /** Returns at most ROUTE_MAX_POINT_COUNT drawable points, or null when the recording has fewer than two. */
@@ -148,6 +160,6 @@ export function cleanRoute(
   }));
   return {
     points: downsampleRoute(points, ROUTE_MAX_POINT_COUNT),
-    endpoints: [...getEndpoints(validPoints), ...getEndpoints(points)],
+    endpoints: listEndpoints(validPoints, segments),
   };
 }
