@@ -1,3 +1,4 @@
+import { homedir } from 'node:os';
 import path from 'node:path';
 
 import closeWithGrace from 'close-with-grace';
@@ -38,9 +39,10 @@ try {
   );
   const backend = await startDevBackend({
     databaseUrl,
+    // Outside the clone, because the database that refers to these files outlives it too.
     mediaDirectory: path.join(
-      import.meta.dirname,
-      '.data/media',
+      homedir(),
+      '.sameroll/dev-media',
       new URL(databaseUrl).pathname,
     ),
     host: process.env.HOST,

@@ -35,6 +35,8 @@ const SEED_STEPS = [
 ];
 
 const ACCOUNT_AGE_DAYS = 60;
+// A table that exists only while seeding, so that an interrupted seed is redone.
+const INCOMPLETE_SEED_MARKER = 'incomplete_seed';
 
 async function createSeedUsers(
   backend: InjectableBackend,
@@ -59,9 +61,13 @@ async function createSeedUsers(
 export async function seedDatabase(
   dependencies: Dependencies,
 ): Promise<boolean> {
-  if (await dependencies.db('accounts').first('id')) {
+  const { db } = dependencies;
+  if (await db.schema.hasTable(INCOMPLETE_SEED_MARKER)) {
+    await db.raw('truncate accounts, chats cascade');
+  } else if (await db('accounts').first('id')) {
     return false;
   }
+  await db.raw('create table if not exists ?? ()', [INCOMPLETE_SEED_MARKER]);
   const photos = await createSeedPhotos();
   const clock = new FakeClock();
   const config = { ...dependencies.config, LOG_LEVEL: 'error' as const };
@@ -84,5 +90,6 @@ export async function seedDatabase(
   } finally {
     await backend.server.close();
   }
+  await db.schema.dropTable(INCOMPLETE_SEED_MARKER);
   return true;
 }

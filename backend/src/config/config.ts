@@ -26,7 +26,9 @@ export function loadConfig(
   const variables = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
-  const result = configSchema.safeParse(Object.fromEntries(variables));
+  const result = configSchema.safeParse(Object.fromEntries(variables), {
+    error: issue => (issue.input === undefined ? 'is not set' : undefined),
+  });
   if (!result.success) {
     const problems = result.error.issues.map(
       issue => `${issue.path.join('.')}: ${issue.message}`,
