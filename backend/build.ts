@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 import packageJson from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/operator.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -6,11 +6,7 @@ import {
 import { createPageSchema, pageQuerySchema } from '@sameroll/contracts/common';
 import { postParamsSchema } from '@sameroll/contracts/posts';
 
-import {
-  createComment,
-  deleteComment,
-  listComments,
-} from '../services/comments';
+import { addComment, deleteComment, listComments } from '../services/comments';
 import { NO_CONTENT_RESPONSE, type RoutePlugin } from './routePlugin';
 
 export const registerCommentRoutes: RoutePlugin = async (
@@ -43,12 +39,7 @@ export const registerCommentRoutes: RoutePlugin = async (
       reply
         .code(201)
         .send(
-          await createComment(
-            dependencies,
-            session.userId,
-            params.postId,
-            body,
-          ),
+          await addComment(dependencies, session.userId, params.postId, body),
         ),
   );
 

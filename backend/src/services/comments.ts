@@ -5,11 +5,13 @@ import {
 } from '@sameroll/contracts/comments';
 import type { Page } from '@sameroll/contracts/common';
 
+import type { Transaction } from '../db/database';
 import {
   findComment,
   findPostComments,
   insertComment,
   markCommentDeleted,
+  type StoredComment,
 } from '../repository/comments';
 import { buildPage, decodeCursor } from '../utils/pagination';
 import {
@@ -43,7 +45,7 @@ export async function listComments(
   }));
 }
 
-export function createComment(
+export function addComment(
   { db, clock }: Dependencies,
   userId: string,
   postId: string,
@@ -84,6 +86,18 @@ export function createComment(
   });
 }
 
+/** Checks no access. */
+export async function eraseComment(
+  transaction: Transaction,
+  comment: StoredComment,
+  deletedAt: Date,
+): Promise<void> {
+  if (!comment.deletedAt) {
+    await markCommentDeleted(transaction, comment.id, deletedAt);
+    await publishReactionsChanged(transaction, comment.userId, comment.postId);
+  }
+}
+
 /** userId must be the commenter or the post's author. */
 export function deleteComment(
   { db, clock }: Dependencies,
@@ -99,9 +113,6 @@ export function deleteComment(
     ) {
       throw createNotFoundError('comment', commentId);
     }
-    if (!comment.deletedAt) {
-      await markCommentDeleted(transaction, commentId, clock.getCurrentTime());
-      await publishReactionsChanged(transaction, comment.userId, postId);
-    }
+    await eraseComment(transaction, comment, clock.getCurrentTime());
   });
 }

@@ -7,6 +7,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { StatusMessage } from '../../components/StatusMessage';
 import { TitleBar } from '../../components/TitleBar';
+import { ActivityButton } from '../../features/activity/components/ActivityButton';
 import { useHasIncomingRequests } from '../../features/friends/hooks/useFriendRequests';
 import { useFriends } from '../../features/friends/hooks/useFriends';
 import { EmptyFeedMessage } from '../../features/posts/components/EmptyFeedMessage';
@@ -31,12 +32,15 @@ export function FeedScreen() {
           title="Feed"
           leading={<AppMark size={32} color={colors.primary} />}
           trailing={
-            <RoundButton
-              icon={Users}
-              label={hasRequests ? 'Friends, new requests' : 'Friends'}
-              hasIndicator={hasRequests}
-              onPress={() => navigation.navigate('Friends')}
-            />
+            <>
+              <RoundButton
+                icon={Users}
+                label={hasRequests ? 'Friends, new requests' : 'Friends'}
+                hasIndicator={hasRequests}
+                onPress={() => navigation.navigate('Friends')}
+              />
+              <ActivityButton />
+            </>
           }
         />
       }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import {
   COMMENT_MAX_LENGTH,
   createCommentSchema,
@@ -11,9 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { InlineError } from '../../../components/InlineError';
 import { RoundButton } from '../../../components/RoundButton';
-import { useSheets } from '../../../components/SheetProvider';
 import { ThemedInput } from '../../../components/ThemedInput';
-import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 import { CONTROL_HEIGHT, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
@@ -28,8 +26,6 @@ interface CommentComposerProps {
 
 export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
   const styles = useStyles(buildStyles);
-  const navigation = useRootNavigation();
-  const { showConfirmation } = useSheets();
   const enqueueing = useEnqueueComment(postId);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -40,15 +36,7 @@ export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
   const isInvalid =
     length > COMMENT_MAX_LENGTH || (length > 0 && fieldState.invalid);
 
-  usePreventRemove(length > 0, ({ data }) =>
-    showConfirmation({
-      title: 'Discard your comment?',
-      description: "It hasn't been sent.",
-      confirmTitle: 'Discard',
-      cancelTitle: 'Keep writing',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
+  useDiscardConfirmation(length > 0, 'Discard your comment?');
 
   const submitForm = handleSubmit(({ body }) => {
     // Clearing first makes a second press harmless.

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import { hashPhoneNumber } from '@sameroll/contracts/phone';
+
+import { addTestSnap, createTestAlbum } from './testAlbums';
+import type { InjectableBackend } from './testBackend';
+import {
+  createTestGroup,
+  openDirectChat,
+  sendSnap,
+  sendText,
+} from './testChats';
+import { requireSuccess } from './testClient';
+import { uploadTestImage } from './testMedia';
+import { createTestFamily, reportUsage } from './testParents';
+import { createTestPost } from './testPosts';
+import { createTestBoost, createTestComment } from './testReactions';
+import { createTestReport } from './testReports';
+import { createTestFriend, createTestUser, type TestUser } from './testUser';
+import { createTestWorkoutPost } from './testWorkouts';
+
+/** Does everything that one friend can do to another. Each text is the actor's username. */
+async function interactWithFriend(actor: TestUser, friend: TestUser) {
+  const text = actor.profile.username;
+  await requireSuccess(actor.put(`/best-friends/${friend.id}`));
+  await createTestWorkoutPost(actor);
+  const post = await createTestPost(actor, {
+    caption: text,
+    visibility: 'custom',
+    audienceIds: [friend.id],
+  });
+  await createTestBoost(friend, post.id);
+  await createTestComment(friend, post.id, friend.profile.username);
+  await createTestReport(friend, 'post', post.id);
+
+  const album = await createTestAlbum(actor, [friend]);
+  const snap = await addTestSnap(actor, album.id);
+  const group = await createTestGroup(actor, [friend]);
+  for (const chat of [await openDirectChat(actor, friend), group]) {
+    await sendText(actor, chat.id, text);
+    await sendSnap(actor, chat.id, snap.id);
+  }
+  const { mediaKey } = await uploadTestImage(actor, { purpose: 'instant' });
+  await requireSuccess(
+    actor.post('/instants', {
+      id: randomUUID(),
+      recipientId: friend.id,
+      mediaKey,
+    }),
+  );
+}
+
+/** A teen who has used every feature, and a friend who has done the same in return. */
+export async function createActiveUser(backend: InjectableBackend) {
+  const { teen: user } = await createTestFamily(backend);
+  const friend = await createTestFriend(backend, user);
+  await interactWithFriend(user, friend);
+  await interactWithFriend(friend, user);
+
+  const { inviteCode } = (await createTestUser(backend)).profile;
+  await requireSuccess(user.post('/friend-requests', { inviteCode }));
+  const blockedUser = await createTestUser(backend);
+  await requireSuccess(user.put(`/blocks/${blockedUser.id}`));
+  await requireSuccess(
+    user.post('/contacts/matches', {
+      phoneHashes: [hashPhoneNumber('+12025550199')],
+    }),
+  );
+  await reportUsage(backend, user, 5);
+  await uploadTestImage(user);
+  return { user, friend };
+}
