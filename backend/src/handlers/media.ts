@@ -7,6 +7,8 @@ import {
 } from '@sameroll/contracts/media';
 import { z } from 'zod';
 
+import { assertFeatureEnabled } from '../services/featureAccess';
+import { assertMediaUnlocked } from '../services/lockAccess';
 import { readMedia, uploadMedia } from '../services/media';
 import type { RoutePlugin } from './routePlugin';
 
@@ -36,18 +38,32 @@ export const registerMediaRoutes: RoutePlugin = async (
         response: { 201: uploadResultSchema },
       },
     },
-    async ({ session, body, query }, reply) =>
-      reply
+    async ({ session, body, query }, reply) => {
+      if (session.hasParentLink && query.purpose === 'instant') {
+        await assertFeatureEnabled(dependencies.db, session.userId, 'instants');
+      }
+      return reply
         .code(201)
         .send(
           await uploadMedia(dependencies, session.userId, body, query.purpose),
-        ),
+        );
+    },
   );
 
   server.get(
     '/media/:mediaKey',
-    { schema: { params: mediaParamsSchema, querystring: mediaQuerySchema } },
+    {
+      config: { isAllowedWhenLocked: true },
+      schema: { params: mediaParamsSchema, querystring: mediaQuerySchema },
+    },
     async ({ session, params, query }, reply) => {
+      if (session.hasParentLink) {
+        await assertMediaUnlocked(
+          dependencies,
+          session.userId,
+          params.mediaKey,
+        );
+      }
       const bytes = await readMedia(
         dependencies,
         session.userId,

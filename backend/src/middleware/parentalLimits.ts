@@ -3,8 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Dependencies } from '../services/dependencies';
 import { createFeatureDisabledError } from '../services/featureAccess';
-import { getActiveRestrictions } from '../services/lockAccess';
-import { ServiceError } from '../utils/serviceError';
+import { createLockError, getActiveRestrictions } from '../services/lockAccess';
 
 /** Applies each route's `feature` and `isAllowedWhenLocked`. It runs no query for a user without a parent. */
 export function registerParentalLimits(
@@ -28,11 +27,7 @@ export function registerParentalLimits(
       throw createFeatureDisabledError(feature);
     }
     if (lock && !isAllowedWhenLocked) {
-      throw new ServiceError(
-        lock.reason,
-        `a parental limit locks this route until ${lock.unlockAt}`,
-        { unlockAt: lock.unlockAt },
-      );
+      throw createLockError(lock);
     }
   });
 }

@@ -1,7 +1,9 @@
 import type { Feature } from '@sameroll/contracts/limits';
 import { calculateLock, type Lock } from '@sameroll/contracts/lock';
 
+import { isMediaInChat } from '../repository/chatMedia';
 import { findLimits } from '../repository/parentLinks';
+import { ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
 import { buildLockSchedule, getFirstEpochMinute } from './lockSchedule';
 
@@ -35,4 +37,24 @@ export async function isUserLocked(
   userId: string,
 ): Promise<boolean> {
   return (await getActiveRestrictions(dependencies, userId)).lock !== null;
+}
+
+export function createLockError({ reason, unlockAt }: Lock): ServiceError {
+  return new ServiceError(
+    reason,
+    `a parental limit refuses this request until ${unlockAt}`,
+    { unlockAt },
+  );
+}
+
+/** A locked teen can load only the images in their chats. */
+export async function assertMediaUnlocked(
+  dependencies: Dependencies,
+  userId: string,
+  mediaKey: string,
+): Promise<void> {
+  const { lock } = await getActiveRestrictions(dependencies, userId);
+  if (lock && !(await isMediaInChat(dependencies.db, userId, mediaKey))) {
+    throw createLockError(lock);
+  }
 }
