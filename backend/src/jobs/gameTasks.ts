@@ -1,3 +1,6 @@
-import type { Task } from './task';
+import { revealOverdueGames } from '../services/guessGames';
+import { defineScheduledTask, type Task } from './task';
 
-export const gameTasks: Task[] = [];
+export const gameTasks: Task[] = [
+  defineScheduledTask('revealOverdueGames', '* * * * *', revealOverdueGames),
+];
