@@ -86,6 +86,9 @@ export async function markChatRead(
   await requireMembership(db, userId, chatId);
   const marker = await advanceReadMarker(db, chatId, userId, sequenceNumber);
   if (marker !== undefined) {
-    await publishChatChanged(db, [userId], chatId);
+    await publishEvent(db, [userId], {
+      type: 'chat.read',
+      payload: { chatId, sequenceNumber: marker },
+    });
   }
 }

@@ -3,6 +3,7 @@ import type { Message } from '@sameroll/contracts/messages';
 import type { QueryClient } from '@tanstack/react-query';
 
 import { CHATS_QUERY_KEY } from './chats';
+import { reloadQueries } from './reloadQueries';
 import { updateThread } from './threadCache';
 import { mergeMessages } from './threadState';
 
@@ -12,10 +13,8 @@ interface CacheOwner {
 
 const CHATS_FILTER = { queryKey: CHATS_QUERY_KEY };
 
-export async function reloadChats({ queryClient }: CacheOwner): Promise<void> {
-  // A request that is already running may predate the change.
-  await queryClient.cancelQueries(CHATS_FILTER);
-  await queryClient.invalidateQueries(CHATS_FILTER);
+export function reloadChats({ queryClient }: CacheOwner): Promise<void> {
+  return reloadQueries(queryClient, CHATS_FILTER);
 }
 
 /** update returns null when only the server can tell the outcome. */
@@ -25,11 +24,14 @@ function updateChats(
 ): void {
   const state = owner.queryClient.getQueryState<Chat[]>(CHATS_QUERY_KEY);
   const chats = state?.data && update(state.data);
-  if (chats) {
-    owner.queryClient.setQueryData(CHATS_QUERY_KEY, chats);
-  }
-  if (!chats || state.isInvalidated || state.fetchStatus === 'fetching') {
+  if (!chats) {
     void reloadChats(owner);
+    return;
+  }
+  owner.queryClient.setQueryData(CHATS_QUERY_KEY, chats);
+  if (state.isInvalidated || state.fetchStatus === 'fetching') {
+    // Restarts a running request, whose response could predate the update and undo it.
+    void owner.queryClient.invalidateQueries(CHATS_FILTER);
   }
 }
 

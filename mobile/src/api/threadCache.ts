@@ -70,6 +70,7 @@ export function updateThread(
   const queryKey = getThreadQueryKey(chatId);
   const query = queryClient.getQueryCache().find({ queryKey });
   if (query) {
+    const hasFailed = query.state.status === 'error';
     const thread = update(readThread(queryClient, chatId));
     queryClient.setQueryData(
       queryKey,
@@ -77,6 +78,10 @@ export function updateThread(
         ? thread
         : trimThread(thread, CLOSED_THREAD_MAX_MESSAGE_COUNT),
     );
+    if (hasFailed) {
+      // Setting data clears the error, but the messages of the failed request are still missing.
+      void queryClient.invalidateQueries({ queryKey });
+    }
   }
 }
 

@@ -2,12 +2,14 @@ import type { Chat } from '@sameroll/contracts/chats';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo } from 'react';
 
+import { PillButton } from '../../../components/PillButton';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { useAccount } from '../../../context/AccountContext';
 import { messageOperation } from '../../../offline/operations/messageOperation';
 import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
+import { useIncomingAnnouncement } from '../hooks/useIncomingAnnouncement';
 import { useReadMarker } from '../hooks/useReadMarker';
 import type { Thread } from '../hooks/useThread';
 import { buildThreadRows } from '../lib/threadRows';
@@ -21,6 +23,7 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
   const { messages, query } = thread;
   const isInGroup = chat.kind === 'group';
   useReadMarker(chat, messages?.at(-1)?.sequenceNumber);
+  useIncomingAnnouncement(chat);
 
   const rows = useMemo(
     () =>
@@ -55,5 +58,17 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
       </ScrollBody>
     );
   }
-  return <MessageList rows={rows} thread={thread} isInGroup={isInGroup} />;
+  return (
+    <>
+      {query.isError && (
+        <PillButton
+          title="Couldn't update – tap to retry"
+          variant="plain"
+          isCompact
+          onPress={() => query.refetch()}
+        />
+      )}
+      <MessageList rows={rows} thread={thread} isInGroup={isInGroup} />
+    </>
+  );
 }

@@ -29,7 +29,7 @@ export function ThreadFooter({ chat }: { chat: Chat }) {
   return (
     <ThreadComposer
       chatId={chat.id}
-      placeholder={peer ? `Message ${getFirstName(peer)}` : 'Message'}
+      label={peer ? `Message ${getFirstName(peer)}` : 'Message'}
     >
       <SendSnapButton chat={chat} />
     </ThreadComposer>
