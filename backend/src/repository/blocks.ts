@@ -32,12 +32,14 @@ export async function insertBlock(
     .ignore();
 }
 
+/** Returns false when there was no such block. */
 export async function deleteBlock(
   db: Database,
   blockerId: string,
   blockedId: string,
-): Promise<void> {
-  await db('blocks')
+): Promise<boolean> {
+  const rowCount = await db('blocks')
     .where({ blocker_id: blockerId, blocked_id: blockedId })
     .delete();
+  return rowCount > 0;
 }

@@ -17,6 +17,7 @@ import {
   endFriendship,
   publishFriendsChanged,
 } from './friendships';
+import { endGamesBetween, revisePollsAndGamesBetween } from './participation';
 
 export async function listBlockedUsers(
   { db }: Dependencies,
@@ -40,6 +41,7 @@ export async function blockUser(
     await deleteFriendRequest(transaction, userId, blockedId);
     await deleteFriendRequest(transaction, blockedId, userId);
     await endFriendship(transaction, userId, blockedId);
+    await endGamesBetween(transaction, userId, blockedId);
     await publishFriendsChanged(transaction, [userId, blockedId]);
   });
 }
@@ -49,6 +51,11 @@ export async function unblockUser(
   userId: string,
   blockedId: string,
 ): Promise<void> {
-  await deleteBlock(db, userId, blockedId);
-  await publishFriendsChanged(db, [userId]);
+  await db.transaction(async transaction => {
+    await lockUserPair(transaction, userId, blockedId);
+    if (await deleteBlock(transaction, userId, blockedId)) {
+      await revisePollsAndGamesBetween(transaction, userId, blockedId);
+    }
+    await publishFriendsChanged(transaction, [userId]);
+  });
 }

@@ -3,7 +3,6 @@ import type { Friend } from '@sameroll/contracts/friends';
 
 import type { Database, Transaction } from '../db/database';
 import { publishEvent } from '../realtime/publishEvent';
-import { lockDirectChatRow } from '../repository/chatWrites';
 import {
   deleteFriendship,
   filterFriendIds,
@@ -11,10 +10,12 @@ import {
   lockUserPair,
   updateBestFriend,
 } from '../repository/friendships';
+import { lockSharedChats } from '../repository/participation';
 import { buildSinglePage } from '../utils/pagination';
 import { ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
 import { expireInstantsBetween } from './instantExpiry';
+import { cancelGuessGamesBetween } from './participation';
 import { endStreak } from './streaks';
 
 function createNotFriendsError(otherId: string): ServiceError {
@@ -76,11 +77,12 @@ export async function endFriendship(
   userId: string,
   otherId: string,
 ): Promise<void> {
-  // Orders the end of the friendship against messages that are being sent.
-  await lockDirectChatRow(transaction, userId, otherId);
+  // Orders the end of the friendship against messages and moves that are being sent.
+  await lockSharedChats(transaction, userId, otherId);
   if (await deleteFriendship(transaction, userId, otherId)) {
     await expireInstantsBetween(transaction, userId, otherId);
     await endStreak(transaction, userId, otherId);
+    await cancelGuessGamesBetween(transaction, userId, otherId);
     await publishFriendsChanged(transaction, [userId, otherId]);
   }
 }

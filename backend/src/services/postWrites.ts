@@ -26,6 +26,7 @@ import { publishSnapAlbumsChanged } from './albumItems';
 import type { Dependencies } from './dependencies';
 import { assertFeatureEnabled } from './featureAccess';
 import { eraseSnapMessages } from './messageLog';
+import { cancelGamesOfPost } from './participation';
 import { getVisiblePost } from './postReads';
 import { requireOwnSnap } from './snaps';
 
@@ -123,6 +124,9 @@ export function updatePost(
     if (changes.visibility) {
       await deleteAudience(transaction, postId);
     }
+    if (changes.visibility && changes.visibility !== 'all') {
+      await cancelGamesOfPost(transaction, postId);
+    }
     if (changes.visibility === 'custom') {
       await insertAudience(
         transaction,
@@ -154,6 +158,7 @@ export function deletePost(
     await publishPostChanged(transaction, postId);
     await markPostDeleted(transaction, postId, clock.getCurrentTime());
     if (snap) {
+      await cancelGamesOfPost(transaction, postId);
       await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
       await publishSnapAlbumsChanged(transaction, snap.id);
       await deleteMedia(transaction, [snap.mediaKey]);
