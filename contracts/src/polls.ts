@@ -35,10 +35,12 @@ function rejectRepeatedOptions(options: string[], context: z.RefinementCtx) {
   });
 }
 
+export const pollOptionSchema = createLineSchema(POLL_OPTION_MAX_LENGTH);
+
 export const pollContentSchema = z.object({
   question: createLineSchema(POLL_QUESTION_MAX_LENGTH),
   options: z
-    .array(createLineSchema(POLL_OPTION_MAX_LENGTH))
+    .array(pollOptionSchema)
     .min(POLL_MIN_OPTION_COUNT)
     .max(POLL_MAX_OPTION_COUNT, { abort: true })
     .superRefine(rejectRepeatedOptions),

@@ -16,6 +16,8 @@ export interface PressableAreaProps extends Omit<
   label: string;
   onPress: () => unknown;
   isDisabled?: boolean;
+  /** Disabled but not dimmed, for a control that also shows a result. */
+  isReadOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function PressableArea({
   label,
   onPress,
   isDisabled = false,
+  isReadOnly = false,
   role = 'button',
   style,
   ...props
@@ -40,7 +43,7 @@ export function PressableArea({
       {...props}
       role={role}
       aria-label={label}
-      disabled={isDisabled}
+      disabled={isDisabled || isReadOnly}
       onPress={handlePress}
       style={({ pressed }) => [
         style,

@@ -45,13 +45,16 @@ export class MediaCache {
     return fileName ? this.getPath(fileName) : null;
   }
 
-  /** Resolves the path of the file, downloading it unless it is cached. */
-  loadMedia(mediaKey: string, size: MediaSize): Promise<string> {
+  /** Resolves the path of the file, downloading it from urlPath unless it is cached. */
+  loadMedia(
+    mediaKey: string,
+    size: MediaSize,
+    urlPath = `/media/${mediaKey}?size=${size}`,
+  ): Promise<string> {
     const { fileStore, apiUrl, headers } = this.options;
     return this.ensureFile(getFileName(mediaKey, size), async path => {
-      const url = `${apiUrl}/media/${mediaKey}?size=${size}`;
       const { statusCode } = await fileStore.downloadFile({
-        url,
+        url: `${apiUrl}${urlPath}`,
         headers,
         path,
       });

@@ -10,12 +10,13 @@ const DOWNLOAD_MAX_RETRY_COUNT = 3;
 export function useMediaUri(
   mediaKey: string,
   size: MediaSize,
+  urlPath?: string,
 ): { uri: string | null; isUnavailable: boolean } {
   const { mediaCache } = useAccount();
   const { fileStore } = useDevice();
   const download = useQuery({
-    queryKey: ['mediaPath', mediaKey, size],
-    queryFn: () => mediaCache.loadMedia(mediaKey, size),
+    queryKey: ['mediaPath', mediaKey, size, urlPath],
+    queryFn: () => mediaCache.loadMedia(mediaKey, size, urlPath),
     networkMode: 'offlineFirst',
     retry: DOWNLOAD_MAX_RETRY_COUNT,
     staleTime: 'static',
