@@ -2,7 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
-import { createSignedInDevice, launchApp } from '../../dev/testing/renderApp';
+import {
+  createSignedInDevice,
+  launchApp,
+  renderApp,
+} from '../../dev/testing/renderApp';
+import { createTestFamily, lockTeen } from '../../dev/testing/testParents';
 import { createTestUser } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
@@ -115,6 +120,16 @@ test('stops the camera in the background', async () => {
   await findEnabledShutter();
 
   device.appLifecycle.setForeground(false);
+
+  await waitFor(() => expect(isPreviewActive(device)).toBe(false));
+});
+
+test('stops the camera when a parent locks the app', async () => {
+  const family = await createTestFamily(backend);
+  const { device } = await renderApp(backend, family.teen);
+  await findEnabledShutter();
+
+  await lockTeen(backend, family);
 
   await waitFor(() => expect(isPreviewActive(device)).toBe(false));
 });
