@@ -76,7 +76,7 @@ function useCountdown(durationMs: number) {
       SECOND_MS,
     );
     return () => clearInterval(timer);
-  }, [durationMs, endTime, isRunning, progress]);
+  }, [durationMs, isRunning, progress]);
 
   return { progress, remainingSeconds };
 }
