@@ -4,8 +4,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -63,7 +70,13 @@ export function ModalSheet({
   );
   const sheetRef = useRef<BottomSheetModal>(null);
 
+  const screenNavigation = useContext(NavigationContext);
+
   const handleBackPress = useEffectEvent(() => {
+    // The sheet stays open while another screen covers its own.
+    if (screenNavigation?.isFocused() === false) {
+      return false;
+    }
     onClose();
     return true;
   });
