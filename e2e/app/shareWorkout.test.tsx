@@ -49,7 +49,7 @@ test('sends no workout to the server before it is posted', async () => {
   const { device } = await openShareScreen();
 
   await pressButton('Play flyover');
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
 
   expect(device.networkProxy.requests).not.toContain('POST /workouts');
 });
@@ -173,5 +173,5 @@ test("offers a retry when a friend's route cannot be loaded", async () => {
   stopFailing();
   await pressButton('Try again');
 
-  expect(await screen.findByRole('slider')).toBeOnTheScreen();
+  expect(await screen.findByRole('adjustable')).toBeOnTheScreen();
 });

@@ -51,5 +51,5 @@ export async function openRun(device: TestDevice): Promise<void> {
 
 /** Waits until the flyover's scrubber describes its position with text. */
 export function findFlyoverPosition(text: string | RegExp) {
-  return screen.findByRole('slider', { value: { text } });
+  return screen.findByRole('adjustable', { value: { text } });
 }

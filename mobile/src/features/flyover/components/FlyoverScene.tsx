@@ -1,4 +1,4 @@
-import { Canvas } from '@shopify/react-native-skia';
+import { Canvas, Fill, LinearGradient } from '@shopify/react-native-skia';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -9,6 +9,7 @@ import Animated, {
 
 import { ThemedText } from '../../../components/ThemedText';
 import type { Track } from '../../workouts/lib/resampleRoute';
+import { ROUTE_COLORS } from '../../workouts/lib/routeColors';
 import { buildFrame } from '../lib/buildFrame';
 import { planCameraPath } from '../lib/cameraPath';
 import { createViewport, type Stage } from '../lib/projection';
@@ -16,6 +17,10 @@ import { buildRouteModel } from '../lib/routeModel';
 import { GroundLayer } from './GroundLayer';
 import { MarkerLayer } from './MarkerLayer';
 import { RouteLayer } from './RouteLayer';
+
+/** The scene fades out behind the controls below the stage. */
+const FADE_HEIGHT = 120;
+const FADE_COLORS = [`${ROUTE_COLORS.ground}00`, ROUTE_COLORS.ground];
 
 interface FlyoverSceneProps {
   track: Track;
@@ -35,9 +40,13 @@ export const FlyoverScene = memo(function FlyoverScene({
   const frame = useDerivedValue(() =>
     buildFrame(model, cameraPath, viewport, seconds.get()),
   );
+  const stageBottom = stage.y + stage.height;
   const startLabelStyle = useAnimatedStyle(() => {
     const { x, y } = frame.get().start;
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    return {
+      opacity: y < stageBottom ? 1 : 0,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
   });
 
   return (
@@ -46,6 +55,13 @@ export const FlyoverScene = memo(function FlyoverScene({
         <GroundLayer frame={frame} focalLength={viewport.focalLength} />
         <RouteLayer frame={frame} part="remaining" />
         <RouteLayer frame={frame} part="travelled" />
+        <Fill>
+          <LinearGradient
+            start={{ x: 0, y: stageBottom }}
+            end={{ x: 0, y: stageBottom + FADE_HEIGHT }}
+            colors={FADE_COLORS}
+          />
+        </Fill>
         <MarkerLayer frame={frame} />
       </Canvas>
       <Animated.View style={[styles.startLabel, startLabelStyle]}>

@@ -15,8 +15,8 @@ const BACKDROP_STOPS = [
   { offset: -0.24, color: ROUTE_COLORS.upperSky },
   { offset: -0.08, color: ROUTE_COLORS.lowerSky },
   { offset: 0, color: ROUTE_COLORS.horizon },
-  { offset: 0.07, color: ROUTE_COLORS.haze },
-  { offset: 0.3, color: ROUTE_COLORS.farGround },
+  { offset: 0.1, color: ROUTE_COLORS.haze },
+  { offset: 0.34, color: ROUTE_COLORS.farGround },
   { offset: 0.9, color: ROUTE_COLORS.ground },
 ];
 const BACKDROP_COLORS = BACKDROP_STOPS.map(stop => stop.color);

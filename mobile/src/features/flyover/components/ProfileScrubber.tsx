@@ -52,7 +52,8 @@ export function ProfileScrubber({ series, clock }: ProfileScrubberProps) {
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the trait that enables the increment and decrement actions.
+        accessibilityRole="adjustable"
         aria-label="Position along the route"
         aria-valuetext={describePosition(series, stepIndex / STEP_COUNT, units)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

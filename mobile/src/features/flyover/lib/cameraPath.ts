@@ -21,12 +21,14 @@ const KEYFRAME_COUNT = FLYOVER_SECONDS * KEYFRAMES_PER_SECOND + 1;
 const SMOOTHING_RADIUS = KEYFRAMES_PER_SECOND;
 const LOOK_AHEAD_FRACTION = 0.05;
 const MAX_TURN_PER_KEYFRAME = convertToRadians(36) / KEYFRAMES_PER_SECOND;
+/** The angle between the view and the heading. From straight behind, the curtain would be a line. */
+const SIDE_ANGLE = convertToRadians(30);
 /** How far the camera circles the route while it flies in and pulls out. */
 const OVERVIEW_ORBIT = convertToRadians(25);
 const FOLLOW_PITCH = convertToRadians(27);
-const OVERVIEW_PITCH = convertToRadians(34);
+const OVERVIEW_PITCH = convertToRadians(31);
 /** The distance to the marker as a fraction of the route's radiusM. */
-const FOLLOW_DISTANCE_RATIO = 1.1;
+const FOLLOW_DISTANCE_RATIO = 1.5;
 /** Keeps the marker this many times closer to the centre than the edge of the stage is. */
 const MARKER_MARGIN_FACTOR = 1.3;
 
@@ -53,12 +55,14 @@ function measureHeading(model: RouteModel, progress: number): number {
 
 /** Turns toward the heading by the shorter way, at a limited rate. The result is unwrapped. */
 function planBearings(model: RouteModel): number[] {
-  let bearing = measureHeading(model, 0) + OVERVIEW_ORBIT;
+  const getIdealBearing = (progress: number, overviewWeight: number) =>
+    measureHeading(model, progress) +
+    SIDE_ANGLE +
+    OVERVIEW_ORBIT * overviewWeight;
+
+  let bearing = getIdealBearing(0, 1);
   const bearings = KEYFRAMES.map(({ progress, overviewWeight }) => {
-    const difference =
-      measureHeading(model, progress) +
-      OVERVIEW_ORBIT * overviewWeight -
-      bearing;
+    const difference = getIdealBearing(progress, overviewWeight) - bearing;
     const turn = Math.atan2(Math.sin(difference), Math.cos(difference));
     bearing += clampValue(turn, -MAX_TURN_PER_KEYFRAME, MAX_TURN_PER_KEYFRAME);
     return bearing;

@@ -42,11 +42,11 @@ export interface Stage {
 }
 
 /** How far from the viewport's centre a point stays inside the stage, in focal lengths. */
-const VISIBLE_EXTENT = { side: 0.44, above: 0.56, below: 0.44 };
+const VISIBLE_EXTENT = { side: 0.44, above: 0.56, below: 0.4 };
 
 export function createViewport({ y, width, height }: Stage): Viewport {
   return {
-    center: { x: width / 2, y: y + height * 0.58 },
+    center: { x: width / 2, y: y + height * 0.6 },
     focalLength: Math.min(width, height * 0.85),
   };
 }

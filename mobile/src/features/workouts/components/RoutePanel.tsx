@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../../context/DeviceContext';
-import { RADIUS } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useActiveTheme } from '../../../theme/ThemeScope';
 import { splitAtGaps } from '../lib/splitAtGaps';
 import { RouteBackdrop } from './RouteBackdrop';
@@ -44,7 +44,7 @@ export const RoutePanel = memo(function RoutePanel({
         <RouteBackdrop style={styles.content}>
           <RouteOutline
             outline={buildRouteOutline(route, ROUTE_MAX_POINT_COUNT) ?? ''}
-            size={ROUTE_PANEL_HEIGHT}
+            size={ROUTE_PANEL_HEIGHT - SPACING.xl}
           />
         </RouteBackdrop>
       )}

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { IconBadge } from '../../../components/IconBadge';
 import { PressableArea } from '../../../components/PressableArea';
 import { SkeletonShape } from '../../../components/SkeletonShape';
 import { SurfaceCard } from '../../../components/SurfaceCard';
@@ -52,7 +53,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
               size={THUMBNAIL_SIZE - SPACING.sm}
             />
           ) : (
-            <Icon glyph={icon} color="textSecondary" size={28} />
+            <IconBadge icon={icon} color="primary" size={44} />
           )}
         </RouteBackdrop>
         <View style={styles.details}>
