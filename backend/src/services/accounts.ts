@@ -70,7 +70,7 @@ export function deleteAccount(
 
 /** Removes every row and file of a deleted account. */
 export function purgeAccount(
-  { db }: Dependencies,
+  { db, clock }: Dependencies,
   userId: string,
 ): Promise<void> {
   return db.transaction(async transaction => {
@@ -78,7 +78,7 @@ export function purgeAccount(
       await lockUserPair(transaction, userId, friend.id);
       await endFriendship(transaction, userId, friend.id);
     }
-    await leaveAllChats(transaction, userId);
+    await leaveAllChats(transaction, userId, clock.getCurrentTime());
     await leaveAllAlbums(transaction, userId);
     await deleteAccountRows(transaction, userId);
   });

@@ -16,6 +16,7 @@ import { getChat, publishChatChanged } from './chats';
 import type { Dependencies } from './dependencies';
 import { assertRecipientAvailable } from './featureAccess';
 import { assertFriends } from './friendships';
+import { cancelGamesOfAccount, endGamesOfMember } from './participation';
 
 function assertGroupOwner({ chatId, userId, ownerId }: Membership): void {
   if (userId !== ownerId) {
@@ -61,10 +62,12 @@ async function endMembership(
   transaction: Transaction,
   chatId: string,
   memberId: string,
+  currentTime: Date,
 ): Promise<void> {
   if (!(await deleteMember(transaction, chatId, memberId))) {
     return;
   }
+  await endGamesOfMember(transaction, chatId, memberId, currentTime);
   const remainingIds = await findMemberIds(transaction, chatId);
   const [successorId] = remainingIds;
   if (successorId) {
@@ -91,7 +94,7 @@ export async function addGroupMembers(
 
 /** A member leaves by removing themselves. */
 export function removeGroupMember(
-  { db }: Dependencies,
+  { db, clock }: Dependencies,
   userId: string,
   chatId: string,
   memberId: string,
@@ -101,7 +104,7 @@ export function removeGroupMember(
     if (memberId !== userId) {
       assertGroupOwner(membership);
     }
-    await endMembership(transaction, chatId, memberId);
+    await endMembership(transaction, chatId, memberId, clock.getCurrentTime());
   });
 }
 
@@ -124,10 +127,13 @@ export async function renameGroup(
 export async function leaveAllChats(
   transaction: Transaction,
   userId: string,
+  currentTime: Date,
 ): Promise<void> {
-  for (const chat of await lockChatsOfUser(transaction, userId)) {
+  const chats = await lockChatsOfUser(transaction, userId);
+  await cancelGamesOfAccount(transaction, userId);
+  for (const chat of chats) {
     if (chat.kind === 'group') {
-      await endMembership(transaction, chat.id, userId);
+      await endMembership(transaction, chat.id, userId, currentTime);
     } else {
       const memberIds = await findMemberIds(transaction, chat.id);
       await deleteChat(transaction, chat.id);
