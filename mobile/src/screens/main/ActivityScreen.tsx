@@ -7,12 +7,12 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { TitleBar } from '../../components/TitleBar';
 import { ActivityRow } from '../../features/activity/components/ActivityRow';
 import { useMarkReadOnBlur } from '../../features/activity/hooks/useMarkReadOnBlur';
-import { useNotifications } from '../../features/activity/hooks/useNotifications';
+import { useNotificationHistory } from '../../features/activity/hooks/useNotifications';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { navigateToTab } from '../../navigation/routes/useRootNavigation';
 
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
-  const notifications = useNotifications({ refetchOnMount: 'always' });
+  const notifications = useNotificationHistory();
   useMarkReadOnBlur();
 
   return (

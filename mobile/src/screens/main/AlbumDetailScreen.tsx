@@ -20,7 +20,7 @@ import { PendingAlbumSnaps } from '../../features/albums/components/PendingAlbum
 import { useAlbumGrid } from '../../features/albums/hooks/useAlbumGrid';
 import { useAlbums } from '../../features/albums/hooks/useAlbums';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
-import { SPACING } from '../../theme/metrics';
+import { CONTROL_HEIGHT, SPACING } from '../../theme/metrics';
 
 function AlbumDetail({
   album,
@@ -39,12 +39,6 @@ function AlbumDetail({
           trailing={<AlbumMenuButton album={album} />}
         />
       }
-      footer={
-        <AddSnapsButton
-          album={album}
-          addedSnapIds={items.map(item => item.snapId)}
-        />
-      }
     >
       <QueryList
         query={grid}
@@ -58,14 +52,22 @@ function AlbumDetail({
             <PendingAlbumSnaps albumId={album.id} />
           </View>
         }
+        footer={<View style={styles.buttonClearance} />}
         skeleton={<AlbumGridSkeleton />}
         emptyMessage={
-          <StatusMessage
-            icon={Images}
-            title="A fresh roll"
-            description="Add the first snap, from the camera or your Journal."
-          />
+          <>
+            <StatusMessage
+              icon={Images}
+              title="A fresh roll"
+              description="Add the first snap, from the camera or your Journal."
+            />
+            <View style={styles.buttonClearance} />
+          </>
         }
+      />
+      <AddSnapsButton
+        album={album}
+        addedSnapIds={items.map(item => item.snapId)}
       />
     </ScreenFrame>
   );
@@ -103,4 +105,5 @@ export function AlbumDetailScreen({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
+  buttonClearance: { height: CONTROL_HEIGHT.button + SPACING.lg },
 });

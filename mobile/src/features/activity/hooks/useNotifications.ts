@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@sameroll/contracts/notifications';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { createNotificationsQuery } from '../../../api/notifications';
 import { flattenPages } from '../../../api/pages';
@@ -16,6 +17,22 @@ export function useNotifications(options?: { refetchOnMount: 'always' }) {
     enabled: !useIsLocked(),
     select: flattenPages,
   });
+}
+
+/** For a list that pages. Afterwards only the first page stays, since each new notification reloads every cached page. */
+export function useNotificationHistory() {
+  const { http, queryClient } = useAccount();
+  useEffect(
+    () => () => {
+      queryClient.setQueryData(
+        createNotificationsQuery(http).queryKey,
+        data => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+      );
+    },
+    [http, queryClient],
+  );
+  // A message that was read or deleted sends no notification event.
+  return useNotifications({ refetchOnMount: 'always' });
 }
 
 export function useHasUnreadActivity(): boolean {

@@ -4,14 +4,18 @@ import { useMutation } from '@tanstack/react-query';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { StyleSheet } from 'react-native';
 
 import { PillButton } from '../../../components/PillButton';
+import { useBottomInset } from '../../../components/ScreenFrame';
 import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { enqueueAlbumSnap } from '../../../offline/operations/albumSnapOperation';
+import { SPACING } from '../../../theme/metrics';
 import { JournalSnapPickerSheet } from '../../journal/components/JournalSnapPickerSheet';
 
+/** Floats over the bottom of the screen's body. */
 export function AddSnapsButton({
   album,
   addedSnapIds,
@@ -19,6 +23,7 @@ export function AddSnapsButton({
   album: Album;
   addedSnapIds: string[];
 }) {
+  const bottom = useBottomInset() + SPACING.sm;
   const { queue } = useAccount();
   const navigation = useRootNavigation();
   const { showMenu, showSheet } = useSheets();
@@ -51,6 +56,7 @@ export function AddSnapsButton({
     <PillButton
       title="Add snaps"
       icon={ImagePlus}
+      style={[styles.button, { bottom }]}
       onPress={() =>
         showMenu({
           title: `Add to ${album.name}`,
@@ -67,3 +73,12 @@ export function AddSnapsButton({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.xxl,
+    boxShadow: '0 6px 20px rgba(22, 17, 13, 0.35)',
+  },
+});

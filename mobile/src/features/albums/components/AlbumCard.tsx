@@ -68,12 +68,12 @@ export function AlbumCard({ album }: { album: Album }) {
 const styles = StyleSheet.create({
   cover: {
     gap: 7,
-    paddingVertical: 7,
+    padding: 7,
     borderRadius: RADIUS.photo,
     overflow: 'hidden',
     backgroundColor: PALETTES.dark.background,
   },
-  frames: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.sm },
+  frames: { flexDirection: 'row', gap: 6 },
   frame: { flex: 1, aspectRatio: 3 / 4, borderRadius: RADIUS.print },
   emptyFrame: { backgroundColor: PALETTES.dark.surfaceVariant },
   footer: {

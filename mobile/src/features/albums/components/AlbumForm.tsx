@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import {
   ALBUM_NAME_MAX_LENGTH,
   renameAlbumSchema,
@@ -13,9 +12,8 @@ import { InlineError } from '../../../components/InlineError';
 import { PillButton } from '../../../components/PillButton';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { ScrollBody } from '../../../components/ScrollBody';
-import { useSheets } from '../../../components/SheetProvider';
 import { TitleBar } from '../../../components/TitleBar';
-import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
 
 interface AlbumFormProps {
   title: string;
@@ -38,21 +36,14 @@ export function AlbumForm({
   onSaved,
   children,
 }: AlbumFormProps) {
-  const navigation = useRootNavigation();
-  const { showConfirmation } = useSheets();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(renameAlbumSchema),
     defaultValues: { name: initialName },
   });
 
-  usePreventRemove(formState.isDirty && !mutation.isSuccess, ({ data }) =>
-    showConfirmation({
-      title: 'Discard your changes?',
-      description: "They haven't been saved.",
-      confirmTitle: 'Discard',
-      cancelTitle: 'Keep editing',
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
+  useDiscardConfirmation(
+    formState.isDirty && !mutation.isSuccess,
+    'Discard your changes?',
   );
 
   const handleSaved = useEffectEvent(onSaved);
