@@ -9,6 +9,7 @@ import type { Coordinate, RecordedPoint } from '../../mobile/src/device/health';
 import type { WorkoutRecord } from './FakeHealthStore';
 
 const HOUR_MS = 3_600_000;
+const WALKING_MS_PER_METER = 800;
 const POINT_COUNT = 1500;
 
 const SAMPLE_LOOPS = {
@@ -31,14 +32,26 @@ export function offsetCoordinate(
   };
 }
 
+/** A health store has valid workout times even when the timestamps of the route do not advance. */
+function deriveTimeRange(points: RecordedPoint[], distanceM: number) {
+  const startTime = points[0]?.timestamp ?? 0;
+  const endTime = points.at(-1)?.timestamp ?? 0;
+  return endTime > startTime
+    ? { startTime, endTime }
+    : {
+        startTime: Date.now() - distanceM * WALKING_MS_PER_METER,
+        endTime: Date.now(),
+      };
+}
+
 /** Derives the times and the distance of a workout from its route. */
 export function createWorkoutRecord(
   sourceId: string,
   type: WorkoutType,
   points: RecordedPoint[],
 ): Required<Pick<WorkoutRecord, 'workout' | 'points'>> {
-  const startTime = points[0]?.timestamp ?? 0;
-  const endTime = Math.max(startTime, points.at(-1)?.timestamp ?? 0);
+  const distanceM = Math.round(measureCumulativeDistancesM(points).at(-1) ?? 0);
+  const { startTime, endTime } = deriveTimeRange(points, distanceM);
   return {
     workout: {
       sourceId,
@@ -46,7 +59,7 @@ export function createWorkoutRecord(
       start: new Date(startTime).toISOString(),
       end: new Date(endTime).toISOString(),
       durationSeconds: Math.round((endTime - startTime) / 1000),
-      distanceM: Math.round(measureCumulativeDistancesM(points).at(-1) ?? 0),
+      distanceM,
     },
     points,
   };

@@ -8,10 +8,11 @@ import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useHasUnreadChats } from '../features/chats/hooks/useChats';
+import { useDoubleTap } from '../features/swap/hooks/useDoubleTap';
 import { useSwapSlot } from '../features/swap/hooks/useSwapSlot';
 import { SWAP_TABS } from '../features/swap/lib/swapTabs';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -27,26 +28,13 @@ const FIXED_TABS = {
   Chats: { title: 'Chats', icon: MessageCircle },
 };
 
-const DOUBLE_TAP_MAX_DELAY_MS = 250;
-/** Less than the width of a tab, so that quick presses of two tabs are not a double tap. */
-const DOUBLE_TAP_MAX_DISTANCE = 28;
-
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(buildStyles);
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const hasUnreadChats = useHasUnreadChats();
   const { swapTab, canSwap, showSwapPicker } = useSwapSlot();
-  // The tabs do not wait for this gesture to fail, so a single tap has no delay.
-  const doubleTap = useTapGesture({
-    testID: 'bottom-bar-double-tap',
-    enabled: canSwap,
-    numberOfTaps: 2,
-    maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
-    maxDistance: DOUBLE_TAP_MAX_DISTANCE,
-    runOnJS: true,
-    onActivate: showSwapPicker,
-  });
+  const doubleTap = useDoubleTap(showSwapPicker, canSwap);
 
   if (isKeyboardVisible) {
     return null;

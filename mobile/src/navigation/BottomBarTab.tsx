@@ -41,7 +41,6 @@ export function BottomBarTab({
       accessibilityActions={onSwap && SWAP_ACTIONS}
       onAccessibilityAction={onSwap}
       onPress={onPress}
-      onLongPress={onSwap}
       style={styles.tab}
     >
       {isShutter && !isSelected ? (
