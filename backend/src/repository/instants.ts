@@ -29,15 +29,15 @@ function getExpiryCutoff(currentTime: Date): Date {
 
 /** The state is the one at currentTime, whether or not the expiry job has run. */
 function queryInstants(db: Database, currentTime: Date) {
-  return db('instants').select<InstantRow[]>({
+  const stateColumn = db.raw(
+    "case when state = 'sent' and sent_at <= ? then 'expired' else state end as state",
+    [getExpiryCutoff(currentTime)],
+  );
+  return db('instants').select(stateColumn).select<InstantRow[]>({
     id: 'id',
     senderId: 'sender_id',
     recipientId: 'recipient_id',
     mediaKey: 'media_key',
-    state: db.raw(
-      "case when state = 'sent' and sent_at <= ? then 'expired' else state end",
-      [getExpiryCutoff(currentTime)],
-    ),
     openedAt: 'opened_at',
     openingSessionId: 'opening_session_id',
     openingAttemptId: 'opening_attempt_id',

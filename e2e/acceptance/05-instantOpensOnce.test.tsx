@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { takePhoto } from '../../dev/testing/app/cameraSteps';
+import {
+  findInstantBubble,
+  openInstantViewer,
+  openThreadWith,
+  sendFirstInstantTo,
+} from '../../dev/testing/app/instantSteps';
+import { pressButton } from '../../dev/testing/app/interactions';
+import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { renderApp } from '../../dev/testing/renderApp';
+import { fetchMessages, setUpDirectChat } from '../../dev/testing/testChats';
+import { requestOpen } from '../../dev/testing/testInstants';
+
+const backend = setUpTestBackend();
+
+test('acceptance 5: an Instant opens once, and its sender sees "Opened"', async () => {
+  const { user, friend, chat } = await setUpDirectChat(backend);
+  const sender = await renderApp(backend, user);
+  await takePhoto();
+  await pressButton('Send as Instant');
+  await sendFirstInstantTo('Maya');
+  await findInstantBubble('Sent');
+  await renderApp(backend, friend);
+  await openThreadWith('Rosa');
+
+  await openInstantViewer();
+  await pressButton(/Tap to close$/);
+
+  expect(await findInstantBubble('Opened')).toBeOnTheScreen();
+  expect(screen.queryByText('Tap to view')).toBeNull();
+  const [instant] = await fetchMessages(friend, chat.id);
+  expect((await requestOpen(friend, instant.id)).status).toBe(410);
+  expect(await sender.app.findByText('Opened')).toBeTruthy();
+});
