@@ -1,6 +1,6 @@
 import type { Snap } from '@sameroll/contracts/snaps';
 
 export type PostRoutes = {
-  PostDetail: { postId: string };
+  PostDetail: { postId: string; scrollsToComments?: boolean };
   PhotoViewer: { snap: Snap };
 };

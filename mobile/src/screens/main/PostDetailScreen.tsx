@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { hasErrorCode } from '../../api/RequestError';
@@ -24,7 +24,7 @@ export function PostDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PostDetail'>) {
-  const { postId } = route.params;
+  const { postId, scrollsToComments } = route.params;
   const postQuery = usePost(postId);
   const commentsQuery = useComments(postId);
   const deletion = useDeletePost();
@@ -36,6 +36,17 @@ export function PostDetailScreen({
     !deletion.isPending &&
     !deletion.isSuccess;
   const goBack = () => navigation.goBack();
+
+  function scrollToLastComment() {
+    // A row has its layout one frame after it mounts.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
+  useEffect(() => {
+    if (scrollsToComments && commentsQuery.isFetched) {
+      scrollToLastComment();
+    }
+  }, [scrollsToComments, commentsQuery.isFetched]);
 
   if (!post || isGone) {
     return (
@@ -60,11 +71,6 @@ export function PostDetailScreen({
     );
   }
 
-  function scrollToNewComment() {
-    // The row has its layout one frame after it mounts.
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-  }
-
   return (
     <ScreenFrame
       header={
@@ -77,7 +83,7 @@ export function PostDetailScreen({
         <CommentComposer
           key={postId}
           postId={postId}
-          onEnqueued={scrollToNewComment}
+          onEnqueued={scrollToLastComment}
         />
       }
     >

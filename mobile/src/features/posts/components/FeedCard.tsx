@@ -18,6 +18,11 @@ export const FeedCard = memo(function FeedCard({ post }: { post: Post }) {
   const navigation = useRootNavigation();
   const showPostMenu = useFriendPostMenu(post);
   const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
+  const openComments = () =>
+    navigation.navigate('PostDetail', {
+      postId: post.id,
+      scrollsToComments: true,
+    });
 
   return (
     // Screen readers skip this wrapper, and open the post from its photo or its comment count.
@@ -41,7 +46,7 @@ export const FeedCard = memo(function FeedCard({ post }: { post: Post }) {
         />
         <View style={styles.reactions}>
           <BoostBar post={post} />
-          <CommentCountButton post={post} onPress={openPost} />
+          <CommentCountButton post={post} onPress={openComments} />
         </View>
       </SurfaceCard>
     </Pressable>

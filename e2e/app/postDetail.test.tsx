@@ -1,0 +1,125 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+} from '../../dev/testing/app/interactions';
+import {
+  renderFriendPost,
+  renderOwnPost,
+  setUpPost,
+} from '../../dev/testing/app/postDetailSteps';
+import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { listIds } from '../../dev/testing/testClient';
+import { createTestFriend } from '../../dev/testing/testUser';
+
+const backend = setUpTestBackend();
+
+async function selectMenuAction(title) {
+  await pressButton('Post options');
+  await pressButton(title);
+}
+
+test('opens the photo full screen', async () => {
+  await renderFriendPost(backend, (await setUpPost(backend)).friend);
+
+  await pressButton('Photo by Maya');
+
+  expect(
+    await screen.findByRole('img', { name: /^Photo taken on/ }),
+  ).toBeOnTheScreen();
+});
+
+test('narrows a post to one named friend', async () => {
+  const { author, friend, post } = await setUpPost(backend);
+  const theo = await createTestFriend(backend, author, { displayName: 'Theo' });
+  await renderOwnPost(backend, author);
+
+  await selectMenuAction('Edit visibility');
+  await pressByRole('radio', /^Only these friends/);
+  await pressByRole('checkbox', /^Theo/);
+  await pressButton('Done');
+  await pressButton('Save');
+
+  await screen.findByText(/^Only these friends ·/);
+  expect(await listIds(theo, '/feed')).toEqual([post.id]);
+  expect(await listIds(friend, '/feed')).toEqual([]);
+});
+
+test('deletes a post from the Journal, and its photo from the device', async () => {
+  const { author, post } = await setUpPost(backend);
+  const device = await renderOwnPost(backend, author);
+
+  await selectMenuAction('Delete post');
+  await screen.findByText(/The snap is deleted everywhere/);
+  await pressButton('Delete');
+
+  await screen.findByText('Your Journal starts with one snap');
+  await waitFor(() =>
+    expect(device.fileStore.listFilePaths().join()).not.toContain(
+      post.snap.mediaKey,
+    ),
+  );
+});
+
+test('keeps the post and says why when its deletion fails', async () => {
+  const device = await renderOwnPost(
+    backend,
+    (await setUpPost(backend)).author,
+  );
+  device.setOnline(false);
+
+  await selectMenuAction('Delete post');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+  expect(screen.getByText('Sunday light')).toBeOnTheScreen();
+});
+
+test('hides an open post, and drops it from the feed, when its author narrows it', async () => {
+  const { author, friend, post } = await setUpPost(backend);
+  await renderFriendPost(backend, friend);
+
+  await author.patch(`/posts/${post.id}`, { visibility: 'private' });
+
+  await pressButton('Go back');
+  expect(await screen.findByText('Nothing on the roll yet')).toBeOnTheScreen();
+});
+
+test('hides the post after its author is blocked from its menu', async () => {
+  await renderFriendPost(backend, (await setUpPost(backend)).friend);
+
+  await selectMenuAction('Block Maya');
+  await pressButton('Block');
+
+  expect(
+    await screen.findByText("This post isn't available"),
+  ).toBeOnTheScreen();
+});
+
+test('reports a post with a reason and details', async () => {
+  const { friend, post } = await setUpPost(backend);
+  await renderFriendPost(backend, friend);
+
+  await selectMenuAction('Report post');
+  await pressByRole('radio', 'Spam or a fake account');
+  await fillField('Anything to add?', 'Not her photo');
+  await pressButton('Send report');
+
+  await screen.findByText(/^Report sent/);
+  expect(
+    await backend.db('reports').where({ target_id: post.id }),
+  ).toMatchObject([{ reason: 'spam', details: 'Not her photo' }]);
+});
+
+test('asks before discarding the typed details of a report', async () => {
+  await renderFriendPost(backend, (await setUpPost(backend)).friend);
+  await selectMenuAction('Report post');
+  await fillField('Anything to add?', 'Not her photo');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('Not her photo')).toBeOnTheScreen();
+});
