@@ -1,4 +1,5 @@
 export type ChatRoutes = {
   Thread: { chatId: string };
   GroupDetails: { chatId: string };
+  NewPoll: { chatId: string };
 };

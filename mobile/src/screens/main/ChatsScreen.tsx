@@ -1,5 +1,6 @@
 import type { Chat } from '@sameroll/contracts/chats';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -107,17 +108,25 @@ export function ChatsScreen({ dismissButton }: { dismissButton?: 'back' }) {
         }
         skeleton={<SkeletonUserRows />}
         emptyMessage={
-          <StatusMessage
-            icon={MessageCircle}
-            title={activeFilter.emptyTitle}
-            description="Your conversations with friends show up here."
-            action={
-              openNewChatMenu && {
-                title: 'Start a chat',
-                onPress: openNewChatMenu,
+          enabledKinds.dm || enabledKinds.group ? (
+            <StatusMessage
+              icon={MessageCircle}
+              title={activeFilter.emptyTitle}
+              description="Your conversations with friends show up here."
+              action={
+                openNewChatMenu && {
+                  title: 'Start a chat',
+                  onPress: openNewChatMenu,
+                }
               }
-            }
-          />
+            />
+          ) : (
+            <StatusMessage
+              icon={MessageCircleOff}
+              title="Chats are turned off"
+              description="Your parent can turn them back on."
+            />
+          )
         }
       />
     </ScreenFrame>

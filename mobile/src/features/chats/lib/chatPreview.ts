@@ -4,9 +4,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import ImageIcon from 'lucide-react-native/icons/image';
 
 import type { IconGlyph } from '../../../components/Icon';
-import { getFirstName } from '../../../utils/formatNames';
+import { getGamePreview } from '../../games/lib/gamePreview';
 import { getInstantPreview } from '../../instants/lib/instantStatus';
+import { getMemberName } from '../../messages/lib/memberName';
 import type { PendingMessage } from '../../messages/lib/threadRows';
+import { getPollPreview } from '../../polls/lib/pollText';
 
 interface ChatPreview {
   icon?: IconGlyph;
@@ -29,7 +31,7 @@ export function getChatPreview(chat: Chat, viewerId: string): ChatPreview {
     return { text: 'No messages yet' };
   }
   const isOwn = message.senderId === viewerId;
-  const senderName = isOwn ? 'You' : getFirstName(message.sender);
+  const senderName = getMemberName(message.sender, viewerId);
   const hasSenderName = isOwn || chat.kind === 'group';
 
   switch (message.kind) {
@@ -45,9 +47,9 @@ export function getChatPreview(chat: Chat, viewerId: string): ChatPreview {
     case 'instant':
       return getInstantPreview(message, viewerId);
     case 'poll':
-      return { text: 'Poll' };
+      return getPollPreview(message, viewerId);
     case 'game':
-      return { text: 'Game' };
+      return getGamePreview(message, viewerId);
     case 'deleted':
       return { text: 'Message deleted' };
   }

@@ -3,30 +3,30 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { PressableArea } from '../../../components/PressableArea';
 import { ThemedText } from '../../../components/ThemedText';
+import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
-import { getFirstName } from '../../../utils/formatNames';
+import { GameBubble } from '../../games/components/GameBubble';
 import { InstantBubble } from '../../instants/components/InstantBubble';
+import { PollBubble } from '../../polls/components/PollBubble';
+import { getMemberName } from '../lib/memberName';
 import { formatMessageTime } from '../lib/messageTime';
 import { SnapPrint } from './SnapPrint';
 import { TextBubble } from './TextBubble';
 
 interface MessageContentProps {
   message: Message;
-  isOwn: boolean;
   onOpenMenu: () => void;
 }
 
-export function MessageContent({
-  message,
-  isOwn,
-  onOpenMenu,
-}: MessageContentProps) {
+export function MessageContent({ message, onOpenMenu }: MessageContentProps) {
   const styles = useStyles(buildStyles);
   const navigation = useRootNavigation();
-  const senderName = isOwn ? 'You' : getFirstName(message.sender);
+  const { userId } = useAccount();
+  const isOwn = message.senderId === userId;
+  const senderName = getMemberName(message.sender, userId);
   const time = formatMessageTime(message.createdAt);
 
   switch (message.kind) {
@@ -56,13 +56,13 @@ export function MessageContent({
     case 'poll':
       return (
         <Pressable accessible={false} onLongPress={onOpenMenu}>
-          <ThemedText>Poll</ThemedText>
+          <PollBubble message={message} />
         </Pressable>
       );
     case 'game':
       return (
         <Pressable accessible={false} onLongPress={onOpenMenu}>
-          <ThemedText>Game</ThemedText>
+          <GameBubble message={message} />
         </Pressable>
       );
     case 'deleted':

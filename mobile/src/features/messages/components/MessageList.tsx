@@ -7,9 +7,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '../../../components/RoundButton';
+import { useAccount } from '../../../context/AccountContext';
 import { SPACING } from '../../../theme/metrics';
 import type { Thread } from '../hooks/useThread';
-import { isPendingMessage, type ThreadRow } from '../lib/threadRows';
+import { getSenderId, type ThreadRow } from '../lib/threadRows';
 import { MessageListItem } from './MessageListItem';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 
@@ -25,8 +26,10 @@ export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
   const [isNearEnd, setIsNearEnd] = useState(true);
   const { hasOlderMessages, olderPage } = thread;
   const lastEntry = rows.at(-1)?.entry;
-  const lastPendingId =
-    lastEntry && isPendingMessage(lastEntry) && lastEntry.id;
+  const { userId } = useAccount();
+  const lastOwnId =
+    lastEntry && getSenderId(lastEntry, userId) === userId && lastEntry.id;
+  const previousOwnId = useRef(lastOwnId);
 
   useEffect(
     () => listRef.current?.getState().listen('isNearEnd', setIsNearEnd),
@@ -35,10 +38,11 @@ export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
 
   // Sending returns to the end of the thread. An incoming message leaves the scroll position alone.
   useEffect(() => {
-    if (lastPendingId) {
+    if (lastOwnId && lastOwnId !== previousOwnId.current) {
       void listRef.current?.scrollToEnd();
     }
-  }, [lastPendingId]);
+    previousOwnId.current = lastOwnId;
+  }, [lastOwnId]);
 
   function loadOlderPage() {
     if (hasOlderMessages && !olderPage.isPending) {

@@ -1,9 +1,10 @@
 import type { Chat } from '@sameroll/contracts/chats';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
 
+import { MenuSheet } from '../../../components/MenuSheet';
 import { RoundButton } from '../../../components/RoundButton';
-import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { findPeer, getChatTitle } from '../../chats/lib/chatNames';
@@ -14,7 +15,8 @@ import { useEnqueueMessage } from '../hooks/useEnqueueMessage';
 export function SendSnapButton({ chat }: { chat: Chat }) {
   const { userId } = useAccount();
   const navigation = useRootNavigation();
-  const { showMenu, showSheet } = useSheets();
+  // Not useSheets: these sheets must close with the composer, when the chat becomes read-only.
+  const [openSheet, setOpenSheet] = useState<'menu' | 'journal' | null>(null);
   const enqueueing = useEnqueueMessage();
   const areInstantsEnabled = useIsFeatureEnabled('instants');
   const instantRecipientId = areInstantsEnabled
@@ -32,37 +34,46 @@ export function SendSnapButton({ chat }: { chat: Chat }) {
     });
   }
 
-  function showJournalPicker() {
-    showSheet(closeSheet => (
-      <JournalSnapPickerSheet
-        confirmTitle="Send to chat"
-        onConfirm={snaps => {
-          closeSheet();
-          snaps.forEach(snap => enqueueing.mutate({ chatId: chat.id, snap }));
-        }}
-        onClose={closeSheet}
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <>
+      <RoundButton
+        icon={Camera}
+        label="Send a snap"
+        onPress={() => setOpenSheet('menu')}
       />
-    ));
-  }
-
-  function openMenu() {
-    showMenu({
-      title: 'Send a snap',
-      actions: [
-        {
-          title: 'Take a photo',
-          subtitle: instantRecipientId && 'As a snap or an Instant',
-          icon: Camera,
-          onPress: openCamera,
-        },
-        {
-          title: 'From your Journal',
-          icon: BookOpen,
-          onPress: showJournalPicker,
-        },
-      ],
-    });
-  }
-
-  return <RoundButton icon={Camera} label="Send a snap" onPress={openMenu} />;
+      {openSheet === 'menu' && (
+        <MenuSheet
+          title="Send a snap"
+          actions={[
+            {
+              title: 'Take a photo',
+              subtitle: instantRecipientId && 'As a snap or an Instant',
+              icon: Camera,
+              onPress: openCamera,
+            },
+            {
+              title: 'From your Journal',
+              icon: BookOpen,
+              onPress: () => setOpenSheet('journal'),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'journal' && (
+        <JournalSnapPickerSheet
+          confirmTitle="Send to chat"
+          onConfirm={snaps => {
+            closeSheet();
+            snaps.forEach(snap => enqueueing.mutate({ chatId: chat.id, snap }));
+          }}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
 }

@@ -51,11 +51,7 @@ export function SentMessage({
           </ThemedText>
         )}
         <View style={!isCard && styles.bubble}>
-          <MessageContent
-            message={message}
-            isOwn={isOwn}
-            onOpenMenu={openMenu}
-          />
+          <MessageContent message={message} onOpenMenu={openMenu} />
         </View>
         {hasMenuButton && (
           <PillButton

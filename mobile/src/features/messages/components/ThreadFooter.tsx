@@ -6,6 +6,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { getFirstName } from '../../../utils/formatNames';
 import { findPeer } from '../../chats/lib/chatNames';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
+import { GroupComposerButtons } from './GroupComposerButtons';
 import { SendSnapButton } from './SendSnapButton';
 import { ThreadComposer } from './ThreadComposer';
 
@@ -32,6 +33,7 @@ export function ThreadFooter({ chat }: { chat: Chat }) {
       label={peer ? `Message ${getFirstName(peer)}` : 'Message'}
     >
       <SendSnapButton chat={chat} />
+      {chat.kind === 'group' && <GroupComposerButtons chat={chat} />}
     </ThreadComposer>
   );
 }

@@ -21,6 +21,10 @@ export function isPendingMessage(entry: ThreadEntry): entry is PendingMessage {
   return 'payload' in entry;
 }
 
+export function getSenderId(entry: ThreadEntry, viewerId: string): string {
+  return isPendingMessage(entry) ? viewerId : entry.senderId;
+}
+
 function getLocalDate({ createdAt }: ThreadEntry): string {
   return new Date(createdAt).toDateString();
 }
@@ -36,8 +40,6 @@ export function buildThreadRows(
     ...messages,
     ...pendingMessages.filter(({ id }) => !sentIds.has(id)),
   ];
-  const getSenderId = (entry: ThreadEntry) =>
-    isPendingMessage(entry) ? viewerId : entry.senderId;
 
   return entries.map((entry, index) => {
     const previous = entries[index - 1];
@@ -46,7 +48,9 @@ export function buildThreadRows(
     return {
       entry,
       dayLabel: isNewDay ? formatDayLabel(entry.createdAt) : null,
-      isFirstOfRun: isNewDay || getSenderId(previous) !== getSenderId(entry),
+      isFirstOfRun:
+        isNewDay ||
+        getSenderId(previous, viewerId) !== getSenderId(entry, viewerId),
     };
   });
 }
