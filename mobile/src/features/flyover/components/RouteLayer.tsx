@@ -63,6 +63,12 @@ export function RouteLayer({ frame, part }: RouteLayerProps) {
           strokeWidth={1}
           opacity={0.25}
         />
+        <Points
+          mode="points"
+          points={select(shapes, 'gapDots')}
+          strokeWidth={2}
+          opacity={0.6}
+        />
         {part === 'travelled' && (
           <Path path={path} color={glow} strokeWidth={11}>
             <BlurMask blur={9} style="normal" />

@@ -42,6 +42,8 @@ export interface RouteShapes {
   line: string;
   /** An SVG path. */
   groundLine: string;
+  /** Dots that show where the marker crosses a gap. */
+  gapDots: ScreenPoint[];
   /** A triangle strip between line and groundLine. */
   curtain: ScreenPoint[];
   /** CURTAIN_TOP or CURTAIN_BOTTOM for each vertex of curtain. */
@@ -94,11 +96,18 @@ function buildRouteShapes(columns: (Column | null)[]): RouteShapes {
   let groundLine = '';
   // Skia rejects an empty list of points.
   const curtain = [OFFSCREEN_POINT, OFFSCREEN_POINT];
+  const gapDots = [OFFSCREEN_POINT];
   const ribs = [OFFSCREEN_POINT, OFFSCREEN_POINT];
 
   columns.forEach((column, index) => {
     const previous = columns[index - 1];
-    if (!previous || !column?.isConnected) {
+    if (!previous || !column) {
+      return;
+    }
+    if (!column.isConnected) {
+      if (column.hasRib) {
+        gapDots.push(column.top);
+      }
       return;
     }
     const stripEnd = curtain[curtain.length - 1] ?? OFFSCREEN_POINT;
@@ -119,7 +128,7 @@ function buildRouteShapes(columns: (Column | null)[]): RouteShapes {
   const curtainTextures = curtain.map((_, index) =>
     index % 2 === 0 ? CURTAIN_TOP : CURTAIN_BOTTOM,
   );
-  return { line, groundLine, curtain, curtainTextures, ribs };
+  return { line, groundLine, gapDots, curtain, curtainTextures, ribs };
 }
 
 function buildGrid(

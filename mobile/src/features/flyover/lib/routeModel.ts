@@ -5,7 +5,7 @@ import type { WorldPoint } from './projection';
 const ALTITUDE_EXAGGERATION = 1.5;
 const MIN_RADIUS_M = 50;
 /** The height of the lowest point as a fraction of radiusM, so that a flat route has a curtain too. */
-const BASE_HEIGHT_RATIO = 0.07;
+const BASE_HEIGHT_RATIO = 0.1;
 
 export interface PointSeries {
   x: number[];
