@@ -4,6 +4,7 @@ import {
   fillField,
   pressButton,
   pressByRole,
+  pressTab,
 } from '../../dev/testing/app/interactions';
 import {
   renderFriendPost,
@@ -11,6 +12,8 @@ import {
   setUpPost,
 } from '../../dev/testing/app/postDetailSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { renderApp } from '../../dev/testing/renderApp';
+import { createTestAlbum } from '../../dev/testing/testAlbums';
 import { listIds } from '../../dev/testing/testClient';
 import { createTestFriend } from '../../dev/testing/testUser';
 
@@ -61,6 +64,29 @@ test('deletes a post from the Journal, and its photo from the device', async () 
       post.snap.mediaKey,
     ),
   );
+});
+
+test("removes a deleted post's snap from the queue", async () => {
+  const { author, post } = await setUpPost(backend);
+  await createTestAlbum(author, [], 'Road trip');
+  const { device } = await renderApp(backend, author);
+  const listStoredKeys = () => [...device.keyValueStore.values.keys()].join();
+  device.networkProxy.failRequests(/^PUT \/albums/);
+  await pressTab('Albums');
+  await pressButton(/^Road trip/);
+  await pressButton('Add snaps');
+  await pressButton('From your Journal');
+  await pressByRole('checkbox', /Sunday light/);
+  await pressButton('Add to album');
+  await waitFor(() => expect(listStoredKeys()).toContain(post.snapId));
+  await pressButton('Back');
+  await pressTab('Journal');
+  await pressButton(/^Snap from/);
+
+  await selectMenuAction('Delete post');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(listStoredKeys()).not.toContain(post.snapId));
 });
 
 test('keeps the post and says why when its deletion fails', async () => {

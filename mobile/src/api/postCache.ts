@@ -25,13 +25,14 @@ function getPostQueryKey(postId: string) {
 
 /** Finds the post in the feed or the journal. No post is in both. */
 function findListEntry(queryClient: QueryClient, postId: string) {
-  const lists = queryClient.getQueriesData<PostPages>({
-    queryKey: POST_LISTS_QUERY_KEY,
-  });
-  for (const [queryKey, data] of lists) {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: POST_LISTS_QUERY_KEY });
+  for (const query of queries) {
+    const data = queryClient.getQueryData<PostPages>(query.queryKey);
     const post = data && flattenPages(data).find(({ id }) => id === postId);
     if (post) {
-      return { queryKey, post };
+      return { query, post };
     }
   }
   return undefined;
@@ -43,22 +44,27 @@ function replaceListedPost(
   postId: string,
   replacement: Post | null,
 ): void {
-  const queryKey = findListEntry(queryClient, postId)?.queryKey;
-  if (!queryKey) {
+  const query = findListEntry(queryClient, postId)?.query;
+  if (!query) {
     return;
   }
-  const state = queryClient.getQueryState(queryKey);
-  queryClient.setQueryData<PostPages>(
-    queryKey,
-    data =>
-      updatePages(data, posts =>
-        posts.flatMap(post =>
-          post.id === postId ? (replacement ?? []) : post,
+  const applyReplacement = () =>
+    queryClient.setQueryData<PostPages>(
+      query.queryKey,
+      data =>
+        updatePages(data, posts =>
+          posts.flatMap(post =>
+            post.id === postId ? (replacement ?? []) : post,
+          ),
         ),
-      ),
-    // One fresh post does not make the rest of its list fresh.
-    { updatedAt: state?.isInvalidated ? 0 : state?.dataUpdatedAt },
-  );
+      // One fresh post does not make the rest of its list fresh.
+      { updatedAt: query.state.isInvalidated ? 0 : query.state.dataUpdatedAt },
+    );
+  applyReplacement();
+  if (query.state.fetchStatus === 'fetching') {
+    // The result of that request can hold the earlier copy of the post.
+    query.promise?.then(applyReplacement, () => undefined);
+  }
 }
 
 /** Starts from the copy in the feed or the journal, and keeps that copy up to date. */

@@ -4,17 +4,10 @@ import {
   createCommentSchema,
 } from '@sameroll/contracts/comments';
 import { getTextLength } from '@sameroll/contracts/text';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { InlineError } from '../../../components/InlineError';
-import { RoundButton } from '../../../components/RoundButton';
-import { ThemedInput } from '../../../components/ThemedInput';
+import { ComposerBar } from '../../../components/ComposerBar';
 import { useDiscardConfirmation } from '../../../components/useDiscardConfirmation';
-import { CONTROL_HEIGHT, SPACING } from '../../../theme/metrics';
-import type { Theme } from '../../../theme/theme';
-import { useStyles } from '../../../theme/useStyles';
 import { useEnqueueComment } from '../hooks/useEnqueueComment';
 
 const formSchema = createCommentSchema.pick({ body: true });
@@ -25,7 +18,6 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
-  const styles = useStyles(buildStyles);
   const enqueueing = useEnqueueComment(postId);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -48,44 +40,17 @@ export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
   });
 
   return (
-    <>
-      <InlineError
-        text={isInvalid ? `Use 1 to ${COMMENT_MAX_LENGTH} characters.` : null}
-      />
-      <View style={styles.row}>
-        <ThemedInput
-          multiline
-          ref={field.ref}
-          label="Add a comment"
-          placeholder="Add a comment"
-          value={field.value}
-          onChangeText={field.onChange}
-          style={styles.input}
-        />
-        <RoundButton
-          variant="primary"
-          icon={ArrowUp}
-          label="Send comment"
-          isDisabled={length === 0 || isInvalid}
-          onPress={submitForm}
-        />
-      </View>
-    </>
+    <ComposerBar
+      ref={field.ref}
+      label="Add a comment"
+      value={field.value}
+      onChangeText={field.onChange}
+      errorText={
+        isInvalid ? `Use 1 to ${COMMENT_MAX_LENGTH} characters.` : null
+      }
+      sendLabel="Send comment"
+      canSend={length > 0 && !isInvalid}
+      onSend={submitForm}
+    />
   );
 }
-
-const buildStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-    input: {
-      flex: 1,
-      minHeight: CONTROL_HEIGHT.minimum,
-      maxHeight: 112,
-      paddingHorizontal: SPACING.lg,
-      paddingVertical: 10,
-      borderRadius: CONTROL_HEIGHT.minimum / 2,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.surface,
-    },
-  });
