@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { takePhoto } from '../../dev/testing/app/cameraSteps';
+import { openThread } from '../../dev/testing/app/chatSteps';
 import {
   findInstantBubble,
   openInstantViewer,
-  openThreadWith,
   sendFirstInstantTo,
 } from '../../dev/testing/app/instantSteps';
 import { pressButton } from '../../dev/testing/app/interactions';
@@ -23,7 +23,7 @@ test('acceptance 5: an Instant opens once, and its sender sees "Opened"', async 
   await sendFirstInstantTo('Maya');
   await findInstantBubble('Sent');
   await renderApp(backend, friend);
-  await openThreadWith('Rosa');
+  await openThread('Rosa');
 
   await openInstantViewer();
   await pressButton(/Tap to close$/);

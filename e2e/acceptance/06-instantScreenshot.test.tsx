@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { openThread } from '../../dev/testing/app/chatSteps';
 import {
   findInstantBubble,
   openInstantViewer,
-  openThreadWith,
 } from '../../dev/testing/app/instantSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
@@ -14,10 +14,10 @@ const backend = setUpTestBackend();
 test('acceptance 6: a screenshot gives the sender "Screenshotted" and a push', async () => {
   const users = await setUpInstant(backend);
   const sender = await renderApp(backend, users.sender);
-  await openThreadWith('Maya');
+  await openThread('Maya');
   await findInstantBubble('Sent');
   const recipient = await renderApp(backend, users.recipient);
-  await openThreadWith('Rosa');
+  await openThread('Rosa');
   await openInstantViewer();
 
   recipient.device.screenshotDetector.takeScreenshot();

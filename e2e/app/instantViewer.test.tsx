@@ -1,21 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openThread } from '../../dev/testing/app/chatSteps';
 import {
   findInstantBubble,
   findInstantPhoto,
   openInstantViewer,
-  openThreadWith,
 } from '../../dev/testing/app/instantSteps';
 import { pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import {
   fetchInstant,
+  sendTestInstant,
   setUpInstant,
   viewInstant,
 } from '../../dev/testing/testInstants';
 import { runScheduledTask } from '../../dev/testing/testJobs';
 import { listMediaFiles } from '../../dev/testing/testMedia';
+import { createTestFamily, lockTeen } from '../../dev/testing/testParents';
+import { createTestFriend } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
 const OPEN_ROUTE = /^POST \/instants\/.+\/open/;
@@ -23,9 +26,20 @@ const OPEN_ROUTE = /^POST \/instants\/.+\/open/;
 async function openRecipientThread() {
   const context = await setUpInstant(backend);
   const { device } = await renderApp(backend, context.recipient);
-  await openThreadWith('Rosa');
+  await openThread('Rosa');
   await findInstantBubble('Tap to view');
   return { ...context, device };
+}
+
+async function openTeenThread() {
+  const family = await createTestFamily(backend);
+  const friend = await createTestFriend(backend, family.teen, {
+    displayName: 'Rosa',
+  });
+  await sendTestInstant(friend, family.teen);
+  await renderApp(backend, family.teen);
+  await openThread('Rosa');
+  return family;
 }
 
 async function openAndDropResponse(device) {
@@ -152,4 +166,12 @@ test('shows "Expired" in an open thread when the job runs', async () => {
   await runScheduledTask(backend, 'expireOverdueInstants');
 
   expect(await findInstantBubble('Expired')).toBeOnTheScreen();
+});
+
+test('does not offer an Instant to a locked teen', async () => {
+  const family = await openTeenThread();
+
+  await lockTeen(backend, family);
+
+  expect(await findInstantBubble('View it later')).toBeOnTheScreen();
 });

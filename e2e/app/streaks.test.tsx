@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openThread } from '../../dev/testing/app/chatSteps';
 import { openFriendsTab } from '../../dev/testing/app/friendSteps';
-import { openThreadWith } from '../../dev/testing/app/instantSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { exchangeTexts, setUpStreak } from '../../dev/testing/testStreaks';
@@ -11,7 +11,7 @@ const backend = setUpTestBackend();
 test('advances the streak in an open thread', async () => {
   const pair = await setUpStreak(backend, 2);
   await renderApp(backend, pair.user);
-  await openThreadWith('Maya');
+  await openThread('Maya');
   await screen.findByText('2-day streak');
   backend.clock.advanceTime({ days: 1 });
 

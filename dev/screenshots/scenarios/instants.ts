@@ -18,9 +18,18 @@ export async function runScenario({
   const recipient = await openPhone('kenji');
   await recipient.pressTab('Chats');
   await recipient.pressButton(/^Amara.*New Instant/);
-  // Stops Date, so that the viewer stays open for every palette and size.
-  await recipient.page.clock.setFixedTime(new Date());
+  await recipient.app.getByText('Tap to view').waitFor();
+  await recipient.setOnline(false);
   await recipient.pressButton(/^Tap to view/);
+  await recipient.app.getByText("Couldn't load this Instant").waitFor();
+  await captureScreen(recipient, 'failedDownload');
+
+  await recipient.setOnline(true);
+  // Stops the countdown, so that the viewer stays open for every palette and size.
+  await recipient.app
+    .locator('body')
+    .evaluate('void (window.setInterval = () => 0)');
+  await recipient.pressButton('Try again');
   await recipient.app.getByRole('timer').waitFor();
   await captureScreen(recipient, 'viewer');
 

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressByRole, pressTab } from './interactions';
-
-/** Starts on any tab. */
-export async function openThreadWith(name: string): Promise<void> {
-  await pressTab(/^Chats/);
-  await pressButton(new RegExp(`^${name},`));
-}
+import { pressButton, pressByRole } from './interactions';
 
 /** status is the bubble's title, such as "Sent" or "Opened". */
 export function findInstantBubble(status: string) {

@@ -6,13 +6,14 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-const COUNTDOWN_INTERVAL_MS = 200;
+const SECOND_MS = 1000;
 
 /** progress goes from 0 to 1 on the UI thread, so it keeps moving while the JS thread is busy. */
 export function useCountdown(durationMs: number) {
   const progress = useSharedValue(durationMs === 0 ? 1 : 0);
-  const [endTime] = useState(() => Date.now() + durationMs);
-  const [remainingSeconds, setRemainingSeconds] = useState(durationMs / 1000);
+  const [remainingSeconds, setRemainingSeconds] = useState(
+    durationMs / SECOND_MS,
+  );
   const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
@@ -27,12 +28,10 @@ export function useCountdown(durationMs: number) {
         reduceMotion: ReduceMotion.Never,
       }),
     );
+    // Counts ticks, because a change of the device clock would stall or skip a countdown that reads Date.
     const timer = setInterval(
-      () =>
-        setRemainingSeconds(
-          Math.max(0, Math.ceil((endTime - Date.now()) / 1000)),
-        ),
-      COUNTDOWN_INTERVAL_MS,
+      () => setRemainingSeconds(seconds => Math.max(0, seconds - 1)),
+      SECOND_MS,
     );
     return () => clearInterval(timer);
   }, [durationMs, endTime, isRunning, progress]);

@@ -1,10 +1,15 @@
-import { Canvas, Image, type SkImage } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  ImageShader,
+  RoundedRect,
+  type SkImage,
+} from '@shopify/react-native-skia';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AspectFitBox } from '../../../components/AspectFitBox';
 import { InlineError } from '../../../components/InlineError';
 import { ThemedText } from '../../../components/ThemedText';
-import { SPACING } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { ViewingCountdown } from './ViewingCountdown';
 
 interface InstantPhotoProps {
@@ -26,7 +31,9 @@ export function InstantPhoto({
       <AspectFitBox aspectRatio={image.width() / image.height()}>
         {size => (
           <Canvas style={size}>
-            <Image image={image} fit="contain" x={0} y={0} {...size} />
+            <RoundedRect x={0} y={0} {...size} r={RADIUS.card}>
+              <ImageShader image={image} fit="cover" x={0} y={0} {...size} />
+            </RoundedRect>
           </Canvas>
         )}
       </AspectFitBox>

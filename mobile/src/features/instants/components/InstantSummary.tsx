@@ -27,10 +27,10 @@ export function InstantSummary({ photo }: { photo: LocalPhoto }) {
         />
       </PrintFrame>
       <View style={styles.texts}>
-        <ThemedText variant="title">One friend, one look</ThemedText>
+        <ThemedText variant="title">One friend, one&nbsp;look</ThemedText>
         <ThemedText variant="caption" color="textSecondary">
-          They get {INSTANT_VIEWING_SECONDS} seconds, and{' '}
-          {INSTANT_LIFETIME_DAYS} days to open it. You don't keep a copy.
+          It opens once, for {INSTANT_VIEWING_SECONDS} seconds, and expires in{' '}
+          {INSTANT_LIFETIME_DAYS} days. You don't keep a copy.
         </ThemedText>
       </View>
     </SurfaceCard>

@@ -14,11 +14,15 @@ export function useScreenshotReport(
   const { http, queue } = useAccount();
   const { screenshotDetector } = useDevice();
   const report = useMutation({
+    // The queued report survives being offline. The direct one does not wait behind an upload or a lock.
     mutationFn: () =>
-      queue
-        .enqueueOperation(screenshotOperation, { id: instantId, payload: null })
-        // A full disk must not hide a screenshot.
-        .catch(() => reportScreenshot(http, instantId)),
+      Promise.allSettled([
+        queue.enqueueOperation(screenshotOperation, {
+          id: instantId,
+          payload: null,
+        }),
+        reportScreenshot(http, instantId),
+      ]),
   });
 
   const handleScreenshot = useEffectEvent(() => {
