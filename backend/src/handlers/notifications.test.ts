@@ -8,6 +8,10 @@ import {
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { requireSuccess } from '@sameroll/dev/testing/testClient';
+import {
+  sendTestInstant,
+  setUpInstant,
+} from '@sameroll/dev/testing/testInstants';
 import { runScheduledTask } from '@sameroll/dev/testing/testJobs';
 import {
   createTestFamily,
@@ -128,6 +132,14 @@ test("lists only a chat's newest message", async () => {
       actor: { id: otherMember.id },
     },
   ]);
+});
+
+test("lists one notification for a friend's Instants", async () => {
+  const { sender, recipient } = await setUpInstant(backend);
+
+  await sendTestInstant(sender, recipient);
+
+  expect(await listNotifications(recipient, 'instant')).toHaveLength(1);
 });
 
 test("keeps a group's notification when a blocked member writes", async () => {

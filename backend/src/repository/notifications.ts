@@ -15,7 +15,7 @@ export interface NewNotification {
   emoji?: string;
 }
 
-// A chat's messages share one collapse_key. For the other kinds, only repeats of the same action do.
+// A chat's messages share one collapse_key, and its Instants another. For the other kinds, only repeats of the same action do.
 const UPSERT_NOTIFICATIONS = {
   name: 'upsert_notifications',
   sql: `
@@ -30,8 +30,8 @@ const UPSERT_NOTIFICATIONS = {
       recipient_id, created_at, collapse_key
     )
     select input.*, recipient.id, :createdAt,
-      kind || ':' || case kind
-        when 'message' then (select chat_id::text from messages where messages.id = message_id)
+      kind || ':' || case
+        when kind in ('message', 'instant') then (select chat_id::text from messages where messages.id = message_id)
         else concat_ws(':', actor_id, coalesce(comment_id, post_id, album_id, message_id), emoji)
       end
     from input, profiles recipient

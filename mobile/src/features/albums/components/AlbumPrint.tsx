@@ -69,6 +69,7 @@ const buildStyles = ({ colors }: Theme) =>
       borderWidth: StyleSheet.hairlineWidth,
       borderColor: colors.outline,
       backgroundColor: colors.surface,
+      boxShadow: '0 1px 2px rgba(43, 33, 26, 0.14)',
     },
     photo: { flexGrow: 1 },
     byline: {
