@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
@@ -70,9 +70,10 @@ test('offers the system settings when the permission is denied', async () => {
 
 test('starts the preview after the permission is granted in the system settings', async () => {
   const device = await openCamera(denyPermission);
+  await pressButton('Open Settings');
+  device.appLifecycle.setForeground(false);
   await screen.findByText('Camera access is off');
 
-  await act(() => device.appLifecycle.setForeground(false));
   device.camera.permission.status = 'granted';
   device.appLifecycle.setForeground(true);
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { takePhoto } from '../../dev/testing/app/cameraSteps';
-import { pressButton, pressTab } from '../../dev/testing/app/interactions';
+import { openThread } from '../../dev/testing/app/chatSteps';
+import { pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { fetchMessages, setUpGroup } from '../../dev/testing/testChats';
@@ -11,8 +12,7 @@ const backend = setUpTestBackend();
 async function takePhotoForGroup() {
   const { owner, member, chat } = await setUpGroup(backend);
   const { device } = await renderApp(backend, owner);
-  await pressTab(/^Chats/);
-  await pressButton(/^Lake crew/);
+  await openThread('Lake crew');
   await pressButton('Send a snap');
   await pressButton(/^Take a photo/);
   await takePhoto();
