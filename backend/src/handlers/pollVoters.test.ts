@@ -1,4 +1,5 @@
 import { reloadMessage } from '@sameroll/dev/testing/testGames';
+import { runQueuedJobs } from '@sameroll/dev/testing/testJobs';
 import { requestVote, setUpPoll } from '@sameroll/dev/testing/testPolls';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
@@ -83,6 +84,7 @@ test("removes a deleted account's vote from a closed poll", async () => {
   const { body: closedPoll } = await owner.post(`/polls/${poll.id}/close`);
 
   await voter.delete('/account');
+  await runQueuedJobs(backend);
 
   expect(await fetchRevisedVotes(viewer, closedPoll)).toEqual({});
 });

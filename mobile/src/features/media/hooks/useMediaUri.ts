@@ -19,7 +19,8 @@ export function useMediaUri(
     queryFn: () => mediaCache.loadMedia(mediaKey, size, urlPath),
     networkMode: 'offlineFirst',
     retry: DOWNLOAD_MAX_RETRY_COUNT,
-    staleTime: 'static',
+    // Only a download that failed is repeated when queries are invalidated.
+    staleTime: query => (query.state.data ? 'static' : 0),
     // MediaCache decides how long the file lives, so the path is not kept beyond its use.
     gcTime: 0,
   });
