@@ -12,7 +12,7 @@ const LOCK_RANGE = { pastDayCount: 0, futureDayCount: 1 };
 
 /** What applies to the user at this moment, from one query. */
 export async function getActiveRestrictions(
-  { db, clock }: Pick<Dependencies, 'db' | 'clock'>,
+  { db, clock }: Dependencies,
   userId: string,
 ): Promise<{ disabled: Feature[]; lock: Lock | null }> {
   const currentTime = clock.getCurrentTime();
@@ -29,14 +29,6 @@ export async function getActiveRestrictions(
     disabled: limits.disabled,
     lock: calculateLock(schedule, currentTime.getTime()),
   };
-}
-
-/** Where a Session is at hand, check its hasParentLink first to save the query. */
-export async function isUserLocked(
-  dependencies: Pick<Dependencies, 'db' | 'clock'>,
-  userId: string,
-): Promise<boolean> {
-  return (await getActiveRestrictions(dependencies, userId)).lock !== null;
 }
 
 export function createLockError({ reason, unlockAt }: Lock): ServiceError {
