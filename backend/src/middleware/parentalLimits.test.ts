@@ -26,6 +26,7 @@ const ROUTES_ALLOWED_WHEN_LOCKED = [
   'GET /chats/:chatId',
   'GET /chats/:chatId/changes',
   'GET /chats/:chatId/messages',
+  'GET /games/:gameId/image',
   'GET /limits',
   'GET /media/:mediaKey',
   'GET /profile',
@@ -47,7 +48,9 @@ const ROUTES_ALLOWED_WHEN_LOCKED = [
 /** By the first segment of the path. Null where no toggle applies, or where the service picks it by the chat's kind. */
 const FEATURE_BY_RESOURCE = {
   contacts: 'contacts',
+  games: 'groups',
   instants: 'instants',
+  polls: 'groups',
   workouts: 'workouts',
   account: null,
   albums: null,
@@ -77,19 +80,21 @@ const FEATURE_BY_RESOURCE = {
   ws: null,
 };
 
-// They complete a viewing that began before the parent turned Instants off.
-const ROUTES_EXEMPT_FROM_FEATURE = [
-  'POST /instants/:instantId/acknowledge',
-  'POST /instants/:instantId/screenshot',
-];
+const FEATURE_OVERRIDES = {
+  'POST /chats/:chatId/games': 'groups',
+  'POST /chats/:chatId/polls': 'groups',
+  // These complete a viewing that began before the parent turned Instants off.
+  'POST /instants/:instantId/acknowledge': null,
+  'POST /instants/:instantId/screenshot': null,
+};
 
 function listNames(routeList) {
   return routeList.map(route => route.name);
 }
 
 function getExpectedFeature({ name, url }) {
-  return ROUTES_EXEMPT_FROM_FEATURE.includes(name)
-    ? null
+  return name in FEATURE_OVERRIDES
+    ? FEATURE_OVERRIDES[name]
     : FEATURE_BY_RESOURCE[url.split('/')[1]];
 }
 
@@ -161,7 +166,9 @@ test.each(
   ),
 )('refuses every route of %s when it is disabled', async feature => {
   const { teen } = await createTestFamily(backend, { disabled: [feature] });
-  const featureRoutes = routes.filter(({ config }) => config.feature === feature);
+  const featureRoutes = routes.filter(
+    ({ config }) => config.feature === feature,
+  );
 
   expect(
     await listRoutesNotRefused(teen, featureRoutes, 'feature_disabled'),

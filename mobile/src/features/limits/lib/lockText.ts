@@ -7,17 +7,16 @@ export function formatUnlockTime(
   currentTime = moment(),
 ): string {
   const time = moment(unlockAt);
-  if (time.isSame(currentTime.clone().add(1, 'day').startOf('day'))) {
+  const tomorrow = currentTime.clone().add(1, 'day').startOf('day');
+  if (time.isSame(currentTime, 'day')) {
+    return time.format('[at] HH:mm');
+  }
+  if (time.isSame(tomorrow)) {
     return 'at midnight';
   }
-  return time.calendar(currentTime, {
-    sameDay: '[at] HH:mm',
-    nextDay: '[tomorrow at] HH:mm',
-    lastDay: '[on] D MMM [at] HH:mm',
-    lastWeek: '[on] D MMM [at] HH:mm',
-    nextWeek: '[on] D MMM [at] HH:mm',
-    sameElse: '[on] D MMM [at] HH:mm',
-  });
+  return time.isSame(tomorrow, 'day')
+    ? time.format('[tomorrow at] HH:mm')
+    : time.format('[on] D MMM [at] HH:mm');
 }
 
 export function formatLockWarning({
