@@ -94,7 +94,7 @@ const BODY_BY_ROUTE = {
     question: 'Dinner?',
     options: ['Yes', 'No'],
   },
-  'POST /games/:gameId/moves': { cellIndex: 0 },
+  'POST /games/:gameId/moves': { moveIndex: 0, cellIndex: 0 },
   'POST /instants/:instantId/open': { attemptId: randomUUID() },
   'POST /posts/:postId/comments': { id: contentIds.commentId, body: 'Hello' },
   'PUT /chats/:chatId/read-marker': { sequenceNumber: 1 },
@@ -115,9 +115,15 @@ const BODY_BY_ROUTE = {
   },
 };
 
+const QUERY_BY_ROUTE = {
+  'GET /chats/:chatId/changes': '?afterRevision=0',
+  'GET /users': `?username=${teen.profile.username}`,
+};
+
 function callRoute(user, { name, method, url }) {
   const params = { ...contentIds, userId: teen.id, emoji: '🔥' };
-  return user[method](fillRouteParams(url, params), BODY_BY_ROUTE[name]);
+  const path = fillRouteParams(url, params) + (QUERY_BY_ROUTE[name] ?? '');
+  return user[method](path, BODY_BY_ROUTE[name]);
 }
 
 test.each(contentRoutes.filter(route => route.method === 'get'))(

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { takePhoto } from '../../dev/testing/app/cameraSteps';
+import { openThread } from '../../dev/testing/app/chatSteps';
 import {
   fillField,
   pressButton,
@@ -49,11 +50,6 @@ function waitForStoredText(device, pattern) {
 async function lockApp(family) {
   await lockTeen(backend, family);
   await screen.findByRole('heading', { name: "It's quiet hours" });
-}
-
-async function openChatWithMaya() {
-  await pressTab(/^Chats/);
-  await pressButton(/^Maya/);
 }
 
 test("reports the foreground minute to the teen's parent", async () => {
@@ -161,10 +157,37 @@ test('hides an open sheet during a lock, and keeps it despite Android Back', asy
   expect(await screen.findByText('New group')).toBeOnTheScreen();
 });
 
+test('returns from Settings with Android Back while a sheet is hidden', async () => {
+  const { family, device } = await startTeenApp();
+  await pressTab(/^Chats/);
+  await pressButton('New chat');
+  await lockApp(family);
+  await pressButton('Settings');
+  await screen.findByRole('heading', { name: 'Settings' });
+
+  device.backButton.pressBack();
+
+  expect(await screen.findByText("It's quiet hours")).toBeOnTheScreen();
+});
+
+test("closes a thread's snap menu when a lock starts", async () => {
+  const { family } = await startTeenApp();
+  await openThread('Maya');
+  await pressButton('Send a snap');
+  await screen.findByText('From your Journal');
+
+  await lockTeen(backend, family);
+
+  await screen.findByText(REPLY_NOTICE);
+  await waitFor(() =>
+    expect(screen.queryByText('From your Journal')).toBeNull(),
+  );
+});
+
 test('keeps a half-typed message through a lock', async () => {
   const { family } = await startTeenApp();
-  await openChatWithMaya();
-  await fillField(/^Message/, 'Half a reply');
+  await openThread('Maya');
+  await fillField('Message Maya', 'Half a reply');
 
   await lockTeen(backend, family);
   await screen.findByText(REPLY_NOTICE);
@@ -175,10 +198,10 @@ test('keeps a half-typed message through a lock', async () => {
 
 test('sends a message that a lock held back when the parent lifts it', async () => {
   const { family, friend, chat, device } = await startTeenApp();
-  await openChatWithMaya();
-  await fillField(/^Message/, 'Good night');
+  await openThread('Maya');
+  await fillField('Message Maya', 'Good night');
   device.setOnline(false);
-  await pressButton(/^Send( message)?$/);
+  await pressButton('Send');
   await lockTeen(backend, family);
   device.setOnline(true);
   await screen.findByText(REPLY_NOTICE);

@@ -7,6 +7,7 @@ import {
   setLimits,
 } from '@sameroll/dev/testing/testParents';
 import { openTestSocket } from '@sameroll/dev/testing/testSocket';
+import { createTestUser } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
 
@@ -147,15 +148,14 @@ test.each([
   ['2028-01-01T00:00:00Z', 0],
 ])('at %s keeps %i links of a teen born in 2009', async (time, linkCount) => {
   backend.clock.setTime('2027-12-30T12:00:00Z');
-  const { parent } = await createTestFamily(backend);
+  const parent = await createTestUser(backend);
   const teen = await createTestTeen(backend, { birthYear: 2009 });
   await linkParent({ teen, parent });
   backend.clock.setTime(time);
 
   await runScheduledTask(backend, 'endLinksOfFormerTeens');
 
-  // The first link is to a 15-year-old, and remains.
-  expect(await listLinks(parent)).toHaveLength(1 + linkCount);
+  expect(await listLinks(parent)).toHaveLength(linkCount);
 });
 
 test("ends the link when the parent's account is deleted", async () => {

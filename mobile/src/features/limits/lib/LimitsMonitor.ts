@@ -161,8 +161,8 @@ export class LimitsMonitor {
         this.usage.recordMinute(getEpochMinute(timeMs));
       }
       this.usage.storeState();
-      void this.usage.sendMinutes();
     }
+    void this.usage.sendMinutes();
 
     // Every lock starts and ends on a whole minute.
     clearTimeout(this.minuteTimer);

@@ -4,7 +4,7 @@ import type { HttpClient } from '../../../api/httpClient';
 import { invalidateLimits } from '../../../api/limits';
 import { useAccount } from '../../../context/AccountContext';
 
-/** A request that starts or ends a link. It stays pending until the links have reloaded. */
+/** A request that starts or ends a link. A success stays pending until the links have reloaded. */
 export function useLinkMutation<Input>(
   sendRequest: (http: HttpClient, input: Input) => Promise<void>,
   meta?: MutationMeta,
@@ -13,6 +13,8 @@ export function useLinkMutation<Input>(
   return useMutation({
     meta,
     mutationFn: (input: Input) => sendRequest(http, input),
-    onSettled: () => invalidateLimits(queryClient),
+    onSuccess: () => invalidateLimits(queryClient),
+    // The other person may have changed the link.
+    onError: () => void invalidateLimits(queryClient),
   });
 }

@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { takePhoto } from '../../dev/testing/app/cameraSteps';
+import { openThread, sendTypedText } from '../../dev/testing/app/chatSteps';
+import { openFriendsTab } from '../../dev/testing/app/friendSteps';
+import { pressButton, pressTab } from '../../dev/testing/app/interactions';
+import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { renderApp } from '../../dev/testing/renderApp';
+import { openDirectChat, sendText } from '../../dev/testing/testChats';
+import { createTestFamily, setLimits } from '../../dev/testing/testParents';
+import { createTestFriend, createTestUser } from '../../dev/testing/testUser';
+
+const backend = setUpTestBackend();
+
+async function createFamilyWithDirectChat() {
+  const family = await createTestFamily(backend);
+  const friend = await createTestFriend(backend, family.teen, {
+    displayName: 'Maya',
+  });
+  const chat = await openDirectChat(friend, family.teen);
+  await sendText(friend, chat.id, 'Still up?');
+  return { family, friend };
+}
+
+function waitForRemoval(text) {
+  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+}
+
+test('removes "From contacts" when contact search is turned off', async () => {
+  const family = await createTestFamily(backend);
+  await renderApp(backend, family.teen);
+  await openFriendsTab('Find');
+  await screen.findByText('From contacts');
+
+  await setLimits(family, { disabled: ['contacts'] });
+
+  await waitForRemoval('From contacts');
+});
+
+test('hides an open DM when direct messages are turned off', async () => {
+  const { family } = await createFamilyWithDirectChat();
+  await renderApp(backend, family.teen);
+  await openThread('Maya');
+  await screen.findByText(/Still up\?/);
+
+  await setLimits(family, { disabled: ['dms'] });
+
+  await waitForRemoval(/Still up\?/);
+});
+
+test('leaves Send Instant and keeps the photo when Instants are turned off', async () => {
+  const { family } = await createFamilyWithDirectChat();
+  await renderApp(backend, family.teen);
+  await takePhoto();
+  await pressButton('Send as Instant');
+  await screen.findByText('Maya');
+
+  await setLimits(family, { disabled: ['instants'] });
+
+  expect(await screen.findByRole('button', { name: 'Post' })).toBeEnabled();
+});
+
+test("tells a sender only that the message can't be sent", async () => {
+  const { family, friend } = await createFamilyWithDirectChat();
+  await setLimits(family, { disabled: ['dms'] });
+  await renderApp(backend, friend);
+  await openThread('Sam');
+
+  await sendTypedText('Message Sam', 'Hello?');
+
+  expect(
+    await screen.findByText(/Can't send this right now/),
+  ).toBeOnTheScreen();
+});
+
+test('sends no limits or usage request for an adult', async () => {
+  const { device } = await renderApp(backend, await createTestUser(backend));
+
+  await pressTab('Feed');
+  await screen.findByText('Add friends to fill your feed');
+
+  expect(device.networkProxy.requests.join()).not.toMatch(/\/limits|\/usage/);
+});
