@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { hashPhoneNumber } from '@sameroll/contracts/phone';
 
 import { addTestSnap, createTestAlbum } from './testAlbums';
@@ -11,13 +9,39 @@ import {
   sendText,
 } from './testChats';
 import { requireSuccess } from './testClient';
+import {
+  requestGuess,
+  requestGuessGame,
+  requestMove,
+  requestTicTacToe,
+} from './testGames';
+import { sendTestInstant } from './testInstants';
 import { uploadTestImage } from './testMedia';
 import { createTestFamily, reportUsage } from './testParents';
+import { requestPoll, requestVote } from './testPolls';
 import { createTestPost } from './testPosts';
 import { createTestBoost, createTestComment } from './testReactions';
 import { createTestReport } from './testReports';
 import { createTestFriend, createTestUser, type TestUser } from './testUser';
 import { createTestWorkoutPost } from './testWorkouts';
+
+async function playGroupGames(
+  starter: TestUser,
+  friend: TestUser,
+  chatId: string,
+) {
+  const question = starter.profile.username;
+  const poll = await requireSuccess(requestPoll(starter, chatId, { question }));
+  await requireSuccess(requestVote(friend, poll.id, 0));
+  const ticTacToe = await requireSuccess(
+    requestTicTacToe(starter, chatId, friend.id),
+  );
+  await requireSuccess(requestMove(friend, ticTacToe.id, 0, 4));
+  await createTestPost(starter);
+  await createTestPost(friend);
+  const guessGame = await requireSuccess(requestGuessGame(starter, chatId));
+  await requireSuccess(requestGuess(starter, guessGame.id, friend.id));
+}
 
 /** Does everything that one friend can do to another. Each text is the actor's username. */
 async function interactWithFriend(actor: TestUser, friend: TestUser) {
@@ -40,14 +64,8 @@ async function interactWithFriend(actor: TestUser, friend: TestUser) {
     await sendText(actor, chat.id, text);
     await sendSnap(actor, chat.id, snap.id);
   }
-  const { mediaKey } = await uploadTestImage(actor, { purpose: 'instant' });
-  await requireSuccess(
-    actor.post('/instants', {
-      id: randomUUID(),
-      recipientId: friend.id,
-      mediaKey,
-    }),
-  );
+  await sendTestInstant(actor, friend);
+  await playGroupGames(actor, friend, group.id);
 }
 
 /** A teen who has used every feature, and a friend who has done the same in return. */

@@ -100,6 +100,8 @@ export async function deleteAccountRows(
   transaction: Transaction,
   accountId: string,
 ): Promise<void> {
+  // In a single cascade, clearing the player of a game whose message is already gone violates its key.
+  await transaction('messages').where({ sender_id: accountId }).delete();
   await deleteMedia(
     transaction,
     await transaction('media')

@@ -12,6 +12,7 @@ import {
 import { findSnapOfMedia } from '../repository/reportTargets';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
 import { publishStatusChanged } from './accounts';
+import { publishSnapAlbumsChanged } from './albumItems';
 import { eraseComment } from './comments';
 import type { Dependencies } from './dependencies';
 import { eraseMessage, eraseSnapMessages } from './messageLog';
@@ -72,6 +73,7 @@ async function removePhoto(
   } else if (snap) {
     await db.transaction(async transaction => {
       await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
+      await publishSnapAlbumsChanged(transaction, snap.id);
       await deleteMedia(transaction, [mediaKey]);
     });
   }

@@ -28,5 +28,6 @@ export async function runScenario({
 
   await captureScreen(phone, 'account');
   await phone.pressButton('Sign out');
+  await phone.app.getByText('Sign out?').waitFor();
   await captureScreen(phone, 'signOut');
 }
