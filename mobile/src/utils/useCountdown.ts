@@ -34,7 +34,7 @@ export function useCountdown(durationMs: number) {
       SECOND_MS,
     );
     return () => clearInterval(timer);
-  }, [durationMs, endTime, isRunning, progress]);
+  }, [durationMs, isRunning, progress]);
 
   return { progress, remainingSeconds };
 }

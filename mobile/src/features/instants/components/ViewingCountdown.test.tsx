@@ -1,5 +1,8 @@
 import { act, render } from '@testing-library/react-native';
 
+import { createFakeDeviceServices } from '../../../../../dev/fakes/createFakeDeviceServices';
+import { DeviceContext } from '../../../context/DeviceContext';
+import { ThemeScope } from '../../../theme/ThemeScope';
 import { ViewingCountdown } from './ViewingCountdown';
 
 jest.useFakeTimers();
@@ -11,7 +14,13 @@ test.each([
   'after %i ms has called onTimeout %i times',
   (elapsedMs, expectedCallCount) => {
     const onTimeout = jest.fn();
-    render(<ViewingCountdown onTimeout={onTimeout} />);
+    render(
+      <DeviceContext value={createFakeDeviceServices()}>
+        <ThemeScope>
+          <ViewingCountdown onTimeout={onTimeout} />
+        </ThemeScope>
+      </DeviceContext>,
+    );
 
     act(() => jest.advanceTimersByTime(elapsedMs));
 
