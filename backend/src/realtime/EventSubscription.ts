@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import pg from 'pg';
 
 import { EVENT_CHANNEL, type EventEnvelope } from './publishEvent';

@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 import type { WebSocket } from '@fastify/websocket';
 import {
   HEARTBEAT_INTERVAL_MS,

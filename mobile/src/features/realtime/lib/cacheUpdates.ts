@@ -17,7 +17,7 @@ export async function reloadServerState(account: Account): Promise<void> {
   await reloadQueries(account.queryClient);
 }
 
-/** Ignores types that it does not know, and the instant events, whose state also arrives as message.changed. */
+/** Ignores unknown types, which a newer server may send. */
 export async function applySocketEvent(
   account: Account,
   { type, payload }: SocketEvent,
@@ -41,5 +41,10 @@ export async function applySocketEvent(
     case 'friends.changed':
     case 'limits.changed':
       return reloadServerState(account);
+    // An Instant's state also arrives as message.changed.
+    case 'instant.opened':
+    case 'instant.screenshot':
+    case 'heartbeat':
+      return;
   }
 }
