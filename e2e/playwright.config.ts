@@ -4,7 +4,13 @@ import { getLaunchOptions, VIEWPORT } from '../dev/browser/chromiumOptions';
 
 export default defineConfig({
   testDir: 'browser',
-  globalSetup: './browser/globalSetup.ts',
+  webServer: {
+    command: 'node --import tsx browser/servePreview.ts',
+    // Playwright stores the named group in PREVIEW_URL.
+    wait: { stdout: /Preview: (?<preview_url>\S+)/ },
+    timeout: 300_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+  },
   // The tests share one seeded database.
   workers: 1,
   timeout: 180_000,

@@ -76,3 +76,8 @@ body > [style*='safe-area-inset'] {
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls an overflow: hidden box to reveal a focused child. A phone only clips it. */
+[class*='r-overflow-'] {
+  overflow: clip !important;
+}

@@ -1,8 +1,0 @@
-import { startTemporaryPreview } from '../../dev/browser/startTemporaryPreview';
-
-export default async function setUpPreview() {
-  const { url, stopPreview } = await startTemporaryPreview();
-  // Each worker evaluates playwright.config.ts again, with this environment.
-  process.env.PREVIEW_URL = url;
-  return stopPreview;
-}
