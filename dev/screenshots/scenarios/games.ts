@@ -5,10 +5,23 @@ export async function runScenario({
   captureScreen,
 }: ScenarioContext) {
   const phone = await openPhone('rosa');
+
+  // The narrow screen merges the poll and game buttons, so every step starts on the wide one.
+  async function captureStep(screenName: string) {
+    await captureScreen(phone, screenName);
+    await phone.setScreenSize('390x844');
+  }
+
   await phone.pressTab('Chats');
   await phone.pressButton(/^Lake crew/);
   await phone.app.getByText('Your turn', { exact: true }).waitFor();
-  await captureScreen(phone, 'pollAndTicTacToe');
+  await captureStep('pollAndTicTacToe');
+  await phone.app.getByText('Where next Saturday?').hover();
+  await phone.page.mouse.wheel(0, -600);
+  await captureStep('guessing');
+  await phone.app.getByRole('radio', { name: 'Kenji', exact: true }).click();
+  await phone.app.getByText(/^It was/).waitFor();
+  await captureStep('revealed');
   await phone.pressButton('Back');
 
   await phone.pressButton(/^Sunday dinner/);
@@ -18,28 +31,18 @@ export async function runScenario({
   await phone.fillField('Option 2', 'Tiramisu');
   await phone.pressButton('Add an option');
   await phone.pressButton('1 day');
-  await captureScreen(phone, 'newPoll');
+  await captureStep('newPoll');
   await phone.pressButton('Send poll');
   await phone.app.getByRole('radio', { name: /^Tiramisu/ }).click();
-  await captureScreen(phone, 'ownPoll');
+  await captureStep('ownPoll');
 
   await phone.pressButton('Start a game');
   await phone.pressButton(/^Tic-tac-toe/);
   await phone.app.getByRole('radio', { name: /^Theo/ }).click();
-  await captureScreen(phone, 'newTicTacToe');
+  await captureStep('newTicTacToe');
   await phone.pressButton('Close');
 
   await phone.pressButton('Start a game');
   await phone.pressButton(/^Guess the snap/);
-  await captureScreen(phone, 'newGuessGame');
-  await phone.pressButton('Start game');
-  await phone.app.getByRole('radio', { name: 'Amara' }).click();
-  await captureScreen(phone, 'guessing');
-  await phone.pressButton('Reveal');
-  await phone.pressButton('Reveal now');
-  await phone.app
-    .getByText(/^It was/)
-    .last()
-    .waitFor();
-  await captureScreen(phone, 'revealed');
+  await captureStep('newGuessGame');
 }

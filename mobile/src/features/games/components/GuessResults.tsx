@@ -15,7 +15,7 @@ export function GuessResults({ guesses }: Pick<RevealedState, 'guesses'>) {
   if (guesses.length === 0) {
     return (
       <ThemedText variant="caption" color="textSecondary">
-        No guesses this time.
+        Nobody else guessed.
       </ThemedText>
     );
   }

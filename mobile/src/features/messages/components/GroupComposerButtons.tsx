@@ -1,56 +1,62 @@
 import type { Chat } from '@sameroll/contracts/chats';
+import type { Game } from '@sameroll/contracts/games';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Plus from 'lucide-react-native/icons/plus';
-import { useWindowDimensions } from 'react-native';
+import { useState } from 'react';
 
 import type { MenuAction } from '../../../components/MenuSheet';
 import { RoundButton } from '../../../components/RoundButton';
 import { useSheets } from '../../../components/SheetProvider';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
-import { useNewGameActions } from '../../games/hooks/useNewGameActions';
-
-// On a narrower screen, two buttons leave the message field no room for its placeholder.
-const TWO_BUTTONS_MIN_WINDOW_WIDTH = 360;
+import { NewGuessGameSheet } from '../../games/components/NewGuessGameSheet';
+import { NewTicTacToeSheet } from '../../games/components/NewTicTacToeSheet';
+import { GAME_TYPES } from '../../games/lib/gameTypes';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 
 export function GroupComposerButtons({ chat }: { chat: Chat }) {
   const navigation = useRootNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const { showMenu } = useSheets();
-  const gameActions = useNewGameActions(chat);
+  // Two buttons would leave the message field no room for its placeholder.
+  const hasSingleButton = useIsNarrowLayout();
+  // The sheets render here, so that they close when a lock removes the composer.
+  const [newGameType, setNewGameType] = useState<Game['type'] | null>(null);
+  const closeSheet = () => setNewGameType(null);
+
   const pollAction: MenuAction = {
     title: 'New poll',
     subtitle: 'Ask the group a question',
     icon: ChartNoAxesColumn,
     onPress: () => navigation.navigate('NewPoll', { chatId: chat.id }),
   };
+  const gameActions: MenuAction[] = [
+    { ...GAME_TYPES.tictactoe, onPress: () => setNewGameType('tictactoe') },
+    { ...GAME_TYPES.guess, onPress: () => setNewGameType('guess') },
+  ];
+  const menu = hasSingleButton
+    ? { title: 'Start a poll or a game', actions: [pollAction, ...gameActions] }
+    : { title: 'Start a game', actions: gameActions };
 
-  if (width / fontScale < TWO_BUTTONS_MIN_WINDOW_WIDTH) {
-    const title = 'Start a poll or a game';
-    return (
-      <RoundButton
-        icon={Plus}
-        label={title}
-        onPress={() =>
-          showMenu({ title, actions: [pollAction, ...gameActions] })
-        }
-      />
-    );
-  }
   return (
     <>
+      {!hasSingleButton && (
+        <RoundButton
+          icon={pollAction.icon}
+          label={pollAction.title}
+          onPress={pollAction.onPress}
+        />
+      )}
       <RoundButton
-        icon={pollAction.icon}
-        label={pollAction.title}
-        onPress={pollAction.onPress}
+        icon={hasSingleButton ? Plus : Gamepad2}
+        label={menu.title}
+        onPress={() => showMenu(menu)}
       />
-      <RoundButton
-        icon={Gamepad2}
-        label="Start a game"
-        onPress={() =>
-          showMenu({ title: 'Start a game', actions: gameActions })
-        }
-      />
+      {newGameType === 'tictactoe' && (
+        <NewTicTacToeSheet chat={chat} onClose={closeSheet} />
+      )}
+      {newGameType === 'guess' && (
+        <NewGuessGameSheet chatId={chat.id} onClose={closeSheet} />
+      )}
     </>
   );
 }

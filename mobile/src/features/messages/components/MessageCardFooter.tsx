@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  button: { paddingHorizontal: SPACING.xs },
+  button: { marginVertical: -6, paddingHorizontal: SPACING.xs },
 });

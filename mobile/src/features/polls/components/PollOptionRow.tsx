@@ -11,12 +11,13 @@ import { useAccount } from '../../../context/AccountContext';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { useIsNarrowLayout } from '../../messages/hooks/useIsNarrowLayout';
 import type { OptionResult } from '../lib/pollResults';
 import { describeVoters, formatVoteCount } from '../lib/pollText';
 import { VoterAvatars } from './VoterAvatars';
 
 // Reserved in every row, so that all bars have the same scale.
-const VOTERS_WIDTH = 80;
+const VOTERS_WIDTH = 76;
 
 interface PollOptionRowProps extends OptionResult {
   isReadOnly: boolean;
@@ -34,6 +35,7 @@ export function PollOptionRow({
   const styles = useStyles(buildStyles);
   const { userId } = useAccount();
   const { showSheet } = useSheets();
+  const areVotersBelowText = useIsNarrowLayout();
 
   function showVoters() {
     showSheet(closeSheet => (
@@ -58,10 +60,20 @@ export function PollOptionRow({
       >
         <SelectionMark role="radio" isChecked={isSelected} />
         <View style={styles.content}>
-          <ThemedText variant="label" align="left">
+          <ThemedText
+            variant="label"
+            align="left"
+            style={!areVotersBelowText && styles.besideVoters}
+          >
             {text}
           </ThemedText>
-          <View style={styles.track}>
+          <View
+            style={[
+              styles.track,
+              styles.besideVoters,
+              areVotersBelowText && styles.trackBelowText,
+            ]}
+          >
             <View
               style={[
                 styles.bar,
@@ -76,7 +88,7 @@ export function PollOptionRow({
         <PressableArea
           label={`See who voted for ${text}`}
           onPress={showVoters}
-          style={styles.voters}
+          style={[styles.voters, !areVotersBelowText && styles.fullHeight]}
         >
           <VoterAvatars voters={voters} />
         </PressableArea>
@@ -92,9 +104,7 @@ const buildStyles = ({ colors, isHighContrast }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
-      paddingLeft: SPACING.sm,
-      paddingRight: VOTERS_WIDTH,
-      paddingVertical: SPACING.sm,
+      padding: SPACING.sm,
       borderRadius: RADIUS.field,
       borderWidth: 1.5,
       borderColor: colors.outline,
@@ -105,6 +115,8 @@ const buildStyles = ({ colors, isHighContrast }: Theme) =>
       backgroundColor: colors.primaryContainer,
     },
     content: { flex: 1, gap: SPACING.xs },
+    besideVoters: { marginRight: VOTERS_WIDTH },
+    trackBelowText: { marginVertical: 10 },
     track: {
       borderRadius: RADIUS.pill,
       backgroundColor: isHighContrast ? colors.surfaceVariant : colors.outline,
@@ -115,11 +127,12 @@ const buildStyles = ({ colors, isHighContrast }: Theme) =>
       backgroundColor: colors.textSecondary,
     },
     selectedBar: { backgroundColor: colors.primary },
+    fullHeight: { top: 0 },
     voters: {
       position: 'absolute',
-      top: 0,
       right: 0,
       bottom: 0,
+      minHeight: CONTROL_HEIGHT.minimum,
       justifyContent: 'center',
       paddingHorizontal: SPACING.sm,
     },
