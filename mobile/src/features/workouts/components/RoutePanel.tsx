@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.card,
   },
-  content: { flex: 1 },
+  content: { flex: 1, justifyContent: 'center' },
 });

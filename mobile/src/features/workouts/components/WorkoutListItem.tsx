@@ -1,5 +1,4 @@
 import { buildRouteOutline } from '@sameroll/contracts/routeGeometry';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -68,7 +67,6 @@ export const WorkoutListItem = memo(function WorkoutListItem({
             {date}
           </ThemedText>
         </View>
-        <Icon glyph={ChevronRight} color="textSecondary" />
       </SurfaceCard>
     </PressableArea>
   );
