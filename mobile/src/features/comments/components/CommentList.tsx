@@ -9,7 +9,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonUserLine } from '../../../components/SkeletonShape';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
-import type { CommentsQuery } from '../hooks/useComments';
+import { type CommentsQuery, useComments } from '../hooks/useComments';
 import { usePendingComments } from '../hooks/usePendingComments';
 import { formatCommentCount } from '../lib/formatCommentCount';
 import { CommentRow, PendingCommentRow } from './CommentRow';
@@ -41,13 +41,9 @@ function UnloadedComments({ query }: { query: CommentsQuery }) {
 }
 
 /** The newest comments in reading order, followed by those that wait in the queue. */
-export function CommentList({
-  post,
-  query,
-}: {
-  post: Post;
-  query: CommentsQuery;
-}) {
+export function CommentList({ post }: { post: Post }) {
+  // Not a prop: the render that drops a sent operation must already see its published comment.
+  const query = useComments(post.id);
   const comments = [...(query.data ?? [])].reverse();
   // A comment whose response was lost is both published and still queued.
   const pendingComments = usePendingComments(post.id).filter(
