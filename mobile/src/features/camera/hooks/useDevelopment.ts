@@ -1,19 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { useAccount } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
 import type { Draft } from '../../../offline/DraftStore';
+import { useCountdown } from '../../../utils/useCountdown';
 import { filterDraftPhoto } from '../lib/filterDraftPhoto';
 
 const ANIMATION_DURATION_MS = 4000;
-const SECOND_MS = 1000;
 
 /** Filters the draft's photo while the 4 s animation runs. A photo that is already filtered shows at once. */
 export function useDevelopment(draft: Draft) {
@@ -49,34 +43,4 @@ export function useDevelopment(draft: Draft) {
     hasFailed: photo === null && filtering.isError,
     retryFilter: () => filtering.refetch(),
   };
-}
-
-/** progress goes from 0 to 1 on the UI thread, so it keeps moving while the filter blocks the JS thread. */
-function useCountdown(durationMs: number) {
-  const progress = useSharedValue(durationMs === 0 ? 1 : 0);
-  const [remainingSeconds, setRemainingSeconds] = useState(
-    durationMs / SECOND_MS,
-  );
-  const isRunning = remainingSeconds > 0;
-
-  useEffect(() => {
-    if (!isRunning) {
-      return;
-    }
-    // The print reads the reduced motion setting itself, and then only fades.
-    progress.set(
-      withTiming(1, {
-        duration: durationMs,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
-    const timer = setInterval(
-      () => setRemainingSeconds(seconds => Math.max(0, seconds - 1)),
-      SECOND_MS,
-    );
-    return () => clearInterval(timer);
-  }, [durationMs, isRunning, progress]);
-
-  return { progress, remainingSeconds };
 }
