@@ -2,16 +2,13 @@ import type { GuessingState } from '@sameroll/contracts/games';
 import { StyleSheet, View } from 'react-native';
 
 import { type GameMessage, revealGame, submitGuess } from '../../../api/games';
-import { PressableArea } from '../../../components/PressableArea';
 import { SelectionMark } from '../../../components/SelectionMark';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
 import { useAccount } from '../../../context/AccountContext';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
-import type { Theme } from '../../../theme/theme';
-import { useStyles } from '../../../theme/useStyles';
 import { useHasTimePassed } from '../../../utils/useHasTimePassed';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
+import { MessageCardChoice } from '../../messages/components/MessageCardChoice';
 import { MessageCardFooter } from '../../messages/components/MessageCardFooter';
 import { useMessageMutation } from '../../messages/hooks/useMessageMutation';
 import { describeGuessProgress, getChoiceName } from '../lib/guessText';
@@ -31,7 +28,6 @@ function predictState(
 }
 
 export function GuessChoices({ message, confirmedState }: GuessChoicesProps) {
-  const styles = useStyles(buildStyles);
   const { userId } = useAccount();
   const isLocked = useIsLocked();
   const isOverdue = useHasTimePassed(confirmedState.revealsAt);
@@ -48,14 +44,13 @@ export function GuessChoices({ message, confirmedState }: GuessChoicesProps) {
           const name = getChoiceName(player, state.players, userId);
           const isSelected = player.id === state.guessedUserId;
           return (
-            <PressableArea
+            <MessageCardChoice
               key={player.id}
-              role="radio"
               label={name}
-              aria-checked={isSelected}
+              isSelected={isSelected}
               isReadOnly={state.guessedUserId !== null || isOverdue || isLocked}
               onPress={() => guess.mutate(player.id)}
-              style={[styles.choice, isSelected && styles.selected]}
+              style={styles.choice}
             >
               {isSelected ? (
                 <SelectionMark role="radio" isChecked />
@@ -65,7 +60,7 @@ export function GuessChoices({ message, confirmedState }: GuessChoicesProps) {
               <ThemedText variant="label" align="left" style={styles.name}>
                 {name}
               </ThemedText>
-            </PressableArea>
+            </MessageCardChoice>
           );
         })}
       </View>
@@ -92,26 +87,8 @@ export function GuessChoices({ message, confirmedState }: GuessChoicesProps) {
   );
 }
 
-const buildStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-    choice: {
-      minWidth: '40%',
-      maxWidth: '100%',
-      minHeight: CONTROL_HEIGHT.minimum,
-      flexGrow: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.sm,
-      padding: SPACING.sm,
-      borderRadius: RADIUS.field,
-      borderWidth: 1.5,
-      borderColor: colors.outline,
-      backgroundColor: colors.surface,
-    },
-    selected: {
-      borderColor: colors.primary,
-      backgroundColor: colors.primaryContainer,
-    },
-    name: { flexShrink: 1 },
-  });
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  choice: { minWidth: '40%', maxWidth: '100%', flexGrow: 1 },
+  name: { flexShrink: 1 },
+});

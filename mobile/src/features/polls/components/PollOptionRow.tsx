@@ -11,6 +11,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { MessageCardChoice } from '../../messages/components/MessageCardChoice';
 import { useIsNarrowLayout } from '../../messages/hooks/useIsNarrowLayout';
 import type { OptionResult } from '../lib/pollResults';
 import { describeVoters, formatVoteCount } from '../lib/pollText';
@@ -50,13 +51,11 @@ export function PollOptionRow({
 
   return (
     <View>
-      <PressableArea
-        role="radio"
+      <MessageCardChoice
         label={`${text}, ${describeVoters(voters, userId)}`}
-        aria-checked={isSelected}
+        isSelected={isSelected}
         isReadOnly={isReadOnly}
         onPress={onVote}
-        style={[styles.option, isSelected && styles.selected]}
       >
         <SelectionMark role="radio" isChecked={isSelected} />
         <View style={styles.content}>
@@ -83,7 +82,7 @@ export function PollOptionRow({
             />
           </View>
         </View>
-      </PressableArea>
+      </MessageCardChoice>
       {voters.length > 0 && (
         <PressableArea
           label={`See who voted for ${text}`}
@@ -99,21 +98,6 @@ export function PollOptionRow({
 
 const buildStyles = ({ colors, isHighContrast }: Theme) =>
   StyleSheet.create({
-    option: {
-      minHeight: CONTROL_HEIGHT.row,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.sm,
-      padding: SPACING.sm,
-      borderRadius: RADIUS.field,
-      borderWidth: 1.5,
-      borderColor: colors.outline,
-      backgroundColor: colors.surface,
-    },
-    selected: {
-      borderColor: colors.primary,
-      backgroundColor: colors.primaryContainer,
-    },
     content: { flex: 1, gap: SPACING.xs },
     besideVoters: { marginRight: VOTERS_WIDTH },
     trackBelowText: { marginVertical: 10 },
