@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { openDirectChat, sendText } from '../testing/testChats';
 import { requireSuccess } from '../testing/testClient';
 import { linkParent, reportUsage, setLimits } from '../testing/testParents';
 import type { SeedContext } from './seedContext';
@@ -7,11 +8,19 @@ import type { SeedContext } from './seedContext';
 /** Today first. */
 const MINUTES_BY_DAYS_AGO = [52, 90, 78, 68, 35, 61, 44];
 
+/** Gives Sam a chat to read during a lock. */
+async function seedTeenChat({ backend, users }: SeedContext): Promise<void> {
+  backend.clock.setTime(moment().subtract(5, 'days').hour(17).toDate());
+  const chat = await openDirectChat(users.sam, users.rosa);
+  await sendText(users.sam, chat.id, 'Can I borrow your old camera?');
+  backend.clock.advanceTime({ minutes: 4 });
+  await sendText(users.rosa, chat.id, 'Only if I get to see the roll');
+}
+
 /** Sets no quiet hours, so that Sam's test login is unlocked at any time of day. */
-export async function seedParents({
-  backend,
-  users,
-}: SeedContext): Promise<void> {
+export async function seedParents(context: SeedContext): Promise<void> {
+  await seedTeenChat(context);
+  const { backend, users } = context;
   const family = { teen: users.sam, parent: users.elena };
   backend.clock.resetTime();
   await requireSuccess(family.parent.patch('/profile', { isParent: true }));
@@ -22,6 +31,7 @@ export async function seedParents({
     await reportUsage(backend, family.teen, minuteCount, endTime.toDate());
   }
   await setLimits(family, {
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     dailyLimitMin: 90,
     disabled: ['instants', 'contacts'],
   });

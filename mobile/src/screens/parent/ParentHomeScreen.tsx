@@ -7,6 +7,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { LimitsSkeleton } from '../../features/parents/components/LimitsSkeleton';
 import { LinkCodeForm } from '../../features/parents/components/LinkCodeForm';
+import { LinkTerms } from '../../features/parents/components/LinkTerms';
 import { ParentModeHeader } from '../../features/parents/components/ParentModeHeader';
 import { PendingTeenCard } from '../../features/parents/components/PendingTeenCard';
 import { TeenLimitsEditor } from '../../features/parents/components/TeenLimitsEditor';
@@ -18,7 +19,7 @@ export function ParentHomeScreen() {
   const { items: links = [], pendingTeens = [] } = query.data ?? {};
   const shownLink =
     links.find(link => link.teen.id === selectedTeenId) ?? links[0];
-  const hasNoTeens = query.data && !shownLink && pendingTeens.length === 0;
+  const isUnlinked = query.data !== undefined && !shownLink;
 
   return (
     <ScreenFrame header={<ParentModeHeader teen={shownLink?.teen} />}>
@@ -26,10 +27,11 @@ export function ParentHomeScreen() {
         {!query.data && (
           <QueryFallback query={query} skeleton={<LimitsSkeleton />} />
         )}
-        {hasNoTeens && <LinkCodeForm />}
+        {isUnlinked && pendingTeens.length === 0 && <LinkCodeForm />}
         {pendingTeens.map(teen => (
           <PendingTeenCard key={teen.id} teen={teen} />
         ))}
+        {isUnlinked && <LinkTerms />}
         {links.length > 1 && (
           <ChipRow role="tablist">
             {links.map(link => (

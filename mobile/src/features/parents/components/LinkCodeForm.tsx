@@ -11,7 +11,6 @@ import { FormInput } from '../../../components/FormInput';
 import { PillButton } from '../../../components/PillButton';
 import { useLinkMutation } from '../hooks/useLinkMutation';
 import { LinkStepCard } from './LinkStepCard';
-import { LinkTerms } from './LinkTerms';
 
 /** Where a parent enters a teen's code. */
 export function LinkCodeForm({ onRequested }: { onRequested?: () => void }) {
@@ -25,30 +24,27 @@ export function LinkCodeForm({ onRequested }: { onRequested?: () => void }) {
   );
 
   return (
-    <>
-      <LinkStepCard
-        title="Enter your teen's code"
-        description={`On their phone, they open Settings from the Journal and tap "Link a parent".`}
-      >
-        <FormInput
-          control={control}
-          name="linkCode"
-          label="Link code"
-          placeholder="ABCD 2345"
-          invalidText={`A link code has ${LINK_CODE_LENGTH} letters and numbers.`}
-          errorText={request.error && getErrorText(request.error)}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          returnKeyType="send"
-          onSubmitEditing={() => void submitForm()}
-        />
-        <PillButton
-          title="Link account"
-          isBusy={request.isPending}
-          onPress={submitForm}
-        />
-      </LinkStepCard>
-      <LinkTerms />
-    </>
+    <LinkStepCard
+      title="Enter your teen's code"
+      description={`On their phone, they open Settings from the Journal and tap "Link a parent".`}
+    >
+      <FormInput
+        control={control}
+        name="linkCode"
+        label="Link code"
+        placeholder="ABCD 2345"
+        invalidText={`A link code has ${LINK_CODE_LENGTH} letters and numbers.`}
+        errorText={request.error && getErrorText(request.error)}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <PillButton
+        title="Link account"
+        isBusy={request.isPending}
+        onPress={submitForm}
+      />
+    </LinkStepCard>
   );
 }

@@ -13,7 +13,7 @@ export function PendingParentCard({ parent }: { parent: UserSummary }) {
   return (
     <LinkStepCard
       title="Is this your parent?"
-      description={`They entered your code. Once you're linked, only they can undo it, until the year you turn ${TEEN_MAX_AGE + 1}.`}
+      description={`They entered your code. Only they can undo the link. It ends by itself in the year you turn ${TEEN_MAX_AGE + 1}.`}
     >
       <UserLine user={parent} />
       <PillButton
