@@ -19,7 +19,7 @@ async function countGlowingPixels(stage) {
 test('does not open the Swap picker for quick presses of two tabs', async ({
   page,
 }) => {
-  const { app } = await openPhone(page, 'lena');
+  const { app } = await openPhone(page, 'jonas');
   const feedTab = await app.getByRole('tab', { name: 'Feed' }).boundingBox();
   const journalTab = await app
     .getByRole('tab', { name: 'Journal' })
