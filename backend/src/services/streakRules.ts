@@ -8,10 +8,13 @@ import type {
   SendingRange,
 } from '../repository/streaks';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
+/** Midnight UTC. Date.parse is faster than moment's string parser, and a read parses six dates per friend. */
+function parseDate(localDate: string): moment.Moment {
+  return moment.utc(Date.parse(localDate));
+}
 
 export function getLocalDate(time: Date, timeZone: string): string {
-  return moment.tz(time, timeZone).format(DATE_FORMAT);
+  return moment.tz(time, timeZone).format('YYYY-MM-DD');
 }
 
 /** How many days apart two successive sends can be. A change of zone allows one missing date. */
@@ -23,9 +26,10 @@ function getMaxIntervalDays(
 }
 
 function areConsecutive(earlier: SendingDate, later: SendingDate): boolean {
-  const intervalDays = moment
-    .utc(later.localDate)
-    .diff(moment.utc(earlier.localDate), 'days');
+  const intervalDays = parseDate(later.localDate).diff(
+    parseDate(earlier.localDate),
+    'days',
+  );
   return (
     intervalDays <=
     getMaxIntervalDays(earlier.lastTimeZone, later.firstTimeZone)
@@ -60,10 +64,9 @@ export function calculateSendingDeadline({
   lastTimeZone,
   currentTimeZone,
 }: SenderActivity): Date {
-  const deadlineDate = moment
-    .utc(lastDate)
+  const deadlineDate = parseDate(lastDate)
     .add(getMaxIntervalDays(lastTimeZone, currentTimeZone) + 1, 'days')
-    .format(DATE_FORMAT);
+    .toArray();
   return moment.tz(deadlineDate, currentTimeZone).toDate();
 }
 
@@ -73,10 +76,10 @@ export function calculateStreak(
   currentTime: Date,
 ): Omit<Streak, 'friendId'> | null {
   const firstDate = moment.max(
-    activities.map(activity => moment.utc(activity.firstDate)),
+    activities.map(activity => parseDate(activity.firstDate)),
   );
   const lastDate = moment.min(
-    activities.map(activity => moment.utc(activity.lastDate)),
+    activities.map(activity => parseDate(activity.lastDate)),
   );
   const endsAt = moment.min(
     activities.map(activity => moment.utc(calculateSendingDeadline(activity))),
