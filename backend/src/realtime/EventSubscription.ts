@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import pg from 'pg';
 
 import { EVENT_CHANNEL, type EventEnvelope } from './publishEvent';
@@ -21,7 +19,7 @@ export class EventSubscription {
   isListening = false;
   private client: pg.Client | null = null;
   /** The next probe while listening, else the next connection attempt. */
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: SubscriptionOptions) {}
 

@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
-
 import type { WebSocket } from '@fastify/websocket';
 import {
   HEARTBEAT_INTERVAL_MS,
@@ -21,7 +19,7 @@ import { loadMessageByViewer } from './messageReads';
 export class EventDispatcher {
   private readonly registry = new ConnectionRegistry();
   private readonly subscription: EventSubscription;
-  private heartbeatTimer: NodeJS.Timeout | undefined;
+  private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(
     private readonly dependencies: Dependencies,
