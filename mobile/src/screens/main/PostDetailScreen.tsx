@@ -101,7 +101,7 @@ export function PostDetailScreen({
           />
           <BoostBar showsNames post={post} />
         </SurfaceCard>
-        <CommentList post={post} query={commentsQuery} />
+        <CommentList post={post} />
       </ScrollBody>
     </ScreenFrame>
   );
