@@ -54,6 +54,13 @@ const UNDELETED_HISTORY_SQL = `
   messages where messages.chat_id = chats.id and messages.deleted_at is null
     and ${buildMessageInHistorySql('messages', ':userId', 'membership.joined_revision')}`;
 
+// Ordered, so that it reads the (chat_id, sequence_number) index. For EXISTS the planner may choose a table scan.
+const FIRST_UNREAD_ID_SQL = `(
+  select messages.id from ${UNDELETED_HISTORY_SQL}
+    and messages.sequence_number > membership.read_sequence_number and messages.sender_id <> :userId
+  order by messages.sequence_number limit 1
+)`;
+
 const SELECT_CHATS_SQL = `
   select chats.id, chats.kind, chats.name, chats.created_at as "createdAt",
     case when ${buildUserVisibleSql('chats.owner_id', ':userId')} then chats.owner_id end as "ownerId",
@@ -65,10 +72,7 @@ const SELECT_CHATS_SQL = `
     ${IS_READ_ONLY_SQL} as "isReadOnly",
     membership.is_muted as "isMuted",
     membership.read_sequence_number as "readSequenceNumber",
-    exists (
-      select from ${UNDELETED_HISTORY_SQL}
-        and messages.sequence_number > membership.read_sequence_number and messages.sender_id <> :userId
-    ) as "isUnread",
+    ${FIRST_UNREAD_ID_SQL} is not null as "isUnread",
     last_message.id as "lastMessageId"
   from ${MEMBERSHIPS_SQL}
   left join lateral (
