@@ -68,11 +68,7 @@ export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
         maintainVisibleContentPosition
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
-        ListHeaderComponent={
-          hasOlderMessages ? (
-            <OlderMessagesStatus olderPage={olderPage} />
-          ) : null
-        }
+        ListHeaderComponent={<OlderMessagesStatus thread={thread} />}
         // The composer gives up the home indicator's inset above the keyboard, so the list rises that much less.
         keyboardOffset={insets.bottom}
         keyboardDismissMode="interactive"

@@ -6,15 +6,21 @@ import { CONTROL_HEIGHT } from '../../../theme/metrics';
 import { useActiveTheme } from '../../../theme/ThemeScope';
 import type { Thread } from '../hooks/useThread';
 
-/** Heads a thread whose history continues further back. */
-export function OlderMessagesStatus({ olderPage }: Pick<Thread, 'olderPage'>) {
+/** Heads a thread. It keeps its height when the last page arrives, so that the messages do not move. */
+export function OlderMessagesStatus({
+  thread: { hasOlderMessages, olderPage },
+}: {
+  thread: Thread;
+}) {
   const { colors } = useActiveTheme();
 
   function renderStatus() {
-    if (olderPage.isPaused) {
+    if (!hasOlderMessages || olderPage.isPaused) {
       return (
         <ThemedText variant="caption" color="textSecondary" align="center">
-          Earlier messages need a connection
+          {hasOlderMessages
+            ? 'Earlier messages need a connection'
+            : 'Your chat starts here'}
         </ThemedText>
       );
     }

@@ -20,7 +20,7 @@ import { ThreadSkeleton } from './ThreadSkeleton';
 export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
   const { userId } = useAccount();
   const operations = usePendingOperations(messageOperation);
-  const { messages, query } = thread;
+  const { messages, query, hasOlderMessages } = thread;
   const isInGroup = chat.kind === 'group';
   useReadMarker(chat, messages?.at(-1)?.sequenceNumber);
   useIncomingAnnouncement(chat);
@@ -31,8 +31,9 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
         messages ?? [],
         operations.filter(({ payload }) => payload.chatId === chat.id),
         userId,
+        hasOlderMessages,
       ),
-    [messages, operations, chat.id, userId],
+    [messages, operations, chat.id, userId, hasOlderMessages],
   );
 
   if (!messages) {

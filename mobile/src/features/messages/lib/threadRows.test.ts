@@ -37,3 +37,9 @@ test('omits a pending message that the socket has already delivered', () => {
 
   expect(rows.map(row => row.entry)).toEqual([message]);
 });
+
+test('gives the first row no day label while older messages exist', () => {
+  const [row] = buildThreadRows([buildTextMessage(9)], [], 'rosa', true);
+
+  expect(row.dayLabel).toBeNull();
+});

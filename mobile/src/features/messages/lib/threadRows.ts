@@ -34,6 +34,7 @@ export function buildThreadRows(
   messages: Message[],
   pendingMessages: PendingMessage[],
   viewerId: string,
+  hasOlderMessages = false,
 ): ThreadRow[] {
   const sentIds = new Set(messages.map(message => message.id));
   const entries = [
@@ -42,7 +43,9 @@ export function buildThreadRows(
   ];
 
   return entries.map((entry, index) => {
-    const previous = entries[index - 1];
+    // A row whose predecessor is not loaded yet is assumed to continue its day and run.
+    const previous =
+      index === 0 && hasOlderMessages ? entry : entries[index - 1];
     const isNewDay =
       !previous || getLocalDate(previous) !== getLocalDate(entry);
     return {
