@@ -12,7 +12,7 @@ import {
   runOnServer,
 } from '../database';
 
-const MIGRATIONS_URL = new URL(
+export const MIGRATIONS_URL = new URL(
   '../../backend/src/db/migrations/',
   import.meta.url,
 );
@@ -21,13 +21,18 @@ function generateDatabaseName(): string {
   return `sameroll_test_${randomBytes(8).toString('hex')}`;
 }
 
+/** A short hash of the content of the files in directoryUrl. */
+export function hashDirectory(directoryUrl: URL): string {
+  const hash = createHash('sha256');
+  for (const fileName of readdirSync(directoryUrl).sort()) {
+    hash.update(readFileSync(new URL(fileName, directoryUrl)));
+  }
+  return hash.digest('hex').slice(0, 16);
+}
+
 /** Named after the migrations' content, so that a changed migration gets a new template. */
 function getTemplateName(): string {
-  const hash = createHash('sha256');
-  for (const fileName of readdirSync(MIGRATIONS_URL).sort()) {
-    hash.update(readFileSync(new URL(fileName, MIGRATIONS_URL)));
-  }
-  return `sameroll_template_${hash.digest('hex').slice(0, 16)}`;
+  return `sameroll_template_${hashDirectory(MIGRATIONS_URL)}`;
 }
 
 async function createTemplate(

@@ -13,14 +13,19 @@ type EventOfType<Type> = Extract<SocketEvent, { type: Type }>;
 
 const EVENT_TIMEOUT_MS = 20_000;
 
+export function createWebSocket(backendUrl: string, token: string): WebSocket {
+  return new WebSocket(`${backendUrl}/ws`, {
+    headers: { authorization: `Bearer ${token}` },
+    handshakeTimeout: EVENT_TIMEOUT_MS,
+  });
+}
+
 /** Opens GET /ws as user, and rejects if the handshake is refused. The socket closes with the backend. */
 export async function openTestSocket(
   backend: Pick<TestBackend, 'db' | 'url'>,
   user: Pick<TestUser, 'id' | 'token'>,
 ) {
-  const webSocket = new WebSocket(`${backend.url}/ws`, {
-    headers: { authorization: `Bearer ${user.token}` },
-  });
+  const webSocket = createWebSocket(backend.url, user.token);
   const events: SocketEvent[] = [];
   webSocket.on('message', (data: Buffer) => {
     const event = JSON.parse(data.toString()) as SocketEvent;

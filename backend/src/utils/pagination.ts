@@ -19,6 +19,10 @@ const cursorSchema = z.object({
   id: idSchema,
 });
 
+export function encodeCursor({ time, id }: Cursor): string {
+  return Buffer.from(`${time} ${id}`).toString('base64url');
+}
+
 export function decodeCursor(
   text: string | undefined,
   start = NEWEST_FIRST_START,
@@ -48,11 +52,7 @@ export function buildPage<Row>(
   if (rows.length <= pageSize || !lastItem) {
     return { items, nextCursor: null };
   }
-  const { time, id } = getCursor(lastItem);
-  return {
-    items,
-    nextCursor: Buffer.from(`${time} ${id}`).toString('base64url'),
-  };
+  return { items, nextCursor: encodeCursor(getCursor(lastItem)) };
 }
 
 export function buildSinglePage<Item>(items: Item[]): Page<Item> {
