@@ -47,14 +47,14 @@ export async function addGroupMembers(
 export async function removeGroupMember(
   http: HttpClient,
   { chatId, userId }: { chatId: string; userId: string },
-): Promise<void> {
+): Promise<undefined> {
   await http.delete(`/chats/${chatId}/members/${userId}`);
 }
 
 export async function setChatMuted(
   http: HttpClient,
   { chatId, isMuted }: { chatId: string; isMuted: boolean },
-): Promise<void> {
+): Promise<undefined> {
   const url = `/chats/${chatId}/mute`;
   await (isMuted ? http.put(url, {}) : http.delete(url));
 }

@@ -6,7 +6,7 @@ import type { HttpClient } from '../../../api/httpClient';
 import { useAccount } from '../../../context/AccountContext';
 
 /** For a request that changes a chat. The list gets the returned chat, or reloads when there is none. */
-export function useChatMutation<Input, Result extends Chat | void>(
+export function useChatMutation<Input, Result extends Chat | undefined>(
   sendRequest: (http: HttpClient, input: Input) => Promise<Result>,
   meta?: MutationMeta,
 ) {
