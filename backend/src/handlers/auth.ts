@@ -7,6 +7,7 @@ import {
 
 import { signIn, signOut } from '../services/sessions';
 import { getAddress, sendCode } from '../services/verificationCodes';
+import { getSubscriberKey } from '../utils/ipAddress';
 import { NO_CONTENT_RESPONSE, type RoutePlugin } from './routePlugin';
 
 export const registerAuthRoutes: RoutePlugin = async (
@@ -29,7 +30,7 @@ export const registerAuthRoutes: RoutePlugin = async (
       schema: { body: addressSchema, response: NO_CONTENT_RESPONSE },
     },
     async ({ body, ip }, reply) => {
-      await sendCode(dependencies, getAddress(body), ip);
+      await sendCode(dependencies, getAddress(body), getSubscriberKey(ip));
       return reply.code(204).send();
     },
   );

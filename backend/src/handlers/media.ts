@@ -1,7 +1,8 @@
+import { Readable } from 'node:stream';
+
 import {
   mediaParamsSchema,
   mediaQuerySchema,
-  UPLOAD_MAX_BYTE_COUNT,
   uploadQuerySchema,
   uploadResultSchema,
 } from '@sameroll/contracts/media';
@@ -11,8 +12,9 @@ import { assertFeatureEnabled } from '../services/featureAccess';
 import { assertMediaUnlocked } from '../services/lockAccess';
 import { readMedia, uploadMedia } from '../services/media';
 import type { RoutePlugin } from './routePlugin';
+import { assertUploadSize, readUploadChunks } from './uploadBody';
 
-const imageBytesSchema = z.instanceof(Buffer, {
+const imageBytesSchema = z.instanceof(Readable, {
   error: 'must be the bytes of an image',
 });
 
@@ -22,30 +24,35 @@ export const registerMediaRoutes: RoutePlugin = async (
 ) => {
   // The format is read from the bytes, so Content-Type is ignored within this plugin.
   server.removeAllContentTypeParsers();
-  server.addContentTypeParser(
-    '*',
-    { parseAs: 'buffer' },
-    (_request, body, done) => done(null, body),
-  );
+  server.addContentTypeParser('*', (_request, body, done) => done(null, body));
 
   server.put(
     '/media',
     {
-      bodyLimit: UPLOAD_MAX_BYTE_COUNT,
+      // Discards the rest of a refused body, so that the client finishes sending and reads the error.
+      onError: async request => {
+        request.raw.resume();
+      },
       schema: {
         querystring: uploadQuerySchema,
         body: imageBytesSchema,
         response: { 201: uploadResultSchema },
       },
     },
-    async ({ session, body, query }, reply) => {
+    async ({ session, headers, body, query }, reply) => {
+      assertUploadSize(Number(headers['content-length']));
       if (session.hasParentLink && query.purpose === 'instant') {
         await assertFeatureEnabled(dependencies.db, session.userId, 'instants');
       }
       return reply
         .code(201)
         .send(
-          await uploadMedia(dependencies, session.userId, body, query.purpose),
+          await uploadMedia(
+            dependencies,
+            session.userId,
+            readUploadChunks(body),
+            query.purpose,
+          ),
         );
     },
   );

@@ -1,3 +1,4 @@
+import { unlockAbandonedJobs } from '../services/jobs';
 import { deleteMediaFiles, deleteUnreferencedMedia } from '../services/media';
 import { deleteExpiredCredentials } from '../services/sessions';
 import { defineQueuedTask, defineScheduledTask, type Task } from './task';
@@ -16,4 +17,5 @@ export const cleanupTasks: Task[] = [
     '40 * * * *',
     deleteExpiredCredentials,
   ),
+  defineScheduledTask('unlockAbandonedJobs', '* * * * *', unlockAbandonedJobs),
 ];

@@ -33,6 +33,8 @@ export function startJobRunner(
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY + 1,
     noHandleSignals: true,
+    // Only batched results are retried. Unbatched, a dropped connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(cronItems),
     logger: new Logger(() => (level, message) => {

@@ -19,3 +19,15 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     [taskName, JSON.stringify(payload), delaySeconds],
   );
 }
+
+export async function unlockWorkersLockedBefore(
+  db: Database,
+  time: Date,
+): Promise<void> {
+  await db.raw(
+    `select graphile_worker.force_unlock_workers(
+      array(select distinct locked_by from graphile_worker.jobs where locked_at < ?)
+    )`,
+    [time],
+  );
+}

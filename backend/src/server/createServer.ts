@@ -13,15 +13,20 @@ import { ROUTE_PLUGINS } from '../handlers/routes';
 import { registerWebSocketSupport } from '../handlers/socket';
 import { registerAuthentication } from '../middleware/authentication';
 import { registerParentalLimits } from '../middleware/parentalLimits';
-import { registerRequestRateLimit } from '../middleware/requestRateLimit';
+import {
+  registerLargeRequestLimit,
+  registerRequestRateLimit,
+} from '../middleware/requestRateLimit';
 import '../middleware/routeConfig';
 import type { Dependencies } from '../services/dependencies';
 import { createLogger } from '../utils/logger';
 import { ServiceError } from '../utils/serviceError';
+import { registerConnectionDraining } from './connectionDraining';
 import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 
 const JSON_BODY_MAX_BYTE_COUNT = 256 * 1024;
+const MAX_CONNECTION_COUNT = 20_000;
 // Long enough for the largest upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -38,8 +43,11 @@ export function createServer(
       ((_address, hopIndex) => hopIndex === 0),
     bodyLimit: JSON_BODY_MAX_BYTE_COUNT,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Releases a response that the client has stopped reading.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
+  server.server.maxConnections = MAX_CONNECTION_COUNT;
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
@@ -51,6 +59,7 @@ export function createServer(
   });
   server.register(helmet);
   registerWebSocketSupport(server);
+  registerConnectionDraining(server);
 
   server.addHook('onRequest', async (_request, reply) => {
     // Without it, the phones' HTTP stacks keep responses on disk after sign-out or revocation.
@@ -71,6 +80,7 @@ export function createServer(
   });
   registerAuthentication(server, dependencies);
   registerRequestRateLimit(server);
+  registerLargeRequestLimit(server);
   registerParentalLimits(server, dependencies);
 
   registerOpenApi(server);

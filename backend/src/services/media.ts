@@ -6,6 +6,7 @@ import type {
   UploadResult,
 } from '@sameroll/contracts/media';
 
+import type { Database } from '../db/database';
 import { enqueueJob } from '../repository/jobs';
 import {
   deleteMedia,
@@ -15,19 +16,49 @@ import {
   lockUnreferencedMedia,
 } from '../repository/media';
 import { createRenditions } from '../storage/renditions';
+import { KeyedLimiter } from '../utils/KeyedLimiter';
 import { createNotFoundError } from '../utils/serviceError';
 import { subtractDuration } from '../utils/time';
 import type { Dependencies } from './dependencies';
+import { assertConcurrency, consumeSharedLimit } from './rateLimits';
 
 export const UNREFERENCED_RETENTION_SECONDS = 24 * 60 * 60;
 
-export async function uploadMedia(
-  { db, mediaStore, clock }: Dependencies,
+// Only two of a user's uploads enter the shared decoding queues at a time, so users take turns.
+const uploadLimiter = new KeyedLimiter(2);
+
+async function receiveImage(
+  { mediaStore }: Dependencies,
   ownerId: string,
-  bytes: Buffer,
+  chunks: AsyncIterable<Buffer>,
+  purpose: MediaPurpose,
+) {
+  const spoolFile = await mediaStore.spoolUpload(chunks);
+  try {
+    // Unlike the limit on large requests, this counts uploads whose client has disconnected.
+    assertConcurrency('uploads', uploadLimiter.countTasks(ownerId));
+    return await uploadLimiter.runTask(ownerId, () =>
+      createRenditions(spoolFile.readBytes, purpose),
+    );
+  } finally {
+    await spoolFile.closeFile();
+  }
+}
+
+export async function uploadMedia(
+  dependencies: Dependencies,
+  ownerId: string,
+  chunks: AsyncIterable<Buffer>,
   purpose: MediaPurpose,
 ): Promise<UploadResult> {
-  const { renditions, ...image } = await createRenditions(bytes, purpose);
+  const { db, mediaStore, clock } = dependencies;
+  await consumeSharedLimit(db, 'uploads', ownerId);
+  const { renditions, ...image } = await receiveImage(
+    dependencies,
+    ownerId,
+    chunks,
+    purpose,
+  );
   const mediaKey = randomUUID();
   // Files precede the row, so that no row lacks its files. The job removes them if the row never follows.
   await enqueueJob(
@@ -51,16 +82,30 @@ export async function uploadMedia(
   return { mediaKey, width: image.width, height: image.height };
 }
 
+async function assertMediaVisible(
+  db: Database,
+  viewerId: string,
+  mediaKey: string,
+): Promise<void> {
+  if (!(await isMediaVisible(db, viewerId, mediaKey))) {
+    throw createNotFoundError('media', mediaKey);
+  }
+}
+
 export async function readMedia(
   { db, mediaStore }: Dependencies,
   viewerId: string,
   mediaKey: string,
   size: MediaSize,
 ): Promise<Buffer> {
-  if (!(await isMediaVisible(db, viewerId, mediaKey))) {
-    throw createNotFoundError('media', mediaKey);
+  await assertMediaVisible(db, viewerId, mediaKey);
+  try {
+    return await mediaStore.readRendition(mediaKey, size);
+  } catch (error) {
+    // A photo that was deleted since the first check is not a server error.
+    await assertMediaVisible(db, viewerId, mediaKey);
+    throw error;
   }
-  return mediaStore.readRendition(mediaKey, size);
 }
 
 /** Deletes the files of those mediaKeys that have no row. */

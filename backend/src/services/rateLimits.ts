@@ -21,7 +21,22 @@ export const SHARED_RATE_LIMITS = {
   friendRequests: { points: 1000, duration: DAY_SECONDS },
   reports: { points: 100, duration: DAY_SECONDS },
   dataExports: { points: 10, duration: DAY_SECONDS },
+  uploads: { points: 5000, duration: DAY_SECONDS },
 };
+
+/** Per caller and process. The app sends one upload at a time. */
+export const CALLER_MAX_CONCURRENCY = 64;
+const CONCURRENCY_RETRY_DELAY_SECONDS = 5;
+
+export function assertConcurrency(workName: string, activeCount: number): void {
+  if (activeCount >= CALLER_MAX_CONCURRENCY) {
+    throw new ServiceError(
+      'rate_limited',
+      `a caller can have at most ${CALLER_MAX_CONCURRENCY} ${workName} in progress`,
+      { retryAfterSeconds: CONCURRENCY_RETRY_DELAY_SECONDS },
+    );
+  }
+}
 
 export async function consumePoints(
   limiter: RateLimiterAbstract,

@@ -2,7 +2,7 @@ import {
   FULL_SIZE_MAX_EDGE_PIXELS,
   UPLOAD_MAX_PIXEL_COUNT,
 } from '@sameroll/contracts/media';
-import sharp, { type OutputInfo } from 'sharp';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 
 import { ServiceError } from '../utils/serviceError';
 
@@ -10,6 +10,9 @@ export interface DecodedImage {
   data: Buffer;
   info: OutputInfo;
 }
+
+// Resizing buffers whole rows, so its memory grows with the width whatever the pixel count.
+const UPLOAD_MAX_EDGE_PIXELS = 32_768;
 
 // Untrusted bytes reach only these three decoders.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -36,20 +39,33 @@ function throwDecodingError(error: Error): never {
   );
 }
 
-/** Returns upright, opaque sRGB pixels that fit FULL_SIZE_MAX_EDGE_PIXELS, without metadata. */
-export async function decodeImage(bytes: Buffer): Promise<DecodedImage> {
+function openImage(bytes: Buffer): Sharp {
+  return sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
+}
+
+/** Reads the header only, and throws unless the dimensions are within the limits. */
+export async function readPixelCount(bytes: Buffer): Promise<number> {
   if (bytes.length === 0) {
     throw new ServiceError('image_corrupt', 'image is empty');
   }
-  const image = sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwDecodingError);
-  if (width * height > UPLOAD_MAX_PIXEL_COUNT) {
+  const { width, height } = await openImage(bytes)
+    .metadata()
+    .catch(throwDecodingError);
+  if (
+    width * height > UPLOAD_MAX_PIXEL_COUNT ||
+    Math.max(width, height) > UPLOAD_MAX_EDGE_PIXELS
+  ) {
     throw new ServiceError(
       'image_too_large',
-      `image must have at most ${UPLOAD_MAX_PIXEL_COUNT} pixels, received ${width}x${height}`,
+      `image must have at most ${UPLOAD_MAX_PIXEL_COUNT} pixels and ${UPLOAD_MAX_EDGE_PIXELS} per edge, received ${width}x${height}`,
     );
   }
-  return image
+  return width * height;
+}
+
+/** Returns upright, opaque sRGB pixels that fit FULL_SIZE_MAX_EDGE_PIXELS, without metadata. Call readPixelCount first. */
+export function decodeImage(bytes: Buffer): Promise<DecodedImage> {
+  return openImage(bytes)
     .autoOrient()
     .resize(FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS, {
       fit: 'inside',

@@ -1,13 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
-import { type MediaSize, mediaSizeSchema } from '@sameroll/contracts/media';
-import writeFileAtomic from 'write-file-atomic';
+import {
+  type MediaPurpose,
+  type MediaSize,
+  mediaSizeSchema,
+} from '@sameroll/contracts/media';
+
+import { createSpoolFile, type SpoolFile } from './spoolFile';
 
 export type RenditionName = MediaSize | 'instant';
 
 export interface MediaStore {
+  /** Holds an upload on disk while it waits to be decoded. */
+  spoolUpload(chunks: AsyncIterable<Buffer>): Promise<SpoolFile>;
+  /** Resolves once the file would survive a power failure. A failure can leave a partial file. */
   writeRendition(
     mediaKey: string,
     name: RenditionName,
@@ -16,32 +32,52 @@ export interface MediaStore {
   readRendition(mediaKey: string, name: RenditionName): Promise<Buffer>;
   /** Resolves when the files are already gone. */
   deleteRenditions(mediaKey: string): Promise<void>;
+  /** The number of stored renditions, by mediaKey. Reads every directory. */
+  countRenditions(): Promise<Map<string, number>>;
   assertWritable(): Promise<void>;
 }
 
-const RENDITION_NAMES: RenditionName[] = [
-  ...mediaSizeSchema.options,
-  'instant',
-];
+export const RENDITION_NAMES_BY_PURPOSE: Record<MediaPurpose, RenditionName[]> =
+  {
+    snap: mediaSizeSchema.options,
+    instant: ['instant'],
+  };
+
+const RENDITION_FILE_NAME = /^(?<mediaKey>[\da-f-]{36})(-[a-z]+)?\.jpg$/;
+
+async function flushDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function listDirectory(directory: string): Promise<string[]> {
+  return existsSync(directory) ? readdir(directory) : [];
+}
 
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
+  // Instants have their own directory so that backups can exclude them.
+  const instantDirectory = path.join(mediaDirectory, 'instants');
+  const snapDirectory = path.join(mediaDirectory, 'snaps');
+
   function getRenditionPath(mediaKey: string, name: RenditionName): string {
-    // Instants have their own directory so that backups can exclude them.
     return name === 'instant'
-      ? path.join(mediaDirectory, 'instants', `${mediaKey}.jpg`)
+      ? path.join(instantDirectory, `${mediaKey}.jpg`)
       : path.join(
-          mediaDirectory,
-          'snaps',
+          snapDirectory,
           mediaKey.slice(0, 2),
           `${mediaKey}-${name}.jpg`,
         );
   }
 
   return {
+    spoolUpload: chunks => createSpoolFile(mediaDirectory, chunks),
     async writeRendition(mediaKey, name, bytes) {
       const filePath = getRenditionPath(mediaKey, name);
-      await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(filePath, bytes, { mode: 0o600 });
+      const directory = path.dirname(filePath);
+      await mkdir(directory, { recursive: true, mode: 0o700 });
+      // No temporary name: after a crash, deleteRenditions would not find that copy of the photo.
+      await writeFile(filePath, bytes, { mode: 0o600, flush: true });
+      await flushDirectory(directory);
     },
     readRendition: (mediaKey, name) =>
       readFile(getRenditionPath(mediaKey, name)),
@@ -52,11 +88,31 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       );
     },
     async deleteRenditions(mediaKey) {
+      const names = Object.values(RENDITION_NAMES_BY_PURPOSE).flat();
       await Promise.all(
-        RENDITION_NAMES.map(name =>
+        names.map(name =>
           rm(getRenditionPath(mediaKey, name), { force: true }),
         ),
       );
+    },
+    async countRenditions() {
+      const prefixes = await listDirectory(snapDirectory);
+      const directories = prefixes
+        .filter(prefix => prefix.length === 2)
+        .map(prefix => path.join(snapDirectory, prefix));
+      const countByMediaKey = new Map<string, number>();
+      for (const directory of [instantDirectory, ...directories]) {
+        for (const fileName of await listDirectory(directory)) {
+          const mediaKey = RENDITION_FILE_NAME.exec(fileName)?.groups?.mediaKey;
+          if (mediaKey) {
+            countByMediaKey.set(
+              mediaKey,
+              (countByMediaKey.get(mediaKey) ?? 0) + 1,
+            );
+          }
+        }
+      }
+      return countByMediaKey;
     },
   };
 }

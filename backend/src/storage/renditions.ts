@@ -1,8 +1,15 @@
-import type { MediaPurpose } from '@sameroll/contracts/media';
+import {
+  FULL_SIZE_MAX_EDGE_PIXELS,
+  type MediaPurpose,
+} from '@sameroll/contracts/media';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-import { type DecodedImage, decodeImage } from './imageDecoding';
+import {
+  type DecodedImage,
+  decodeImage,
+  readPixelCount,
+} from './imageDecoding';
 import type { RenditionName } from './mediaStore';
 
 interface RenditionSettings {
@@ -27,8 +34,11 @@ const RENDITION_SETTINGS: Record<MediaPurpose, RenditionSettings[]> = {
   instant: [{ name: 'instant', quality: 82 }],
 };
 
-// Bounds the memory held by decoded pixels.
-const limitConcurrency = pLimit(2);
+// The app sends at most 2048x2048 pixels. A larger image can take 400 MB and seconds to decode, so
+// those run one at a time, in a queue that the app's uploads never wait in.
+const SMALL_IMAGE_MAX_PIXEL_COUNT = FULL_SIZE_MAX_EDGE_PIXELS ** 2;
+const limitSmallImages = pLimit(2);
+const limitLargeImages = pLimit(1);
 
 function loadPixels({
   data,
@@ -56,25 +66,38 @@ async function calculatePlaceholderColor(image: DecodedImage): Promise<string> {
   return `#${pixel.toString('hex')}`;
 }
 
-export function createRenditions(
+async function processImage(
   bytes: Buffer,
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
-  return limitConcurrency(async () => {
-    const image = await decodeImage(bytes);
-    const [renditions, placeholderColor] = await Promise.all([
-      Promise.all(
-        RENDITION_SETTINGS[purpose].map(settings =>
-          encodeRendition(image, settings),
-        ),
+  const image = await decodeImage(bytes);
+  const [renditions, placeholderColor] = await Promise.all([
+    Promise.all(
+      RENDITION_SETTINGS[purpose].map(settings =>
+        encodeRendition(image, settings),
       ),
-      calculatePlaceholderColor(image),
-    ]);
-    return {
-      width: image.info.width,
-      height: image.info.height,
-      placeholderColor,
-      renditions,
-    };
-  });
+    ),
+    calculatePlaceholderColor(image),
+  ]);
+  return {
+    width: image.info.width,
+    height: image.info.height,
+    placeholderColor,
+    renditions,
+  };
+}
+
+/** Calls readBytes only when a decoder is free, so that a waiting upload holds no memory. */
+export async function createRenditions(
+  readBytes: () => Promise<Buffer>,
+  purpose: MediaPurpose,
+): Promise<ProcessedImage> {
+  const pixelCount = await limitSmallImages(async () =>
+    readPixelCount(await readBytes()),
+  );
+  const limitConcurrency =
+    pixelCount > SMALL_IMAGE_MAX_PIXEL_COUNT
+      ? limitLargeImages
+      : limitSmallImages;
+  return limitConcurrency(async () => processImage(await readBytes(), purpose));
 }
