@@ -15,6 +15,8 @@ import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createTestAlbum } from '../../dev/testing/testAlbums';
 import { listIds } from '../../dev/testing/testClient';
+import { createTestFamily, lockTeen } from '../../dev/testing/testParents';
+import { createTestPost } from '../../dev/testing/testPosts';
 import { createTestFriend } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
@@ -32,6 +34,20 @@ test('opens the photo full screen', async () => {
   expect(
     await screen.findByRole('img', { name: /^Photo taken on/ }),
   ).toBeOnTheScreen();
+});
+
+test("covers a full-screen photo when a teen's quiet hours start", async () => {
+  const family = await createTestFamily(backend);
+  await createTestPost(await createTestFriend(backend, family.teen));
+  await renderFriendPost(backend, family.teen);
+  await pressButton(/^Photo by/);
+  await screen.findByLabelText(/^Photo taken on/);
+
+  await lockTeen(backend, family);
+
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(/^Photo taken on/).length).toBe(0),
+  );
 });
 
 test('narrows a post to one named friend', async () => {

@@ -4,10 +4,10 @@ import type { ScreenGroup } from './screenGroup';
 
 export const postScreens: ScreenGroup = {
   PostDetail: { component: PostDetailScreen },
-  PhotoViewer: {
+  PhotoViewer: { component: PhotoViewerScreen, options: { animation: 'fade' } },
+  ChatPhotoViewer: {
     component: PhotoViewerScreen,
     options: { animation: 'fade' },
-    // Snaps in a chat open here.
     isAllowedWhenLocked: true,
   },
 };

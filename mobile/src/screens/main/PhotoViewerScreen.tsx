@@ -7,13 +7,14 @@ import { RoundButton } from '../../components/RoundButton';
 import { FocusedStatusBar } from '../../components/ScreenFrame';
 import { ZoomableSnap } from '../../features/posts/components/ZoomableSnap';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
+import { useRootNavigation } from '../../navigation/routes/useRootNavigation';
 import { SPACING } from '../../theme/metrics';
 import { ThemeScope } from '../../theme/ThemeScope';
 
 export function PhotoViewerScreen({
-  navigation,
   route,
-}: ScreenProps<'PhotoViewer'>) {
+}: Pick<ScreenProps<'PhotoViewer' | 'ChatPhotoViewer'>, 'route'>) {
+  const navigation = useRootNavigation();
   const { snap } = route.params;
   const insets = useSafeAreaInsets();
   const captureDate = moment.parseZone(snap.takenAt).format('D MMMM YYYY');
