@@ -81,3 +81,9 @@ textarea {
 [class*='r-overflow-'] {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its size on a phone, and its sheets are positioned by that size. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
