@@ -45,7 +45,7 @@ export function MessageContent({ message, onOpenMenu }: MessageContentProps) {
       return (
         <PressableArea
           label={`${senderName} sent a snap, ${time}`}
-          onPress={() => navigation.navigate('PhotoViewer', message.body)}
+          onPress={() => navigation.navigate('ChatPhotoViewer', message.body)}
           onLongPress={onOpenMenu}
         >
           <SnapPrint photo={message.body.snap} />
