@@ -12,8 +12,13 @@ const RECONNECT_MAX_DELAY_MS = 30_000;
 const HANDSHAKE_TIMEOUT_MS = 20_000;
 export const IDLE_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS * 2;
 
+export type RealtimeDevice = Pick<
+  DeviceServices,
+  'WebSocket' | 'appLifecycle' | 'networkMonitor'
+>;
+
 interface RealtimeClientOptions {
-  device: Pick<DeviceServices, 'WebSocket' | 'appLifecycle' | 'networkMonitor'>;
+  device: RealtimeDevice;
   apiUrl: string;
   headers: Record<string, string>;
   /** Events from before this call are lost, so the caller reloads what they could have changed. */

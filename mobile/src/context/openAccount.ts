@@ -20,8 +20,13 @@ import { startQueryPersistence } from '../offline/queryPersistence';
 import { ObservableValue } from '../utils/ObservableValue';
 import type { StoredSession } from './storedSession';
 
-export interface AppEnvironment {
-  device: DeviceServices;
+type AccountDevice = Pick<
+  DeviceServices,
+  'fileStore' | 'keyValueStore' | 'networkMonitor'
+>;
+
+export interface AppEnvironment<Device = DeviceServices> {
+  device: Device;
   apiUrl: string;
   onMutationError: (error: Error) => void;
 }
@@ -49,7 +54,7 @@ export interface Account {
 
 /** Reads the device only, so the app starts at the same speed without a network. */
 export async function openAccount(
-  { device, apiUrl, onMutationError }: AppEnvironment,
+  { device, apiUrl, onMutationError }: AppEnvironment<AccountDevice>,
   { token, signInId }: StoredSession,
   profile: Profile,
 ): Promise<Account> {
