@@ -17,11 +17,14 @@ const inviteeIdsSchema = z.array(idSchema).max(1000);
 /** Members, snaps and counts omit whoever is hidden from the viewer by a block. */
 export const albumSchema = z.object({
   id: idSchema,
-  ownerId: idSchema,
+  /** Null when the owner is hidden. */
+  ownerId: idSchema.nullable(),
   name: z.string(),
   /** The owner first, then by the time of joining. */
   members: z.array(userSummarySchema),
   memberIds: z.array(idSchema),
+  /** For the owner, who can remove them. Always 0 for other members. */
+  hiddenMemberCount: z.int(),
   snapCount: z.int(),
   /** Newest first. */
   coverSnaps: z.array(snapSchema),

@@ -23,6 +23,8 @@ export const chatSchema = z.object({
   /** The members that the viewer can see, the viewer included, in order of joining. */
   memberIds: z.array(idSchema),
   members: z.array(userSummarySchema),
+  /** For a group's owner, who can remove them. Always 0 for other members. */
+  hiddenMemberCount: z.int(),
   /** True for a DM whose members are no longer friends. */
   isReadOnly: z.boolean(),
   isMuted: z.boolean(),

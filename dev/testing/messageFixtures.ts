@@ -31,6 +31,7 @@ export function buildChat(fields: Partial<Chat> = {}): Chat {
     ownerId: null,
     memberIds: [],
     members: [],
+    hiddenMemberCount: 0,
     isReadOnly: false,
     isMuted: false,
     isUnread: false,

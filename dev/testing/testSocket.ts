@@ -20,6 +20,19 @@ export function createWebSocket(backendUrl: string, token: string): WebSocket {
   });
 }
 
+/** Publishes an event and returns its id. Its arrival proves that no earlier event is still in transit. */
+export async function publishMarker(
+  { db }: Pick<TestBackend, 'db'>,
+  userIds: string[],
+): Promise<string> {
+  const albumId = randomUUID();
+  await publishEvent(db, userIds, {
+    type: 'album.changed',
+    payload: { albumId },
+  });
+  return albumId;
+}
+
 /** Opens GET /ws as user, and rejects if the handshake is refused. The socket closes with the backend. */
 export async function openTestSocket(
   backend: Pick<TestBackend, 'db' | 'url'>,
@@ -59,24 +72,27 @@ export async function openTestSocket(
     }
   }
 
-  /** Removes and returns every event published so far. A marker event proves that none is still in transit. */
-  async function drainEvents(type?: EventType): Promise<SocketEvent[]> {
-    const albumId = randomUUID();
-    await publishEvent(backend.db, [user.id], {
-      type: 'album.changed',
-      payload: { albumId },
-    });
+  /** Waits for a marker of publishMarker, then removes and returns every other event. */
+  async function drainEventsUntil(markerId: string): Promise<SocketEvent[]> {
     await waitForEvent(
       'album.changed',
-      ({ payload }) => payload.albumId === albumId,
+      ({ payload }) => payload.albumId === markerId,
     );
-    return events.splice(0).filter(event => !type || event.type === type);
+    return events.splice(0);
+  }
+
+  /** Removes and returns every event published so far. */
+  async function drainEvents(type?: EventType): Promise<SocketEvent[]> {
+    const markerId = await publishMarker(backend, [user.id]);
+    const drainedEvents = await drainEventsUntil(markerId);
+    return drainedEvents.filter(event => !type || event.type === type);
   }
 
   return {
     webSocket,
     waitForEvent,
     drainEvents,
+    drainEventsUntil,
     /** Resolves the close code. */
     waitForClose: () => closeCode,
   };

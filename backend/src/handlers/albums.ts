@@ -16,7 +16,11 @@ import {
   listAlbumItems,
   removeAlbumItem,
 } from '../services/albumItems';
-import { inviteToAlbum, removeAlbumMember } from '../services/albumMembers';
+import {
+  inviteToAlbum,
+  removeAlbumMember,
+  removeHiddenAlbumMembers,
+} from '../services/albumMembers';
 import {
   createAlbum,
   deleteAlbum,
@@ -60,6 +64,15 @@ const registerMemberRoutes: RoutePlugin = async (server, { dependencies }) => {
     { schema },
     async ({ session, params: { albumId, userId } }, reply) => {
       await removeAlbumMember(dependencies, session.userId, albumId, userId);
+      return reply.code(204).send();
+    },
+  );
+
+  server.delete(
+    '/albums/:albumId/hidden-members',
+    { schema: { ...schema, params: albumParamsSchema } },
+    async ({ session, params: { albumId } }, reply) => {
+      await removeHiddenAlbumMembers(dependencies, session.userId, albumId);
       return reply.code(204).send();
     },
   );

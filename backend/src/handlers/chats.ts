@@ -19,6 +19,7 @@ import {
 import {
   addGroupMembers,
   removeGroupMember,
+  removeHiddenGroupMembers,
   renameGroup,
 } from '../services/groups';
 import { NO_CONTENT_RESPONSE, type RoutePlugin } from './routePlugin';
@@ -90,6 +91,19 @@ export const registerChatRoutes: RoutePlugin = async (
         session.userId,
         params.chatId,
         params.userId,
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  server.delete(
+    '/chats/:chatId/hidden-members',
+    { schema: noContentSchema },
+    async ({ session, params }, reply) => {
+      await removeHiddenGroupMembers(
+        dependencies,
+        session.userId,
+        params.chatId,
       );
       return reply.code(204).send();
     },

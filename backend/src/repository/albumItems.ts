@@ -59,9 +59,10 @@ export function findSnapAlbums(db: Database, snapId: string) {
   return db('album_snaps')
     .join('album_members', 'album_members.album_id', 'album_snaps.album_id')
     .where({ snap_id: snapId })
-    .groupBy('album_snaps.album_id')
-    .select<{ id: string; memberIds: string[] }[]>(
+    .groupBy('album_snaps.album_id', 'added_by')
+    .select<{ id: string; addedById: string; memberIds: string[] }[]>(
       'album_snaps.album_id as id',
+      'added_by as addedById',
       db.raw('array_agg(user_id) as "memberIds"'),
     );
 }

@@ -17,7 +17,7 @@ import { buildUserSummarySql } from './users';
 export interface LockedAlbum {
   id: string;
   ownerId: string;
-  /** The longest-standing member first. */
+  /** The longest-standing member first, with suspended and deleted accounts last. */
   memberIds: string[];
 }
 
@@ -29,9 +29,14 @@ const VISIBLE_MEMBERS_SQL = `
   order by user_id <> albums.owner_id, joined_at, user_id`;
 
 const SELECT_ALBUMS_SQL = `
-  select albums.id, albums.owner_id as "ownerId", albums.name, albums.created_at as "createdAt",
+  select albums.id, albums.name, albums.created_at as "createdAt",
+    case when ${buildUserVisibleSql('albums.owner_id', ':viewerId')} then albums.owner_id end as "ownerId",
     to_json(array(select ${buildUserSummarySql('user_id')} from ${VISIBLE_MEMBERS_SQL})) as members,
     array(select user_id from ${VISIBLE_MEMBERS_SQL}) as "memberIds",
+    (
+      select count(*) from album_members
+      where album_id = albums.id and albums.owner_id = :viewerId and not ${buildUserVisibleSql('user_id', ':viewerId')}
+    ) as "hiddenMemberCount",
     (select count(*) from ${VISIBLE_ITEMS_SQL}) as "snapCount",
     to_json(array(
       select ${buildSnapSql('item.snap_id')} from ${VISIBLE_ITEMS_SQL}
@@ -97,8 +102,9 @@ export async function lockAlbum(
     return undefined;
   }
   const memberIds = await transaction('album_members')
+    .join('accounts', 'accounts.id', 'user_id')
     .where({ album_id: albumId })
-    .orderBy(['joined_at', 'user_id'])
+    .orderByRaw("accounts.status <> 'active', joined_at, user_id")
     .pluck<string[]>('user_id');
   return { id: albumId, ownerId, memberIds };
 }

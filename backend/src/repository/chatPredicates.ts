@@ -2,12 +2,16 @@
 import { buildUserVisibleSql } from './accessPredicates';
 import { buildFeatureEnabledSql } from './disabledFeatures';
 
-/** A subquery that yields the other member of a DM. Null for a group, or when that member is hidden from viewerId. */
+/**
+ * A subquery that yields the other member of a DM. Null for a group, or when that member is hidden from viewerId.
+ * It needs its limit: the planner can evaluate it before the membership check, on a DM with two other members.
+ */
 export function buildPeerIdSql(chatAlias: string, viewerId: string): string {
   return `(
     select peer.user_id from chat_members peer
     where ${chatAlias}.kind = 'dm' and peer.chat_id = ${chatAlias}.id and peer.user_id <> ${viewerId}
       and ${buildUserVisibleSql('peer.user_id', viewerId)}
+    limit 1
   )`;
 }
 

@@ -69,6 +69,11 @@ const SELECT_CHATS_SQL = `
       where member.chat_id = chats.id and ${buildUserVisibleSql('member.user_id', ':userId')}
       order by member.joined_at, member.user_id
     )) as members,
+    (
+      select count(*) from chat_members member
+      where member.chat_id = chats.id and chats.owner_id = :userId
+        and not ${buildUserVisibleSql('member.user_id', ':userId')}
+    ) as "hiddenMemberCount",
     ${IS_READ_ONLY_SQL} as "isReadOnly",
     membership.is_muted as "isMuted",
     membership.read_sequence_number as "readSequenceNumber",

@@ -1,6 +1,7 @@
 import type { MessageKind } from '@sameroll/contracts/messages';
 
 import { queryPreparedRows, type Transaction } from '../db/database';
+import { rewindChatNotifications } from './chatNotifications';
 import { buildMessageVisibleSql } from './chatPredicates';
 import { deleteMedia } from './media';
 import { MESSAGE_COLUMNS_SQL, type MessageRow } from './messageReads';
@@ -106,9 +107,15 @@ export async function markMessageDeleted(
   messageId: string,
   deletedAt: Date,
 ): Promise<void> {
-  await transaction('messages')
+  const [message] = await transaction('messages')
     .where({ id: messageId })
-    .update({ text: null, snap_id: null, deleted_at: deletedAt });
+    .update({ text: null, snap_id: null, deleted_at: deletedAt })
+    .returning<{ sender_id: string }[]>('sender_id');
+  if (message) {
+    await rewindChatNotifications(transaction, message.sender_id, {
+      messageId,
+    });
+  }
   await transaction('notifications').where({ message_id: messageId }).delete();
   await transaction('polls').where({ message_id: messageId }).delete();
   await transaction('games').where({ id: messageId }).delete();

@@ -31,7 +31,10 @@ const POST_COLUMNS_SQL = `
   ) as "commentCount",
   case when posts.author_id = :viewerId then json_build_object(
     'visibility', posts.visibility,
-    'audienceIds', array(select user_id from post_audiences where post_id = posts.id)
+    'audienceIds', array(
+      select user_id from post_audiences
+      where post_id = posts.id and ${buildUserVisibleSql('post_audiences.user_id', ':viewerId')}
+    )
   ) end as audience`;
 
 const FIND_VISIBLE_POST = {

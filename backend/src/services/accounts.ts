@@ -8,6 +8,7 @@ import {
   findRelatedUserIds,
   markAccountDeleted,
 } from '../repository/accounts';
+import { rewindChatNotifications } from '../repository/chatNotifications';
 import { findFriends, lockUserPair } from '../repository/friendships';
 import { enqueueJob } from '../repository/jobs';
 import { filterVisibleUserIds } from '../repository/reactions';
@@ -42,11 +43,12 @@ export async function changeAddress(
   return getProfile(dependencies, userId);
 }
 
-/** Tells the apps that show userId to reload, after the account's status has changed. */
+/** After the account's status has changed, updates the notifications and the apps that show userId. */
 export async function publishStatusChanged(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
+  await rewindChatNotifications(transaction, userId);
   const relatedIds = await findRelatedUserIds(transaction, userId);
   await publishFriendsChanged(
     transaction,

@@ -7,6 +7,7 @@ import {
   lockAlbum,
   type LockedAlbum,
 } from '../repository/albums';
+import { filterVisibleUserIds } from '../repository/reactions';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
 
 export async function getVisibleAlbum(
@@ -49,5 +50,17 @@ export function publishAlbumChanged(
   return publishEvent(transaction, album.memberIds, {
     type: 'album.changed',
     payload: { albumId: album.id },
+  });
+}
+
+/** Skips the members from whom addedById is hidden: the event alone would reveal that user's activity. */
+export async function publishAlbumItemChanged(
+  transaction: Transaction,
+  { id, memberIds }: Pick<LockedAlbum, 'id' | 'memberIds'>,
+  addedById: string,
+): Promise<void> {
+  await publishAlbumChanged(transaction, {
+    id,
+    memberIds: await filterVisibleUserIds(transaction, addedById, memberIds),
   });
 }

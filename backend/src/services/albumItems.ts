@@ -19,7 +19,7 @@ import {
   assertAlbumOwner,
   getVisibleAlbum,
   lockAlbumAsMember,
-  publishAlbumChanged,
+  publishAlbumItemChanged,
 } from './albumAccess';
 import type { Dependencies } from './dependencies';
 import { createNotifications } from './notifications';
@@ -55,7 +55,7 @@ export function addAlbumItem(
     await requireOwnSnap(transaction, userId, key.snapId);
     const addedAt = clock.getCurrentTime();
     if (await insertAlbumItem(transaction, key, userId, addedAt)) {
-      await publishAlbumChanged(transaction, album);
+      await publishAlbumItemChanged(transaction, album, userId);
       await createNotifications(transaction, {
         kind: 'album_snap',
         actorId: userId,
@@ -88,7 +88,7 @@ export function removeAlbumItem(
       assertAlbumOwner(album, userId);
     }
     await deleteAlbumItem(transaction, key);
-    await publishAlbumChanged(transaction, album);
+    await publishAlbumItemChanged(transaction, album, item.addedBy.id);
   });
 }
 
@@ -98,6 +98,6 @@ export async function publishSnapAlbumsChanged(
   snapId: string,
 ): Promise<void> {
   for (const album of await findSnapAlbums(transaction, snapId)) {
-    await publishAlbumChanged(transaction, album);
+    await publishAlbumItemChanged(transaction, album, album.addedById);
   }
 }

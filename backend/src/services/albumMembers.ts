@@ -10,6 +10,7 @@ import {
   type LockedAlbum,
   updateAlbumRow,
 } from '../repository/albums';
+import { filterVisibleUserIds } from '../repository/reactions';
 import { ServiceError } from '../utils/serviceError';
 import {
   assertAlbumOwner,
@@ -31,7 +32,12 @@ export async function addAlbumMembers(
     userId => !album.memberIds.includes(userId),
   );
   const memberIds = [...album.memberIds, ...inviteeIds];
-  await assertFriends(transaction, album.ownerId, inviteeIds);
+  // Current members are checked too, so that the result never identifies a hidden member.
+  await assertFriends(
+    transaction,
+    album.ownerId,
+    userIds.filter(userId => userId !== album.ownerId),
+  );
   if (memberIds.length > ALBUM_MAX_MEMBER_COUNT) {
     throw new ServiceError(
       'album_full',
@@ -98,6 +104,27 @@ export function removeAlbumMember(
       assertAlbumOwner(album, userId);
     }
     await endAlbumMembership(transaction, album, memberId);
+  });
+}
+
+/** Lets the owner remove the members whom a block or a suspension hides, without learning who they are. */
+export function removeHiddenAlbumMembers(
+  { db }: Dependencies,
+  userId: string,
+  albumId: string,
+): Promise<void> {
+  return db.transaction(async transaction => {
+    const album = await lockAlbumAsMember(transaction, userId, albumId);
+    assertAlbumOwner(album, userId);
+    const { memberIds } = album;
+    const visibleIds = await filterVisibleUserIds(
+      transaction,
+      userId,
+      memberIds,
+    );
+    for (const memberId of memberIds.filter(id => !visibleIds.includes(id))) {
+      await endAlbumMembership(transaction, album, memberId);
+    }
   });
 }
 

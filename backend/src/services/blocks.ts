@@ -6,6 +6,7 @@ import {
   findBlockedUsers,
   insertBlock,
 } from '../repository/blocks';
+import { rewindChatNotifications } from '../repository/chatNotifications';
 import { deleteFriendRequest } from '../repository/friendRequests';
 import { lockUserPair } from '../repository/friendships';
 import { findProfile } from '../repository/profiles';
@@ -42,6 +43,12 @@ export async function blockUser(
     await deleteFriendRequest(transaction, blockedId, userId);
     await endFriendship(transaction, userId, blockedId);
     await endGamesBetween(transaction, userId, blockedId);
+    await rewindChatNotifications(transaction, blockedId, {
+      recipientId: userId,
+    });
+    await rewindChatNotifications(transaction, userId, {
+      recipientId: blockedId,
+    });
     await publishFriendsChanged(transaction, [userId, blockedId]);
   });
 }

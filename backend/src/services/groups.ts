@@ -10,6 +10,7 @@ import {
   replaceChatOwner,
   updateChatName,
 } from '../repository/chatWrites';
+import { filterVisibleUserIds } from '../repository/reactions';
 import { ServiceError } from '../utils/serviceError';
 import { lockGroup } from './chatAccess';
 import { getChat, publishChatChanged } from './chats';
@@ -108,6 +109,31 @@ export function removeGroupMember(
   });
 }
 
+/** Lets the owner remove the members whom a block or a suspension hides, without learning who they are. */
+export function removeHiddenGroupMembers(
+  { db, clock }: Dependencies,
+  userId: string,
+  chatId: string,
+): Promise<void> {
+  return db.transaction(async transaction => {
+    assertGroupOwner(await lockGroup(transaction, userId, chatId));
+    const memberIds = await findMemberIds(transaction, chatId);
+    const visibleIds = await filterVisibleUserIds(
+      transaction,
+      userId,
+      memberIds,
+    );
+    for (const memberId of memberIds.filter(id => !visibleIds.includes(id))) {
+      await endMembership(
+        transaction,
+        chatId,
+        memberId,
+        clock.getCurrentTime(),
+      );
+    }
+  });
+}
+
 export async function renameGroup(
   dependencies: Dependencies,
   userId: string,
@@ -135,9 +161,8 @@ export async function leaveAllChats(
     if (chat.kind === 'group') {
       await endMembership(transaction, chat.id, userId, currentTime);
     } else {
-      const memberIds = await findMemberIds(transaction, chat.id);
+      // No event: the DM has been hidden since the account's deletion, or since an earlier block.
       await deleteChat(transaction, chat.id);
-      await publishChatChanged(transaction, memberIds, chat.id);
     }
   }
 }
