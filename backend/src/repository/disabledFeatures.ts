@@ -14,6 +14,18 @@ export function buildFeatureEnabledSql(
   )`;
 }
 
+/** Returns those userIds whose parent, if any, has not turned feature off. */
+export function filterFeatureEnabledIds(
+  db: Database,
+  userIds: string[],
+  feature: Feature,
+): Promise<string[]> {
+  return db('profiles')
+    .whereRaw('id = any(?)', [userIds])
+    .whereRaw(buildFeatureEnabledSql('profiles.id', feature))
+    .pluck<string[]>('id');
+}
+
 export async function isFeatureEnabled(
   db: Database,
   userId: string,

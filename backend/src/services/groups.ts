@@ -10,6 +10,7 @@ import {
   replaceChatOwner,
   updateChatName,
 } from '../repository/chatWrites';
+import { filterFeatureEnabledIds } from '../repository/disabledFeatures';
 import { filterVisibleUserIds } from '../repository/reactions';
 import { ServiceError } from '../utils/serviceError';
 import { lockGroup } from './chatAccess';
@@ -26,6 +27,19 @@ function assertGroupOwner({ chatId, userId, ownerId }: Membership): void {
       `only the owner can rename group ${chatId} or remove its members`,
     );
   }
+}
+
+/** Skips the members whose parent has turned groups off. */
+async function publishGroupChanged(
+  transaction: Transaction,
+  memberIds: string[],
+  chatId: string,
+): Promise<void> {
+  await publishChatChanged(
+    transaction,
+    await filterFeatureEnabledIds(transaction, memberIds, 'groups'),
+    chatId,
+  );
 }
 
 /** Adds those inviteeIds that are not members yet. The caller has locked or just created the group. */
@@ -55,7 +69,7 @@ export async function admitMembers(
     await assertRecipientAvailable(transaction, newId, 'groups');
   }
   await insertMembers(transaction, chatId, newIds, joinedAt);
-  await publishChatChanged(transaction, allIds, chatId);
+  await publishGroupChanged(transaction, allIds, chatId);
 }
 
 /** The caller has locked the group. It passes to the longest-standing member, or is deleted with its last. */
@@ -76,7 +90,7 @@ async function endMembership(
   } else {
     await deleteChat(transaction, chatId);
   }
-  await publishChatChanged(transaction, [...remainingIds, memberId], chatId);
+  await publishGroupChanged(transaction, [...remainingIds, memberId], chatId);
 }
 
 export async function addGroupMembers(
@@ -144,7 +158,7 @@ export async function renameGroup(
     assertGroupOwner(await lockGroup(transaction, userId, chatId));
     await updateChatName(transaction, chatId, name);
     const memberIds = await findMemberIds(transaction, chatId);
-    await publishChatChanged(transaction, memberIds, chatId);
+    await publishGroupChanged(transaction, memberIds, chatId);
   });
   return getChat(dependencies, userId, chatId);
 }
