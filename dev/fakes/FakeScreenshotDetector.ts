@@ -2,11 +2,23 @@ import type { ScreenshotDetector } from '../../mobile/src/device/screenshotDetec
 import { ListenerSet } from './ListenerSet';
 
 export class FakeScreenshotDetector implements ScreenshotDetector {
-  private readonly listeners = new ListenerSet();
+  private readonly screenshotListeners = new ListenerSet();
+  private readonly recordingListeners = new ListenerSet<boolean>();
+  private isRecording = false;
 
-  subscribe = this.listeners.subscribe;
+  subscribe = this.screenshotListeners.subscribe;
+
+  subscribeToRecording = (listener: (isRecording: boolean) => void) => {
+    void Promise.resolve().then(() => listener(this.isRecording));
+    return this.recordingListeners.subscribe(listener);
+  };
 
   takeScreenshot(): void {
-    this.listeners.notifyListeners();
+    this.screenshotListeners.notifyListeners();
+  }
+
+  startRecording(): void {
+    this.isRecording = true;
+    this.recordingListeners.notifyListeners(true);
   }
 }

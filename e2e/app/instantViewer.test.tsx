@@ -89,6 +89,26 @@ test('closes when the app leaves the foreground', async () => {
   expect(screen.queryByRole('timer')).toBeNull();
 });
 
+test('leaves the Instant unopened while the screen is recorded', async () => {
+  const { device, sender, instant } = await openRecipientThread();
+  device.screenshotDetector.startRecording();
+
+  await pressButton(/^Tap to view/);
+
+  await screen.findByText(/while your screen is recorded/);
+  expect(await fetchInstant(sender, instant)).toMatchObject({ state: 'sent' });
+});
+
+test('closes when a screen recording starts', async () => {
+  const { device } = await openRecipientThread();
+  await openInstantViewer();
+
+  act(() => device.screenshotDetector.startRecording());
+
+  expect(screen.queryByRole('timer')).toBeNull();
+  expect(await findInstantBubble('Opened')).toBeOnTheScreen();
+});
+
 test('repeats a broken download in the viewer', async () => {
   const { device } = await openRecipientThread();
   await openAndDropResponse(device);

@@ -81,6 +81,12 @@ test('names a scene delegate class that exists', () => {
   );
 });
 
+test('covers the window for the app switcher snapshot', () => {
+  expect(appDelegateSource).toMatch(
+    /func sceneDidEnterBackground.*addSubview\(snapshotCover\).*func sceneWillEnterForeground.*snapshotCover\.removeFromSuperview/s,
+  );
+});
+
 test('starts the component that index.js registers', () => {
   expect(appDelegateSource).toContain(`withModuleName: "${appName}"`);
 });

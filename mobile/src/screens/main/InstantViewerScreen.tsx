@@ -5,15 +5,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '../../components/ScreenFrame';
 import { TitleBar } from '../../components/TitleBar';
+import { useShowToast } from '../../components/ToastProvider';
 import { UserAvatar } from '../../components/UserAvatar';
 import { useIsForeground } from '../../context/DeviceContext';
 import { InstantPhoto } from '../../features/instants/components/InstantPhoto';
 import { OpeningStatus } from '../../features/instants/components/OpeningStatus';
 import { useInstantImage } from '../../features/instants/hooks/useInstantImage';
+import { useIsScreenRecording } from '../../features/instants/hooks/useIsScreenRecording';
 import { useScreenshotReport } from '../../features/instants/hooks/useScreenshotReport';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { getFirstName } from '../../utils/formatNames';
+
+interface OpenedInstantProps {
+  instantId: string;
+  senderName: string;
+  onClose: () => void;
+}
+
+/** Mounting it uses the Instant's single viewing. */
+function OpenedInstant({ instantId, senderName, onClose }: OpenedInstantProps) {
+  const { image, error, retryDownload } = useInstantImage(instantId);
+  const isScreenshotted = useScreenshotReport(instantId, image !== undefined);
+
+  return image ? (
+    <InstantPhoto
+      image={image}
+      senderName={senderName}
+      isScreenshotted={isScreenshotted}
+      onClose={onClose}
+    />
+  ) : (
+    <OpeningStatus error={error} onRetry={retryDownload} onClose={onClose} />
+  );
+}
 
 export function InstantViewerScreen({
   navigation,
@@ -22,8 +47,8 @@ export function InstantViewerScreen({
   const { instantId, sender } = route.params;
   const insets = useSafeAreaInsets();
   const isForeground = useIsForeground();
-  const { image, error, retryDownload } = useInstantImage(instantId);
-  const isScreenshotted = useScreenshotReport(instantId, image !== undefined);
+  const isRecording = useIsScreenRecording();
+  const showToast = useShowToast();
 
   // With a target, pop removes this route rather than the top one, so a second call does nothing.
   const closeViewer = useCallback(
@@ -41,6 +66,13 @@ export function InstantViewerScreen({
     }
   }, [closeViewer, isForeground]);
 
+  useEffect(() => {
+    if (isRecording) {
+      showToast("Instants don't show while your screen is recorded or shared.");
+      closeViewer();
+    }
+  }, [closeViewer, isRecording, showToast]);
+
   return (
     <ThemeScope isAlwaysDark>
       <View
@@ -57,17 +89,10 @@ export function InstantViewerScreen({
           title={sender.displayName}
           subtitle="Instant · opens once"
         />
-        {image ? (
-          <InstantPhoto
-            image={image}
+        {isRecording === false && (
+          <OpenedInstant
+            instantId={instantId}
             senderName={getFirstName(sender)}
-            isScreenshotted={isScreenshotted}
-            onClose={closeViewer}
-          />
-        ) : (
-          <OpeningStatus
-            error={error}
-            onRetry={retryDownload}
             onClose={closeViewer}
           />
         )}
