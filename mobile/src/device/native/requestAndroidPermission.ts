@@ -1,7 +1,12 @@
 import { PermissionsAndroid, type Permission } from 'react-native';
 
+import { enqueuePermissionPrompt } from './permissionPromptQueue';
+
 export async function requestAndroidPermission(
   permission: Permission,
 ): Promise<boolean> {
-  return (await PermissionsAndroid.request(permission)) === 'granted';
+  const status = await enqueuePermissionPrompt(() =>
+    PermissionsAndroid.request(permission),
+  );
+  return status === 'granted';
 }

@@ -2,6 +2,7 @@ import { launchCamera } from 'react-native-image-picker';
 import { VisionCamera } from 'react-native-vision-camera';
 
 import type { CameraService } from '../../camera';
+import { enqueuePermissionPrompt } from '../permissionPromptQueue';
 import { getCapturedPath, mapCameraPermission } from './cameraMapping';
 import { CameraPreview } from './CameraPreview';
 
@@ -11,7 +12,9 @@ export const camera: CameraService = {
   getPermission: () => mapCameraPermission(VisionCamera.cameraPermissionStatus),
 
   async requestPermission() {
-    const isGranted = await VisionCamera.requestCameraPermission();
+    const isGranted = await enqueuePermissionPrompt(() =>
+      VisionCamera.requestCameraPermission(),
+    );
     return isGranted ? 'granted' : 'denied';
   },
 

@@ -9,6 +9,7 @@ import notifee, {
 import { Platform } from 'react-native';
 
 import type { PushGateway } from '../../pushGateway';
+import { enqueuePermissionPrompt } from '../permissionPromptQueue';
 import {
   buildNotification,
   mapNotificationPress,
@@ -75,7 +76,7 @@ export function createPushGateway(): PushGateway {
       await channelCreation;
       handlePress((await notifee.getInitialNotification())?.notification);
       deliverPendingPress();
-      await notifee.requestPermission();
+      await enqueuePermissionPrompt(() => notifee.requestPermission());
     },
 
     async show(event) {
