@@ -1,4 +1,6 @@
 import {
+  AlphaType,
+  ColorType,
   ImageFormat,
   Skia,
   type SkImage,
@@ -36,7 +38,21 @@ export function encodeJpeg(image: SkImage): EncodedImage {
   };
 }
 
-/** Draws on a GPU surface and copies the pixels to CPU memory. The caller disposes of the result. */
+function isFirstPixelTransparent(image: SkImage): boolean {
+  const [, , , alpha] =
+    image.readPixels(0, 0, {
+      width: 1,
+      height: 1,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Premul,
+    }) ?? [];
+  return alpha === 0;
+}
+
+/**
+ * Draws on a GPU surface and copies the pixels to CPU memory. drawContent must cover the surface
+ * with opaque pixels. The caller disposes of the result.
+ */
 export function renderOffscreen(
   width: number,
   height: number,
@@ -51,6 +67,11 @@ export function renderOffscreen(
     ).makeNonTextureImage();
     if (image === null) {
       throw new Error(`Cannot read back the ${width}x${height} GPU surface`);
+    }
+    // iOS discards GPU commands in the background, and the blank result must not replace a photo.
+    if (isFirstPixelTransparent(image)) {
+      image.dispose();
+      throw new Error(`The ${width}x${height} GPU surface is blank`);
     }
     return image;
   });
