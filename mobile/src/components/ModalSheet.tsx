@@ -27,6 +27,8 @@ import { IsInSheetContext, SheetCounterContext } from './SheetContext';
 import { ThemedText } from './ThemedText';
 
 const TALL_SNAP_POINTS = ['90%'];
+// Without a threshold per axis, the sheet's drag cancels horizontal scrolling in its content on Android.
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 interface ModalSheetProps {
   title: string;
@@ -130,6 +132,8 @@ export function ModalSheet({
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}
+      activeOffsetY={DRAG_THRESHOLDS}
+      failOffsetX={DRAG_THRESHOLDS}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}

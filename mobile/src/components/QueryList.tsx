@@ -88,6 +88,8 @@ export function QueryList<Item>({
       ref={listRef}
       data={data}
       recycleItems={false}
+      // The list does not shrink for the keyboard, which would otherwise cover its last rows.
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={hasNextPage ? () => void loadNextPage() : undefined}

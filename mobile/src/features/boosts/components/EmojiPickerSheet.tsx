@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipRow } from '../../../components/ChipRow';
 import { ChoiceChip } from '../../../components/ChoiceChip';
-import { LabeledInput } from '../../../components/LabeledInput';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { SheetSearchInput } from '../../../components/SheetSearchInput';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
 import {
@@ -40,14 +40,10 @@ export function EmojiPickerSheet({ onSelect, onClose }: EmojiPickerSheetProps) {
 
   return (
     <ModalSheet isTall title="Add a boost" onClose={onClose}>
-      <LabeledInput
+      <SheetSearchInput
         label="Search emoji"
         placeholder="Wave, pizza, party…"
-        value={searchText}
         onChangeText={setSearchText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
       />
       {isBrowsing && (
         <ChipRow role="tablist">

@@ -3,11 +3,11 @@ import type { Friend } from '@sameroll/contracts/friends';
 import { useState } from 'react';
 
 import { InlineError } from '../../../components/InlineError';
-import { LabeledInput } from '../../../components/LabeledInput';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { OptionRow } from '../../../components/OptionRow';
 import { PillButton } from '../../../components/PillButton';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { SheetSearchInput } from '../../../components/SheetSearchInput';
 import { SkeletonUserRows } from '../../../components/SkeletonShape';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
@@ -82,12 +82,7 @@ export function FriendPickerSheet({
   return (
     <ModalSheet isTall title={title} onClose={onClose}>
       {candidates.length >= SEARCH_MIN_FRIEND_COUNT && (
-        <LabeledInput
-          label="Search friends"
-          value={searchText}
-          onChangeText={setSearchText}
-          autoCorrect={false}
-        />
+        <SheetSearchInput label="Search friends" onChangeText={setSearchText} />
       )}
       <BottomSheetFlatList<Friend>
         data={filterUsers(candidates, searchText)}

@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { createTimeZonesQuery } from '../../../api/parents';
-import { LabeledInput } from '../../../components/LabeledInput';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { OptionRow } from '../../../components/OptionRow';
 import { QueryFallback } from '../../../components/QueryFallback';
+import { SheetSearchInput } from '../../../components/SheetSearchInput';
 import { SkeletonShape } from '../../../components/SkeletonShape';
 import { ThemedText } from '../../../components/ThemedText';
 import { useAccount } from '../../../context/AccountContext';
@@ -36,11 +36,9 @@ export function TimeZoneSheet({
 
   return (
     <ModalSheet isTall title="Time zone" onClose={onClose}>
-      <LabeledInput
+      <SheetSearchInput
         label="Search for a city"
-        value={searchText}
         onChangeText={setSearchText}
-        autoCorrect={false}
       />
       <BottomSheetFlatList<string>
         data={filterTimeZones(names, searchText)}
