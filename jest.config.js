@@ -1,5 +1,8 @@
 const reactNativePreset = require('@react-native/jest-preset/jest-preset');
 
+// Inherited by the workers. Rendering allocates so fast that the default 16 MB causes frequent collections.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+
 // Packages that are published as ES modules, Flow or TypeScript, or that contain worklets.
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
@@ -17,14 +20,44 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-const COMPONENT_TESTS = [
-  '<rootDir>/{mobile,dev/fakes}/**/*.test.tsx',
-  '<rootDir>/e2e/{acceptance,app}/*.test.tsx',
+// Parts of those packages that are already plain CommonJS.
+const PRECOMPILED_PATHS = [
+  'react-native/Libraries/Renderer/implementations/',
+  'react-native-(screens|svg)/lib/commonjs/(?!fabric/)',
+  '@legendapp/list/react-native.js',
 ];
 
+const BOTH_PLATFORM_TESTS = [
+  '<rootDir>/{mobile,dev/fakes}/**/*.test.tsx',
+  '<rootDir>/e2e/acceptance/*.test.tsx',
+  // These screens read Platform.
+  '<rootDir>/e2e/app/{signIn,workouts}.test.tsx',
+];
+
+// The other whole-app tests run once, divided between the platforms by their first letter.
+const IOS_APP_TESTS = '<rootDir>/e2e/app/[a-m]*.test.tsx';
+const ANDROID_APP_TESTS = '<rootDir>/e2e/app/[^a-m]*.test.tsx';
+
 // These render nothing, so one platform runs them.
-const LOGIC_TESTS = [
-  '<rootDir>/{mobile,dev/fakes,dev/scenes}/**/*.test.{js,ts}',
+const LOGIC_TESTS = '<rootDir>/{mobile,dev/fakes,dev/scenes}/**/*.test.{js,ts}';
+
+// Each read of a global in Jest's sandbox calls into Node. These become module parameters instead.
+const INJECTED_GLOBALS = [
+  '__DEV__',
+  'Array',
+  'Boolean',
+  'Error',
+  'Function',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Promise',
+  'Reflect',
+  'Set',
+  'String',
+  'WeakMap',
 ];
 
 function createProject(platform, testMatch) {
@@ -35,6 +68,8 @@ function createProject(platform, testMatch) {
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     resolver: '<rootDir>/dev/testing/jest/resolver.cjs',
     testEnvironment: '<rootDir>/dev/testing/jest/environment.cjs',
+    globals: { __DEV__: true },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transform: {
       '/(backend/src/.+|dev/testing/test[^/]+)\\.ts$':
         '<rootDir>/dev/testing/jest/nodeModuleTransformer.cjs',
@@ -43,6 +78,7 @@ function createProject(platform, testMatch) {
     },
     transformIgnorePatterns: [
       `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+      `node_modules/(${PRECOMPILED_PATHS.join('|')})`,
     ],
     setupFiles: [
       ...reactNativePreset.setupFiles,
@@ -56,11 +92,11 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [
-    createProject('ios', [...COMPONENT_TESTS, ...LOGIC_TESTS]),
-    createProject('android', COMPONENT_TESTS),
+    createProject('ios', [...BOTH_PLATFORM_TESTS, IOS_APP_TESTS, LOGIC_TESTS]),
+    createProject('android', [...BOTH_PLATFORM_TESTS, ANDROID_APP_TESTS]),
   ],
-  // Each worker holds a backend with its own PostgreSQL connections.
-  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  // The extra worker uses the time that others wait on timers. Each holds up to 12 PostgreSQL connections.
+  maxWorkers: Math.min(require('node:os').availableParallelism() + 1, 4),
   workerIdleMemoryLimit: '1200MB',
   testTimeout: 180_000,
 };

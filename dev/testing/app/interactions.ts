@@ -25,14 +25,17 @@ function acceptsTouches(element: Element | null): boolean {
 /** Waits until the control exists, is enabled and accepts touches, then presses it. */
 export async function pressByRole(role: Role, name: Name): Promise<void> {
   const options = { name, disabled: false };
-  // Unlike getByRole, findByRole does not format the element tree for each failed attempt.
-  await screen.findByRole(role, options);
   const control = await waitFor(() => {
-    const element = screen.getByRole(role, options);
-    if (!acceptsTouches(element)) {
+    // Unlike getByRole, queryByRole does not format the element tree for each failed attempt.
+    const element = screen.queryByRole(role, options);
+    if (!element || !acceptsTouches(element)) {
       throw new Error(`The ${role} ${name} is inside pointerEvents="none"`);
     }
     return element;
+  }).catch((error: unknown) => {
+    // If the control is missing, this throws an error that includes the element tree.
+    screen.getByRole(role, options);
+    throw error;
   });
   await userEvent.press(control);
 }

@@ -12,7 +12,19 @@ import {
 export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const DEFAULT_VIEW_HEIGHT = 64;
 
+const nativeTags = new WeakMap<object, number>();
 let nextNativeTag = 1;
+
+/** The test renderer creates no native views, so each component instance gets a tag of its own. */
+export function findNodeHandle(instance: object | number | null) {
+  if (!instance || typeof instance === 'number') {
+    return instance;
+  }
+  if (!nativeTags.has(instance)) {
+    nativeTags.set(instance, nextNativeTag++);
+  }
+  return nativeTags.get(instance);
+}
 
 /** Jest has no layout engine: a view has its styled size, fills the window, or is one row high. */
 function estimateSize({ style }: ViewProps, isScrollView: boolean) {
@@ -40,9 +52,6 @@ export function addLayoutEvents(
   { isScrollView }: { isScrollView: boolean },
 ) {
   return class extends MockView {
-    /** The result of findNodeHandle. */
-    _nativeTag = nextNativeTag++;
-
     measure(callback: MeasureOnSuccessCallback) {
       const { width, height } = estimateSize(this.props, isScrollView);
       callback(0, 0, width, height, 0, 0);

@@ -13,8 +13,11 @@ Object.assign(globalThis, {
   requestAnimationFrame: (callback: (time: number) => void) =>
     setTimeout(() => callback(Date.now()), FRAME_DURATION_MS),
   // The preset's jest.fn() retains every call.
-  performance: { now: () => Date.now() },
+  performance: { now: Date.now },
 });
+
+// React's development build captures a stack for each element, and Jest's default is 100 frames.
+Error.stackTraceLimit = 4;
 
 Dimensions.set({ window: WINDOW, screen: WINDOW });
 
@@ -51,6 +54,11 @@ jest.mock('react-native/Libraries/Image/Image', () => ({
   default: require('./nativeViewEvents').addLoadEvents(
     require('@react-native/jest-preset/jest/mocks/Image').default,
   ),
+}));
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  findNodeHandle: require('./nativeViewEvents').findNodeHandle,
+  dispatchCommand: jest.fn(),
+  sendAccessibilityEvent: jest.fn(),
 }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -15,11 +15,15 @@ const TOOLCHAIN_HASH = [__filename, BABEL_CONFIG_PATH, LOCK_FILE_PATH]
 const babelTransformer = createTransformer({
   babelrc: false,
   configFile: false,
-  // Like Metro's inline requires, lazy imports evaluate a module on its first use.
   presets: [
     [
       'module:@react-native/babel-preset',
-      { lazyImportExportTransform: () => true },
+      {
+        // Like Metro's inline requires, lazy imports evaluate a module on its first use.
+        lazyImportExportTransform: () => true,
+        // The profile that Metro uses for the phone.
+        unstable_transformProfile: 'hermes-stable',
+      },
     ],
   ],
   plugins: require(BABEL_CONFIG_PATH).plugins,
