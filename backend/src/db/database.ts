@@ -7,6 +7,9 @@ export type Transaction = Knex.Transaction;
 
 const POOL_MAX_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// The default random_page_cost assumes a rotating disk, and makes a list of 150 friends scan every
+// profile. JIT compilation takes longer than any of these queries.
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 
 /** Makes rows hold times as ISO 8601 strings and counts as numbers, which is their wire format. */
 function createTypeParsers(): Knex.PgCustomTypesConfig {
@@ -22,7 +25,11 @@ function createTypeParsers(): Knex.PgCustomTypesConfig {
 export function createDatabase(databaseUrl: string): Database {
   return knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, types: createTypeParsers() },
+    connection: {
+      connectionString: databaseUrl,
+      options: PLANNER_OPTIONS,
+      types: createTypeParsers(),
+    },
     pool: { min: 0, max: POOL_MAX_SIZE },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values, such as message text, out of error messages and logs.
@@ -49,6 +56,14 @@ export async function queryPreparedRows<Row>(
     .raw<{ rows: Row[] }>(statement.sql, bindings)
     .options({ name: statement.name });
   return result.rows;
+}
+
+/**
+ * An array of ids for a prepared statement. The subquery hides the array's length from PostgreSQL,
+ * which otherwise plans the statement again for every array shorter than its default estimate of 10.
+ */
+export function buildIdArraySql(binding: string): string {
+  return `array(select unnest(cast(${binding} as uuid[])))`;
 }
 
 /** Blocks other transactions that ask for lockName until this one ends. */

@@ -1,11 +1,16 @@
 import type { ChangeEvent } from '@sameroll/contracts/events';
 
-import type { Database } from '../db/database';
+import { type Database, queryPreparedRows } from '../db/database';
 
 export const EVENT_CHANNEL = 'sameroll_events';
 
 // Keeps each payload under the 8,000 bytes that pg_notify allows.
 const RECIPIENT_BATCH_SIZE = 150;
+
+const NOTIFY_CHANNEL = {
+  name: 'notify_channel',
+  sql: `select pg_notify('${EVENT_CHANNEL}', :payload)`,
+};
 
 /** Carries ids only. The process that holds a recipient's socket loads what that recipient may see. */
 export type PublishedEvent =
@@ -35,6 +40,6 @@ export async function publishEvent(
       recipientIds: recipientIds.slice(index, index + RECIPIENT_BATCH_SIZE),
       event,
     } satisfies EventEnvelope);
-    await db.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, payload]);
+    await queryPreparedRows(db, NOTIFY_CHANNEL, { payload });
   }
 }

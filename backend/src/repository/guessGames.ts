@@ -1,6 +1,7 @@
 import type { UserSummary } from '@sameroll/contracts/users';
 
 import {
+  buildIdArraySql,
   type Database,
   queryPreparedRows,
   queryRows,
@@ -38,7 +39,7 @@ const FIND_GUESS_GAMES = {
         where player.game_id = game.id and ${buildUserVisibleSql('player.user_id', ':viewerId')}
         order by profiles.display_name, profiles.id
       )) as players
-    from guess_games game where game.id = any(:gameIds)`,
+    from guess_games game where game.id = any(${buildIdArraySql(':gameIds')})`,
 };
 
 const FIND_CANDIDATE_POSTS_SQL = `

@@ -1,6 +1,10 @@
 import type { Message, MessageOfKind } from '@sameroll/contracts/messages';
 
-import { type Database, queryPreparedRows } from '../db/database';
+import {
+  buildIdArraySql,
+  type Database,
+  queryPreparedRows,
+} from '../db/database';
 import {
   buildMessageInHistorySql,
   buildMessageVisibleSql,
@@ -32,14 +36,14 @@ const HISTORY_SQL = `
 
 const FIND_MESSAGES = {
   name: 'find_messages',
-  sql: `select ${MESSAGE_COLUMNS_SQL} from messages where messages.id = any(:messageIds)`,
+  sql: `select ${MESSAGE_COLUMNS_SQL} from messages where messages.id = any(${buildIdArraySql(':messageIds')})`,
 };
 
 const FIND_MESSAGE_WITH_VIEWERS = {
   name: 'find_message_with_viewers',
   sql: `
     select ${MESSAGE_COLUMNS_SQL}, array(
-      select candidate_id from unnest(cast(:candidateIds as uuid[])) candidate_id
+      select candidate_id from unnest(${buildIdArraySql(':candidateIds')}) candidate_id
       where ${buildMessageVisibleSql('messages', 'candidate_id')}
     ) as "viewerIds"
     from messages where messages.id = :messageId`,

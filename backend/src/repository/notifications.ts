@@ -1,6 +1,10 @@
 import type { NotificationKind } from '@sameroll/contracts/notifications';
 
-import { type Database, queryPreparedRows } from '../db/database';
+import {
+  buildIdArraySql,
+  type Database,
+  queryPreparedRows,
+} from '../db/database';
 import { buildUserVisibleSql } from './accessPredicates';
 
 export interface NewNotification {
@@ -35,7 +39,7 @@ const UPSERT_NOTIFICATIONS = {
         else concat_ws(':', actor_id, coalesce(comment_id, post_id, album_id, message_id), emoji)
       end
     from input, profiles recipient
-    where recipient.id = any(:recipientIds) and recipient.id <> actor_id
+    where recipient.id = any(${buildIdArraySql(':recipientIds')}) and recipient.id <> actor_id
       and kind <> all(recipient.muted_notification_kinds)
       and ${buildUserVisibleSql('actor_id', 'recipient.id')}
     on conflict (recipient_id, collapse_key) do update

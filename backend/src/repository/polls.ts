@@ -1,7 +1,12 @@
 import type { CreatePollInput } from '@sameroll/contracts/polls';
 import type { UserSummary } from '@sameroll/contracts/users';
 
-import { type Database, queryPreparedRows, queryRows } from '../db/database';
+import {
+  buildIdArraySql,
+  type Database,
+  queryPreparedRows,
+  queryRows,
+} from '../db/database';
 import { buildUserVisibleSql } from './accessPredicates';
 import { buildUserSummarySql } from './users';
 
@@ -23,7 +28,7 @@ const FIND_POLLS = {
         where vote.message_id = polls.message_id and ${buildUserVisibleSql('vote.user_id', ':viewerId')}
         order by profiles.display_name, profiles.id
       )) as votes
-    from polls where message_id = any(:pollIds)`,
+    from polls where message_id = any(${buildIdArraySql(':pollIds')})`,
 };
 
 /** Omits the votes of users who are hidden from viewerId. */

@@ -42,28 +42,35 @@ const FIND_VISIBLE_POST = {
   sql: `select ${POST_COLUMNS_SQL} from posts where posts.id = :postId and ${IS_VISIBLE_SQL}`,
 };
 
-function buildNewestPostsSql(authorId: string, limit: string): string {
+function buildNewestPostsSql(
+  authorId: string,
+  limit: string,
+  earliestTime = "'-infinity'",
+): string {
   return `(
     select posts.id, posts.created_at from posts
-    where posts.author_id = ${authorId}
+    where posts.author_id = ${authorId} and posts.created_at >= ${earliestTime}
       and (posts.created_at, posts.id) < (:time, :id) and ${IS_VISIBLE_SQL}
     order by posts.created_at desc, posts.id desc limit ${limit}
   )`;
 }
 
-// A page of N posts can only come from the N friends whose newest post is most recent. Reading
-// those friends alone makes the cost independent of the number of posts.
+// A page of N posts can only come from the N friends whose newest post is most recent, and none
+// is older than those N posts. Reading that range alone makes the cost independent of the number of posts.
 const FIND_FEED_POSTS = {
   name: 'find_feed_posts',
   sql: `
     with authors as (
-      select friendships.user_id as id
+      select friendships.user_id as id, newest.created_at
       from friendships, lateral ${buildNewestPostsSql('friendships.user_id', '1')} newest
       where friendships.friend_id = :viewerId
       order by newest.created_at desc, newest.id desc limit :limit
+    ), earliest as (
+      select case when count(*) < :limit then '-infinity' else min(created_at) end as created_at
+      from authors
     ), page as (
       select candidate.id
-      from authors, lateral ${buildNewestPostsSql('authors.id', ':limit')} candidate
+      from authors, lateral ${buildNewestPostsSql('authors.id', ':limit', '(select created_at from earliest)')} candidate
       order by candidate.created_at desc, candidate.id desc limit :limit
     )
     select ${POST_COLUMNS_SQL} from page join posts on posts.id = page.id

@@ -3,35 +3,81 @@ import type {
   UpdatePostInput,
 } from '@sameroll/contracts/posts';
 
-import type { Database, Transaction } from '../db/database';
+import {
+  buildIdArraySql,
+  type Database,
+  queryPreparedRows,
+  type Transaction,
+} from '../db/database';
 
 interface NewPost extends CreatePostInput {
   authorId: string;
-  /** With its UTC offset. */
-  takenAt: string;
   createdAt: Date;
 }
 
-/** Returns false when the id, the snap or the workout is in use. */
+/** Whether the author owns a row with the post's snapId, and one with its workoutId. */
+export interface ContentOwnership {
+  hasSnap: boolean;
+  hasWorkout: boolean;
+}
+
+/** Skips the ids that are not friends of the author. */
+function buildInsertAudienceSql(postsRelation: string): string {
+  return `
+    insert into post_audiences (post_id, user_id)
+    select post.id, friend_id from ${postsRelation} post join friendships on user_id = post.author_id
+    where post.id = :postId and post.visibility = 'custom'
+      and friend_id = any(${buildIdArraySql(':audienceIds')})`;
+}
+
+// The cast to timestamp ignores the offset, which leaves the wall-clock time.
+const INSERT_POST = {
+  name: 'insert_post',
+  sql: `
+    with snap as (
+      select id, format_offset_timestamp(taken_at, utc_offset_minutes) as taken_at
+      from snaps where id = :snapId and owner_id = :authorId for key share
+    ), workout as (
+      select id, format_offset_timestamp(started_at, utc_offset_minutes) as started_at
+      from workouts where id = :workoutId and owner_id = :authorId for key share
+    ), new_post as (
+      insert into posts (id, author_id, snap_id, workout_id, caption, visibility, local_taken_at, created_at)
+      select :postId, :authorId, snap.id, workout.id, :caption, :visibility,
+        cast(coalesce(taken_at, started_at) as timestamp), :createdAt
+      from snap full join workout on true
+      where snap.id is not distinct from :snapId and workout.id is not distinct from :workoutId
+      on conflict do nothing
+      returning id, author_id, visibility
+    ), audience as (${buildInsertAudienceSql('new_post')})
+    select exists (select from snap) as "hasSnap", exists (select from workout) as "hasWorkout"`,
+};
+
+/**
+ * Stores the post with its audience, atomically. Stores nothing when the id, the snap or the workout
+ * is in use, or when the snap or the workout is not the author's.
+ */
 export async function insertPost(
   db: Database,
-  post: NewPost,
+  { id: postId, snapId = null, workoutId = null, ...post }: NewPost,
+): Promise<ContentOwnership> {
+  const rows = await queryPreparedRows(db, INSERT_POST, {
+    ...post,
+    postId,
+    snapId,
+    workoutId,
+  });
+  return rows[0] as ContentOwnership;
+}
+
+export async function isOwnPostDeleted(
+  db: Database,
+  authorId: string,
+  postId: string,
 ): Promise<boolean> {
   const rows = await db('posts')
-    .insert({
-      id: post.id,
-      author_id: post.authorId,
-      snap_id: post.snapId,
-      workout_id: post.workoutId,
-      caption: post.caption,
-      visibility: post.visibility,
-      // A column without time zone ignores the offset, which leaves the wall-clock time.
-      local_taken_at: post.takenAt,
-      created_at: post.createdAt,
-    })
-    .onConflict()
-    .ignore()
-    .returning('id');
+    .where({ id: postId, author_id: authorId })
+    .whereNotNull('deleted_at')
+    .select('id');
   return rows.length > 0;
 }
 
@@ -49,19 +95,12 @@ export function lockOwnPost(
     });
 }
 
-/** Skips ids that are not friends of authorId. */
 export async function insertAudience(
   db: Database,
-  authorId: string,
   postId: string,
   audienceIds: string[],
 ): Promise<void> {
-  await db.raw(
-    `insert into post_audiences (post_id, user_id)
-    select :postId, friend_id from friendships
-    where user_id = :authorId and friend_id = any(:audienceIds)`,
-    { authorId, postId, audienceIds },
-  );
+  await db.raw(buildInsertAudienceSql('posts'), { postId, audienceIds });
 }
 
 export async function deleteAudience(

@@ -1,7 +1,11 @@
 import type { TicTacToeState } from '@sameroll/contracts/games';
 import type { Mark, Position } from '@sameroll/contracts/ticTacToe';
 
-import { type Database, queryPreparedRows } from '../db/database';
+import {
+  buildIdArraySql,
+  type Database,
+  queryPreparedRows,
+} from '../db/database';
 import { buildUserVisibleSql } from './accessPredicates';
 import { buildUserSummarySql } from './users';
 
@@ -18,7 +22,7 @@ const FIND_TIC_TAC_TOE_GAMES = {
   sql: `
     select id, moves, outcome, winner_mark as "winnerMark",
       json_build_object('x', ${buildPlayerSql('x_player_id')}, 'o', ${buildPlayerSql('o_player_id')}) as players
-    from tictactoe_games where id = any(:gameIds)`,
+    from tictactoe_games where id = any(${buildIdArraySql(':gameIds')})`,
 };
 
 export function findTicTacToeGames(

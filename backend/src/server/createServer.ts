@@ -4,10 +4,7 @@ import Fastify, {
   type FastifyInstance,
   LogController,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { ROUTE_PLUGINS } from '../handlers/routes';
 import { registerWebSocketSupport } from '../handlers/socket';
@@ -24,6 +21,7 @@ import { ServiceError } from '../utils/serviceError';
 import { registerConnectionDraining } from './connectionDraining';
 import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
+import { compileSerializer } from './serializer';
 
 const JSON_BODY_MAX_BYTE_COUNT = 256 * 1024;
 const MAX_CONNECTION_COUNT = 20_000;
@@ -49,7 +47,7 @@ export function createServer(
   });
   server.server.maxConnections = MAX_CONNECTION_COUNT;
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(request => {
     throw new ServiceError(

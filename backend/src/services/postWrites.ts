@@ -9,14 +9,16 @@ import { publishEvent } from '../realtime/publishEvent';
 import { deleteMedia } from '../repository/media';
 import { findPostViewerIds, findVisiblePost } from '../repository/postReads';
 import {
+  type ContentOwnership,
   deleteAudience,
   insertAudience,
   insertPost,
+  isOwnPostDeleted,
   lockOwnPost,
   markPostDeleted,
   updatePostRow,
 } from '../repository/postWrites';
-import { deleteWorkout, lockOwnWorkout } from '../repository/workouts';
+import { deleteWorkout } from '../repository/workouts';
 import {
   createIdConflictError,
   createNotFoundError,
@@ -28,7 +30,6 @@ import { assertFeatureEnabled } from './featureAccess';
 import { eraseSnapMessages } from './messageLog';
 import { cancelGamesOfPost } from './participation';
 import { getVisiblePost } from './postReads';
-import { requireOwnSnap } from './snaps';
 
 /** Tells those who can see the post at this point of the transaction to reload it after the commit. */
 export async function publishPostChanged(
@@ -42,19 +43,6 @@ export async function publishPostChanged(
   });
 }
 
-async function requireOwnWorkout(
-  transaction: Transaction,
-  ownerId: string,
-  workoutId: string,
-) {
-  await assertFeatureEnabled(transaction, ownerId, 'workouts');
-  const workout = await lockOwnWorkout(transaction, ownerId, workoutId);
-  if (!workout) {
-    throw createNotFoundError('workout', workoutId);
-  }
-  return workout;
-}
-
 async function requireOwnPost(
   transaction: Transaction,
   authorId: string,
@@ -66,49 +54,39 @@ async function requireOwnPost(
   return getVisiblePost(transaction, authorId, postId);
 }
 
-async function storePost(
-  transaction: Transaction,
-  authorId: string,
-  input: CreatePostInput,
-  createdAt: Date,
-): Promise<void> {
-  const snap = input.snapId
-    ? await requireOwnSnap(transaction, authorId, input.snapId)
-    : null;
-  const workout = input.workoutId
-    ? await requireOwnWorkout(transaction, authorId, input.workoutId)
-    : null;
-  const takenAt = snap?.takenAt ?? workout?.start ?? createdAt.toISOString();
-  const isInserted = await insertPost(transaction, {
-    ...input,
-    authorId,
-    takenAt,
-    createdAt,
-  });
-  if (isInserted && input.visibility === 'custom') {
-    await insertAudience(transaction, authorId, input.id, input.audienceIds);
+/** Explains why a post that was never deleted was not stored. */
+function createRefusalError(
+  { id, snapId, workoutId }: CreatePostInput,
+  { hasSnap, hasWorkout }: ContentOwnership,
+): ServiceError {
+  if (snapId && !hasSnap) {
+    return new ServiceError('media_not_found', `snap ${snapId} was not found`);
   }
+  if (workoutId && !hasWorkout) {
+    return createNotFoundError('workout', workoutId);
+  }
+  return createIdConflictError(id);
 }
 
-export function createPost(
+export async function createPost(
   { db, clock }: Dependencies,
   authorId: string,
   input: CreatePostInput,
 ): Promise<Post> {
-  return db.transaction(async transaction => {
-    const existingPost = await lockOwnPost(transaction, authorId, input.id);
-    if (existingPost?.deletedAt) {
-      throw new ServiceError('content_deleted', `post ${input.id} was deleted`);
-    }
-    if (!existingPost) {
-      await storePost(transaction, authorId, input, clock.getCurrentTime());
-    }
-    const post = await findVisiblePost(transaction, authorId, input.id);
-    if (post?.authorId !== authorId) {
-      throw createIdConflictError(input.id);
-    }
+  if (input.workoutId) {
+    await assertFeatureEnabled(db, authorId, 'workouts');
+  }
+  const createdAt = clock.getCurrentTime();
+  const ownership = await insertPost(db, { ...input, authorId, createdAt });
+
+  const post = await findVisiblePost(db, authorId, input.id);
+  if (post?.authorId === authorId) {
     return post;
-  });
+  }
+  if (await isOwnPostDeleted(db, authorId, input.id)) {
+    throw new ServiceError('content_deleted', `post ${input.id} was deleted`);
+  }
+  throw createRefusalError(input, ownership);
 }
 
 export function updatePost(
@@ -128,12 +106,7 @@ export function updatePost(
       await cancelGamesOfPost(transaction, postId);
     }
     if (changes.visibility === 'custom') {
-      await insertAudience(
-        transaction,
-        authorId,
-        postId,
-        changes.audienceIds ?? [],
-      );
+      await insertAudience(transaction, postId, changes.audienceIds ?? []);
     }
     return getVisiblePost(transaction, authorId, postId);
   });

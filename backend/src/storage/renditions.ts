@@ -53,7 +53,8 @@ async function encodeRendition(
 ) {
   const bytes = await loadPixels(image)
     .resize({ width: maxWidth, withoutEnlargement: true })
-    .jpeg({ quality })
+    // Optimized Huffman tables save 4% of the bytes and double the time of encoding.
+    .jpeg({ quality, optimiseCoding: false })
     .toBuffer();
   return { name, bytes };
 }

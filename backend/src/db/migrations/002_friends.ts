@@ -17,7 +17,7 @@ export async function up(db: Knex): Promise<void> {
       friend_id uuid references profiles on delete cascade,
       is_best_friend boolean not null default false,
       created_at timestamptz(3) not null,
-      primary key (user_id, friend_id),
+      primary key (user_id, friend_id) include (is_best_friend),
       check (user_id <> friend_id)
     );
     create index on friendships (friend_id, user_id) include (is_best_friend);

@@ -27,7 +27,7 @@ export async function up(db: Knex): Promise<void> {
       primary key (snap_id, album_id),
       foreign key (album_id, added_by) references album_members on delete cascade
     );
-    create index on album_snaps (album_id, added_at desc, snap_id desc);
+    create index on album_snaps (album_id, added_at desc, snap_id desc) include (added_by);
   `);
 }
 
