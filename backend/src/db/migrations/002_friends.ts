@@ -17,9 +17,10 @@ export async function up(db: Knex): Promise<void> {
       friend_id uuid references profiles on delete cascade,
       is_best_friend boolean not null default false,
       created_at timestamptz(3) not null,
-      primary key (user_id, friend_id) include (is_best_friend),
+      primary key (user_id, friend_id),
       check (user_id <> friend_id)
     );
+    -- Only this index covers is_best_friend, so that a feed's checks read the viewer's adjacent entries.
     create index on friendships (friend_id, user_id) include (is_best_friend);
 
     create table blocks (
