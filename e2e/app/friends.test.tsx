@@ -123,6 +123,22 @@ test("suggests a contact whose national number is read in the region of the user
   expect(await screen.findByText('Benny in your contacts')).toBeOnTheScreen();
 });
 
+test('removes a contact suggestion when it is blocked', async () => {
+  await createTestUser(backend, { displayName: 'Ben', phone: '+447400111222' });
+  const { device } = await openFindTab();
+  device.contactStore.contacts = [
+    { name: 'Benny', phoneNumbers: ['+447400111222'] },
+  ];
+  await pressButton('From contacts');
+
+  await pressButton('Options for Ben');
+  await pressButton('Block Ben');
+  await pressButton('Block');
+
+  await screen.findByText('From contacts');
+  await waitFor(() => expect(screen.queryByText('Ben')).not.toBeOnTheScreen());
+});
+
 test('offers Settings when access to contacts is denied', async () => {
   const { device } = await openFindTab();
   device.contactStore.permission.promptResult = 'denied';

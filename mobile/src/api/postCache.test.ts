@@ -1,13 +1,19 @@
 import { InfiniteQueryObserver, QueryClient } from '@tanstack/react-query';
 
 import { flattenPages } from './pages';
-import { removeCachedPost, storeCachedPost } from './postCache';
+import {
+  removeCachedPost,
+  removeCachedUserContent,
+  storeCachedPost,
+} from './postCache';
 import { createFeedQuery, FEED_QUERY_KEY } from './posts';
+import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 
 function createClientWithFeed() {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity } },
   });
+  queryClient.setQueryDefaults(FEED_QUERY_KEY, PERSISTED_QUERY_OPTIONS);
   queryClient.setQueryData(
     FEED_QUERY_KEY,
     {
@@ -52,4 +58,22 @@ test('does not restore a post that was removed while the next page loaded', asyn
   await nextPageRequest;
 
   expect(listFeedPosts(queryClient)).toEqual([{ id: 'b' }, { id: 'c' }]);
+});
+
+test("removes a blocked user's posts from a feed that no screen shows", () => {
+  const queryClient = createClientWithFeed();
+  storeCachedPost(queryClient, { id: 'a', authorId: 'blocked' });
+
+  removeCachedUserContent(queryClient, 'blocked');
+
+  expect(listFeedPosts(queryClient)).toEqual([{ id: 'b' }]);
+});
+
+test("removes the off-screen queries that can hold a blocked user's content", () => {
+  const queryClient = createClientWithFeed();
+  queryClient.setQueryData(['comments', 'b'], [{ userId: 'blocked' }]);
+
+  removeCachedUserContent(queryClient, 'blocked');
+
+  expect(queryClient.getQueryData(['comments', 'b'])).toBeUndefined();
 });

@@ -9,7 +9,7 @@ import {
 import { createCommentsQuery } from './comments';
 import type { HttpClient } from './httpClient';
 import { flattenPages, updatePages } from './pages';
-import { fetchPost, POST_LISTS_QUERY_KEY } from './posts';
+import { FEED_QUERY_KEY, fetchPost, POST_LISTS_QUERY_KEY } from './posts';
 import { hasErrorCode } from './RequestError';
 
 type PostPages = InfiniteData<Page<Post>>;
@@ -104,6 +104,20 @@ export function removeCachedPost(
 ): void {
   queryClient.removeQueries({ queryKey: getPostQueryKey(postId) });
   replaceListedPost(queryClient, postId, null);
+}
+
+/** After a block or an unfriending. Off-screen queries do not reload, and would show userId's content again. */
+export function removeCachedUserContent(
+  queryClient: QueryClient,
+  userId: string,
+): void {
+  queryClient.setQueryData<PostPages>(FEED_QUERY_KEY, data =>
+    updatePages(data, posts => posts.filter(post => post.authorId !== userId)),
+  );
+  queryClient.removeQueries({
+    predicate: query =>
+      query.getObserversCount() === 0 && !query.meta?.isPersisted,
+  });
 }
 
 /** Reloads a cached post and its comments, or drops it if it is no longer visible. Never rejects. */

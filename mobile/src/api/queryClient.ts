@@ -1,6 +1,6 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isTransientError } from './RequestError';
+import { hasErrorCode, isTransientError } from './RequestError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -33,6 +33,14 @@ export function createQueryClient(
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: Infinity } },
     },
+    queryCache: new QueryCache({
+      onError(error, query) {
+        // A failed query keeps its data by default, which would outlive the user's access to it.
+        if (hasErrorCode(error, 'not_found')) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation) {
         if (!mutation.meta?.hasInlineError) {

@@ -78,3 +78,17 @@ test('keeps no file from a download that ends after eraseAll', async () => {
 
   expect(fileStore.listFilePaths()).toEqual([]);
 });
+
+test('downloads a file again when it is loaded during its deletion', async () => {
+  const { cache, fileStore } = await createTestCache();
+  await cache.loadMedia('a', 'feed');
+  const deletePath = fileStore.deletePath.bind(fileStore);
+  fileStore.deletePath = path => Promise.resolve(path).then(deletePath);
+
+  const [, path] = await Promise.all([
+    cache.evictOtherMedia([]),
+    cache.loadMedia('a', 'feed'),
+  ]);
+
+  expect(await fileStore.hasFile(path)).toBe(true);
+});

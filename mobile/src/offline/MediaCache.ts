@@ -7,6 +7,9 @@ const MEDIA_CACHE_MAX_BYTE_COUNT = 300 * 1024 * 1024;
 const TRIM_INTERVAL_FILE_COUNT = 25;
 const SIZES_LARGEST_FIRST: MediaSize[] = ['full', 'feed', 'thumbnail'];
 
+/** Followed by a mediaKey, it is the prefix of the queries for that photo's file paths. */
+export const MEDIA_PATH_QUERY_KEY = ['mediaPath'];
+
 interface MediaCacheOptions {
   fileStore: FileStore;
   directory: string;
@@ -19,11 +22,16 @@ function getFileName(mediaKey: string, size: MediaSize): string {
   return `${mediaKey}-${size}.jpg`;
 }
 
+function listFileNames(mediaKey: string): string[] {
+  return SIZES_LARGEST_FIRST.map(size => getFileName(mediaKey, size));
+}
+
 /** One account's downloaded photos. Image cannot send the bearer header on Android, so it shows these files. */
 export class MediaCache {
   /** Least recently used first. */
   private fileNames = new Set<string>();
   private readonly pendingWrites = new Map<string, Promise<string>>();
+  private readonly pendingDeletions = new Map<string, Promise<void>>();
   private addedFileCount = 0;
   private isErased = false;
 
@@ -74,13 +82,20 @@ export class MediaCache {
   }
 
   async evictMedia(mediaKey: string): Promise<void> {
-    const fileNames = SIZES_LARGEST_FIRST.map(size =>
-      getFileName(mediaKey, size),
-    );
+    const fileNames = listFileNames(mediaKey);
     await Promise.allSettled(
       fileNames.flatMap(name => this.pendingWrites.get(name) ?? []),
     );
     await Promise.all(fileNames.map(name => this.deleteFile(name)));
+  }
+
+  async evictOtherMedia(keptMediaKeys: string[]): Promise<void> {
+    const keptNames = new Set(keptMediaKeys.flatMap(listFileNames));
+    await Promise.allSettled(
+      [...this.fileNames]
+        .filter(name => !keptNames.has(name))
+        .map(name => this.deleteFile(name)),
+    );
   }
 
   async eraseAll(): Promise<void> {
@@ -111,6 +126,7 @@ export class MediaCache {
     writeFile: (path: string) => Promise<void>,
   ): Promise<string> {
     const path = this.getPath(fileName);
+    await this.pendingDeletions.get(fileName);
     // The OS can delete cached files at any time, so the index alone is not proof.
     if (!(await this.options.fileStore.hasFile(path))) {
       await this.writeAtomically(path, writeFile);
@@ -158,7 +174,11 @@ export class MediaCache {
 
   private async deleteFile(fileName: string): Promise<void> {
     if (this.fileNames.delete(fileName)) {
-      await this.options.fileStore.deletePath(this.getPath(fileName));
+      const deletion = this.options.fileStore.deletePath(
+        this.getPath(fileName),
+      );
+      this.pendingDeletions.set(fileName, deletion);
+      await deletion.finally(() => this.pendingDeletions.delete(fileName));
     }
   }
 }

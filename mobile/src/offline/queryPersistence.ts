@@ -27,11 +27,14 @@ export async function startQueryPersistence(
   queryClient: QueryClient,
   storage: AccountStorage,
 ) {
+  let isErased = false;
   const persister = createAsyncStoragePersister({
     key: 'queries',
     storage: {
       getItem: key => storage.readValue<string>(key),
-      setItem: (key, value) => storage.writeValue(key, value),
+      // Writes are throttled, so the last one can come after the erasure.
+      setItem: (key, value) =>
+        isErased ? undefined : storage.writeValue(key, value),
       removeItem: key => storage.deleteValue(key),
     },
   });
@@ -55,6 +58,9 @@ export async function startQueryPersistence(
         serializeData: truncatePages,
       },
     }),
-    erasePersistedQueries: async () => persister.removeClient(),
+    async erasePersistedQueries() {
+      isErased = true;
+      await persister.removeClient();
+    },
   };
 }

@@ -1,4 +1,3 @@
-import { hasErrorCode } from '../../api/RequestError';
 import { FlyoverFallback } from '../../features/flyover/components/FlyoverFallback';
 import { FlyoverPlayer } from '../../features/flyover/components/FlyoverPlayer';
 import { useSharedWorkout } from '../../features/workouts/hooks/useSharedWorkout';
@@ -7,10 +6,7 @@ import { ThemeScope } from '../../theme/ThemeScope';
 
 export function SharedFlyoverScreen({ route }: ScreenProps<'SharedFlyover'>) {
   const query = useSharedWorkout(route.params.workoutId);
-  // A failed refetch keeps the cached route, which must not outlive access to its post.
-  const workout = hasErrorCode(query.error, 'not_found')
-    ? undefined
-    : query.data;
+  const workout = query.data;
 
   return (
     <ThemeScope isAlwaysDark>

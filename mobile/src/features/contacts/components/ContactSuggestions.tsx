@@ -7,11 +7,13 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { useDevice } from '../../../context/DeviceContext';
 import { UserListItem } from '../../friends/components/UserListItem';
+import { useBlockedUsers } from '../../settings/hooks/useBlockedUsers';
 import { useContactSearch } from '../hooks/useContactSearch';
 
 export function ContactSuggestions() {
   const { systemSettings } = useDevice();
   const search = useContactSearch();
+  const blockedUsers = useBlockedUsers().data ?? [];
 
   function renderResult() {
     if (search.data === 'denied') {
@@ -36,7 +38,11 @@ export function ContactSuggestions() {
         </ThemedText>
       );
     }
-    return search.data?.map(({ user, contactName }) => (
+    // The search does not run again when the user blocks one of its results.
+    const suggestions = search.data?.filter(
+      ({ user }) => !blockedUsers.some(({ id }) => id === user.id),
+    );
+    return suggestions?.map(({ user, contactName }) => (
       <UserListItem
         key={user.id}
         user={user}

@@ -5,12 +5,12 @@ import { blockUser } from '../../../api/friends';
 import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
 import { getFirstName } from '../../../utils/formatNames';
-import { useRelationshipMutation } from './useRelationshipMutation';
+import { useEndRelationship } from './useRelationshipMutation';
 
 /** Returns a function that builds the "Block" entry of a menu. */
 export function useBlockAction(): (user: UserSummary) => MenuAction {
   const { showConfirmation } = useSheets();
-  const blocking = useRelationshipMutation(blockUser);
+  const blocking = useEndRelationship(blockUser);
 
   return user => ({
     title: `Block ${getFirstName(user)}`,

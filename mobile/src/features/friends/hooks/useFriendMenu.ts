@@ -8,12 +8,12 @@ import { useOpenDirectChat } from '../../chats/hooks/useOpenDirectChat';
 import { useIsFeatureEnabled } from '../../limits/hooks/useIsFeatureEnabled';
 import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from './useBlockAction';
-import { useRelationshipMutation } from './useRelationshipMutation';
+import { useEndRelationship } from './useRelationshipMutation';
 
 /** Returns a function that opens the menu of a friend. */
 export function useFriendMenu(friend: UserSummary): () => void {
   const { showMenu, showConfirmation } = useSheets();
-  const removal = useRelationshipMutation(deleteFriend);
+  const removal = useEndRelationship(deleteFriend);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
   const openDirectChat = useOpenDirectChat();

@@ -1,6 +1,7 @@
 import { type MutationMeta, useMutation } from '@tanstack/react-query';
 
 import type { HttpClient } from '../../../api/httpClient';
+import { removeCachedUserContent } from '../../../api/postCache';
 import { useAccount } from '../../../context/AccountContext';
 
 /** For a request that changes who is a friend or blocked. That can change any list, so every query reloads. */
@@ -15,5 +16,16 @@ export function useRelationshipMutation<Input, Result>(
     onSettled() {
       void queryClient.invalidateQueries();
     },
+  });
+}
+
+/** For a block or an unfriending, which also hides what the device has cached from that user. */
+export function useEndRelationship(
+  sendRequest: (http: HttpClient, userId: string) => Promise<void>,
+) {
+  const { queryClient } = useAccount();
+  return useRelationshipMutation(async (http, userId: string) => {
+    await sendRequest(http, userId);
+    removeCachedUserContent(queryClient, userId);
   });
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../../../context/AccountContext';
 import { useDevice } from '../../../context/DeviceContext';
+import { MEDIA_PATH_QUERY_KEY } from '../../../offline/MediaCache';
 
 const DOWNLOAD_MAX_RETRY_COUNT = 3;
 
@@ -15,7 +16,7 @@ export function useMediaUri(
   const { mediaCache } = useAccount();
   const { fileStore } = useDevice();
   const download = useQuery({
-    queryKey: ['mediaPath', mediaKey, size, urlPath],
+    queryKey: [...MEDIA_PATH_QUERY_KEY, mediaKey, size, urlPath],
     queryFn: () => mediaCache.loadMedia(mediaKey, size, urlPath),
     networkMode: 'offlineFirst',
     retry: DOWNLOAD_MAX_RETRY_COUNT,
