@@ -90,6 +90,21 @@ test('does not send to a second friend after a lost response and a restart', asy
   expect(await listIds(otherFriend, '/chats')).toEqual([]);
 });
 
+test('does not send a photo that is discarded during its upload', async () => {
+  const { user, friend, chat } = await setUpDirectChat(backend);
+  const device = await openSendInstant(user);
+  const resumeRequests = device.networkProxy.pauseRequests(/^PUT \/media/);
+  await sendFirstInstantTo('Maya');
+
+  await pressButton('Back');
+  await pressButton('Discard snap');
+  await pressButton('Discard');
+  resumeRequests();
+
+  await screen.findByText("Your Instant wasn't sent");
+  expect(await fetchMessages(friend, chat.id)).toEqual([]);
+});
+
 test('uploads again when the server has deleted the unsent upload', async () => {
   const { user } = await setUpDirectChat(backend);
   const device = await openSendInstant(user);

@@ -27,9 +27,11 @@ interface InstantBubbleProps {
 export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
   const styles = useStyles(buildStyles);
   const navigation = useRootNavigation();
-  const { userId } = useAccount();
+  const account = useAccount();
+  const { userId } = account;
   const isLocked = useIsLocked();
-  const attempt = useQuery(createAttemptQuery(message.id)).data;
+  const attempt =
+    useQuery(createAttemptQuery(account, message.id)).data ?? undefined;
 
   const status = getInstantStatus(message.body, userId, attempt);
   const isUnviewed = status === 'received' || status === 'interrupted';

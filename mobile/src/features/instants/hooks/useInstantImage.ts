@@ -14,7 +14,7 @@ import { finishAttempt, startOrResumeAttempt } from '../lib/openingAttempts';
 
 /** Opens the Instant on mount. Its image exists in memory only, and only until unmount. */
 export function useInstantImage(instantId: string) {
-  const { http, queryClient } = useAccount();
+  const account = useAccount();
   const {
     data: image,
     error,
@@ -23,9 +23,9 @@ export function useInstantImage(instantId: string) {
     meta: { hasInlineError: true },
     gcTime: 0,
     async mutationFn(): Promise<SkImage> {
-      const attemptId = startOrResumeAttempt(queryClient, instantId);
+      const attemptId = await startOrResumeAttempt(account, instantId);
       return decodeImage(
-        fromByteArray(await openInstant(http, instantId, attemptId)),
+        fromByteArray(await openInstant(account.http, instantId, attemptId)),
       );
     },
   });
@@ -34,17 +34,17 @@ export function useInstantImage(instantId: string) {
     // These callbacks do not run after unmount, so a download that nobody saw can be repeated.
     mutate(undefined, {
       onSuccess() {
-        finishAttempt(queryClient, instantId);
+        finishAttempt(account, instantId);
         // Without an acknowledgement, the server deletes the file at its timeout.
-        acknowledgeInstant(http, instantId).catch(() => undefined);
+        acknowledgeInstant(account.http, instantId).catch(() => undefined);
       },
       onError(openError) {
         if (isInstantUnavailable(openError)) {
-          finishAttempt(queryClient, instantId);
+          finishAttempt(account, instantId);
         }
       },
     });
-  }, [http, instantId, mutate, queryClient]);
+  }, [account, instantId, mutate]);
 
   useEffect(() => loadImage(), [loadImage]);
   useEffect(() => () => image?.dispose(), [image]);

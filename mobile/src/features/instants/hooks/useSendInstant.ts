@@ -28,19 +28,37 @@ export function useSendInstant(photo: LocalPhoto) {
     return mediaKey;
   }
 
-  async function sendPhoto(recipientId: string): Promise<InstantMessage> {
+  /** False once the user has gone back and discarded, posted or sent the photo. */
+  function hasDraft(): boolean {
+    return account.draftStore.findDraft(photo.snapId) !== undefined;
+  }
+
+  function sendUpload(
+    recipientId: string,
+    mediaKey: string,
+  ): Promise<InstantMessage> {
+    if (!hasDraft()) {
+      throw new Error(`Draft ${photo.snapId} was deleted during its upload`);
+    }
     // snapId is fixed at capture, so no retry, restart or change of recipient makes a second Instant.
-    const sendUpload = (mediaKey: string) =>
-      sendInstant(account.http, { id: photo.snapId, recipientId, mediaKey });
+    return sendInstant(account.http, {
+      id: photo.snapId,
+      recipientId,
+      mediaKey,
+    });
+  }
+
+  async function sendPhoto(recipientId: string): Promise<InstantMessage> {
     try {
       return await sendUpload(
+        recipientId,
         uploadedMediaKey.current ?? (await uploadPhoto()),
       );
     } catch (error) {
       if (!hasErrorCode(error, 'media_not_found')) {
         throw error;
       }
-      return sendUpload(await uploadPhoto());
+      return sendUpload(recipientId, await uploadPhoto());
     }
   }
 
@@ -48,10 +66,10 @@ export function useSendInstant(photo: LocalPhoto) {
     meta: { hasInlineError: true },
     mutationFn: sendPhoto,
     onSuccess(message, recipientId) {
-      // The user can have left the screen, or discarded the photo, during the upload.
+      // The user can have left the screen during the upload.
       const isScreenOpen = navigation.isFocused();
       applyMessage(account, message);
-      if (account.draftStore.findDraft(photo.snapId)) {
+      if (hasDraft()) {
         finishDraft(photo.snapId);
       }
       if (isScreenOpen) {
@@ -71,7 +89,11 @@ export function useSendInstant(photo: LocalPhoto) {
     },
     onError() {
       if (!navigation.isFocused()) {
-        showToast("Couldn't send your Instant");
+        showToast(
+          hasDraft()
+            ? "Couldn't send your Instant"
+            : "Your Instant wasn't sent",
+        );
       }
     },
   });

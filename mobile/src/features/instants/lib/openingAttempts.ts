@@ -1,43 +1,58 @@
-/** This device's attempts to open Instants. They are held in the account's query cache, in memory only. */
-import {
-  type QueryClient,
-  queryOptions,
-  skipToken,
-} from '@tanstack/react-query';
+/** This device's attempts to open Instants. An unfinished one is stored, so that it survives a kill. */
+import { queryOptions } from '@tanstack/react-query';
 
+import type { Account } from '../../../context/openAccount';
 import { generateId } from '../../../utils/generateId';
 
 /** A finished attempt has no id, so the photo cannot be downloaded a second time. */
 export type OpeningAttempt =
   { isFinished: false; attemptId: string } | { isFinished: true };
 
-export function createAttemptQuery(instantId: string) {
-  return queryOptions<OpeningAttempt>({
+type AttemptOwner = Pick<Account, 'queryClient' | 'storage'>;
+
+function getStorageKey(instantId: string): string {
+  return `openingAttempts/${instantId}`;
+}
+
+/** Its data is null before the first attempt. */
+export function createAttemptQuery(
+  { storage }: AttemptOwner,
+  instantId: string,
+) {
+  return queryOptions({
     queryKey: ['openingAttempt', instantId],
-    queryFn: skipToken,
+    queryFn: () => storage.readValue<OpeningAttempt>(getStorageKey(instantId)),
+    networkMode: 'always',
+    staleTime: 'static',
   });
 }
 
-/** Returns the id of the unfinished attempt, and starts one when there is none. */
-export function startOrResumeAttempt(
-  queryClient: QueryClient,
+/** Resolves the id of the unfinished attempt, and starts one when there is none. */
+export async function startOrResumeAttempt(
+  owner: AttemptOwner,
   instantId: string,
-): string {
-  const { queryKey } = createAttemptQuery(instantId);
-  const attempt = queryClient.getQueryData(queryKey);
-  if (attempt && !attempt.isFinished) {
-    return attempt.attemptId;
+): Promise<string> {
+  const query = createAttemptQuery(owner, instantId);
+  const lastAttempt = await owner.queryClient.ensureQueryData(query);
+  if (lastAttempt && !lastAttempt.isFinished) {
+    return lastAttempt.attemptId;
   }
-  const attemptId = generateId();
-  queryClient.setQueryData(queryKey, { isFinished: false, attemptId });
-  return attemptId;
+  const attempt = { isFinished: false, attemptId: generateId() } as const;
+  owner.queryClient.setQueryData(query.queryKey, attempt);
+  // On a full disk the attempt still lasts until the app closes.
+  await owner.storage
+    .writeValue(getStorageKey(instantId), attempt)
+    .catch(() => undefined);
+  return attempt.attemptId;
 }
 
-export function finishAttempt(
-  queryClient: QueryClient,
-  instantId: string,
-): void {
-  queryClient.setQueryData(createAttemptQuery(instantId).queryKey, {
-    isFinished: true,
-  });
+export function finishAttempt(owner: AttemptOwner, instantId: string): void {
+  owner.queryClient.setQueryData(
+    createAttemptQuery(owner, instantId).queryKey,
+    {
+      isFinished: true,
+    },
+  );
+  // If the record remains, the acknowledgement or the server's timeout makes its attemptId useless.
+  owner.storage.deleteValue(getStorageKey(instantId)).catch(() => undefined);
 }
