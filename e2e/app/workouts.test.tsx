@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createSampleWorkouts } from '../../dev/fakes/sampleWorkouts';
 import { pressButton } from '../../dev/testing/app/interactions';
@@ -23,6 +24,19 @@ test('lists workouts after the user allows health access', async () => {
   await openWorkouts(device);
 
   await pressButton('Allow health access');
+
+  expect(await screen.findByText('2.0 km · 8:20')).toBeOnTheScreen();
+});
+
+test('lists a new workout after a pull to refresh offline', async () => {
+  const device = await createDevice([]);
+  await openWorkouts(device);
+  await screen.findByText('No runs, rides or hikes yet');
+  device.networkMonitor.setOnline(false);
+  await screen.findByText("You're offline");
+  device.healthStore.addWorkout(createRunRecord());
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
   expect(await screen.findByText('2.0 km · 8:20')).toBeOnTheScreen();
 });

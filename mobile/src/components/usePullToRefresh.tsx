@@ -16,8 +16,10 @@ export function usePullToRefresh(
 
   async function handleRefresh() {
     setIsRefreshing(true);
+    // Started offline too, for a list that the device holds. A request to the server then stays paused.
+    const refresh = onRefresh?.();
     if (isOnline || (await networkMonitor.checkConnection())) {
-      await onRefresh?.();
+      await refresh;
     }
     setIsRefreshing(false);
   }

@@ -52,13 +52,16 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.container,
-        { paddingBottom: Math.max(insets.bottom, SPACING.md) },
-      ]}
+      style={styles.container}
     >
       <GestureDetector gesture={doubleTap}>
-        <View role="tablist" style={styles.bar}>
+        <View
+          role="tablist"
+          style={[
+            styles.bar,
+            { marginBottom: Math.max(insets.bottom, SPACING.md) },
+          ]}
+        >
           {state.routes.map((route, index) => (
             <BottomBarTab
               key={route.key}
