@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { openThread } from '../../dev/testing/app/chatSteps';
 import { fillField, pressButton } from '../../dev/testing/app/interactions';
 import {
   renderFriendPost,
@@ -10,6 +11,8 @@ import {
   renderSettings,
 } from '../../dev/testing/app/settingsSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { renderApp } from '../../dev/testing/renderApp';
+import { setUpGroup } from '../../dev/testing/testChats';
 import { listIds } from '../../dev/testing/testClient';
 import {
   createAdditionalSession,
@@ -72,6 +75,20 @@ test('warns at sign-out when something is unsent', async () => {
   device.setOnline(false);
   await fillField('Add a comment', 'So warm');
   await pressButton('Send comment');
+  await pressButton('Back');
+  await openSettings();
+
+  await pressButton('Sign out');
+
+  expect(
+    await screen.findByText(/^1 photo or message hasn't been sent/),
+  ).toBeOnTheScreen();
+});
+
+test('warns at sign-out about a message that is typed but not sent', async () => {
+  await renderApp(backend, (await setUpGroup(backend)).owner);
+  await openThread('Lake crew');
+  await fillField('Message', 'Half a thought');
   await pressButton('Back');
   await openSettings();
 

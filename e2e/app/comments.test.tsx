@@ -81,7 +81,7 @@ test('publishes one comment when the first response is lost', async () => {
   expect(await listIds(friend, `/posts/${post.id}/comments`)).toHaveLength(2);
 });
 
-test('says that the post is gone when it was deleted under a waiting comment', async () => {
+test('shows a waiting comment as failed when its post is deleted', async () => {
   const { author, friend, post } = await setUpPost(backend);
   const device = await renderFriendPost(backend, friend);
   device.setOnline(false);
@@ -89,10 +89,11 @@ test('says that the post is gone when it was deleted under a waiting comment', a
   await author.delete(`/posts/${post.id}`);
 
   device.setOnline(true);
+  await screen.findByText("This post isn't available");
+  await pressButton('Go back');
 
-  expect(
-    await screen.findByText("This post isn't available"),
-  ).toBeOnTheScreen();
+  await screen.findByText("Your comment wasn't posted");
+  expect(screen.getByText('So warm')).toBeOnTheScreen();
 });
 
 test('refuses a comment of 501 characters', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '../../dev/testing/app/interactions';
 import {
@@ -69,6 +69,17 @@ test('says that a username is taken', async () => {
   await submitFirstRunForm({ username: 'taken' });
 
   expect(await screen.findByText('That username is taken.')).toBeOnTheScreen();
+});
+
+test('revokes the session when the user leaves the first run', async () => {
+  const { device } = await renderApp(backend);
+  await signInWithEmail(backend, 'undecided@example.com');
+
+  await pressButton('Use a different account');
+
+  await waitFor(() =>
+    expect(device.networkProxy.requests).toContain('POST /auth/logout'),
+  );
 });
 
 test('stays signed in after a restart without a connection', async () => {

@@ -56,3 +56,15 @@ export function updatePages<Item, PageParam>(
     }
   );
 }
+
+/** Returns cached pages that start with item, without any earlier item that has the same idField. */
+export function prependItem<Item, PageParam>(
+  data: InfiniteData<Page<Item>, PageParam> | undefined,
+  item: Item,
+  idField: keyof Item,
+): InfiniteData<Page<Item>, PageParam> | undefined {
+  return updatePages(data, (items, pageIndex) => {
+    const otherItems = items.filter(other => other[idField] !== item[idField]);
+    return pageIndex === 0 ? [item, ...otherItems] : otherItems;
+  });
+}

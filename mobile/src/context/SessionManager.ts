@@ -45,10 +45,10 @@ export class SessionManager {
 
   /** Erases everything that this device holds for the account, unsent work included. */
   async signOut(): Promise<void> {
-    const account = this.getAccount();
-    if (account) {
+    const http = this.findAuthorizedClient();
+    if (http) {
       // Offline, the token cannot be revoked, but no copy of it remains and it expires unused.
-      revokeSession(account.http).catch(() => undefined);
+      revokeSession(http).catch(() => undefined);
     }
     await this.endSession({ keepsUnsentWork: false });
   }
@@ -60,6 +60,13 @@ export class SessionManager {
   private getAccount(): Account | null {
     const state = this.state.getValue();
     return state.status === 'signedIn' ? state.account : null;
+  }
+
+  private findAuthorizedClient(): HttpClient | undefined {
+    const state = this.state.getValue();
+    return state.status === 'profileRequired'
+      ? this.createHttpClient(state.token)
+      : this.getAccount()?.http;
   }
 
   private async activateSession(

@@ -96,6 +96,10 @@ export async function openAccount(
   ]);
   const stopMediaEviction = startMediaEviction(queryClient, mediaCache);
   await queue.startQueue();
+  // A kill between queueing a photo and deleting its draft would offer the photo a second time.
+  await Promise.all(
+    queue.listSnapIds().map(snapId => draftStore.deleteDraft(snapId)),
+  );
 
   return {
     userId: profile.id,

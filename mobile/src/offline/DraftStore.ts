@@ -1,3 +1,4 @@
+import type { ChatKind } from '@sameroll/contracts/chats';
 import type { Audience } from '@sameroll/contracts/visibility';
 
 import type { DeviceWorkout } from '../device/health';
@@ -12,13 +13,19 @@ const KEY_PREFIX = 'drafts/';
 /** Where a photo goes when the camera was opened from another screen. name is shown to the user. */
 export type CaptureDestination =
   | { kind: 'album'; albumId: string; name: string }
-  | { kind: 'chat'; chatId: string; name: string; instantRecipientId?: string }
+  | {
+      kind: 'chat';
+      chatId: string;
+      chatKind: ChatKind;
+      name: string;
+      instantRecipientId?: string;
+    }
   | { kind: 'workout'; sourceId: string; workoutType: DeviceWorkout['type'] };
 
 /** Stored on the device: see FORMAT_VERSION in AccountStorage before changing it. */
 export interface Draft {
   snapId: string;
-  /** Fixed at capture, so that posting again after a crash cannot make a second post. */
+  /** The id of the photo's post or chat message. Fixed at capture, so that a repeat cannot make a second one. */
   postId: string;
   /** With the UTC offset of the capture. */
   takenAt: string;

@@ -11,6 +11,11 @@ const MINUTE_MS = 60_000;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+function createOneHourLockError() {
+  const unlockAt = new Date(Date.now() + 60 * MINUTE_MS).toISOString();
+  return new RequestError('quiet_hours_active', 'locked', { unlockAt });
+}
+
 function createDevice() {
   return {
     fileStore: new FakeFileStore(),
@@ -25,17 +30,36 @@ async function startTestQueue(device = createDevice()) {
     kind: 'test',
     sendOperation: async (_context, { payload }) => sendPayload(payload),
   };
+  const unattendedHandler = { ...handler, kind: 'report', isUnattended: true };
+  const uploadPhoto = jest.fn();
   const queue = new PendingOperationQueue({
     storage: new AccountStorage(device, 'user'),
     networkMonitor: device.networkMonitor,
-    handlers: [handler],
+    handlers: [handler, unattendedHandler],
+    photoStore: {
+      addPhoto: photo => photo,
+      deletePhoto: jest.fn(),
+      deleteOtherPhotos: jest.fn(),
+      async sendWithSnap(_photo, sendRequest) {
+        await uploadPhoto();
+        await sendRequest();
+      },
+    },
   });
   await queue.startQueue();
   return {
     queue,
-    handler,
     device,
     sendPayload,
+    uploadPhoto,
+    enqueuePhoto: id =>
+      queue.enqueueOperation(handler, {
+        id,
+        payload: id,
+        photo: { snapId: id },
+      }),
+    enqueueUnattended: payload =>
+      queue.enqueueOperation(unattendedHandler, { id: payload, payload }),
     enqueuePayload: payload =>
       queue.enqueueOperation(handler, { id: payload, payload }),
     listSentPayloads: () => sendPayload.mock.calls.flat(),
@@ -68,16 +92,57 @@ test('fails an operation after 3 retries', async () => {
 });
 
 test('keeps retrying an unattended operation', async () => {
-  const { queue, handler, sendPayload, enqueuePayload } =
-    await startTestQueue();
-  handler.isUnattended = true;
+  const { queue, sendPayload, enqueueUnattended } = await startTestQueue();
   sendPayload.mockRejectedValue(SERVER_ERROR);
 
-  await enqueuePayload('first');
+  await enqueueUnattended('report');
   await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
 
   expect(queue.operations.getValue()).toMatchObject([{ errorCode: null }]);
 });
+
+test('sends an unattended operation while a lock holds an earlier one', async () => {
+  const { sendPayload, enqueuePayload, enqueueUnattended, listSentPayloads } =
+    await startTestQueue();
+  sendPayload.mockRejectedValueOnce(createOneHourLockError());
+  await enqueuePayload('post');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  await enqueueUnattended('report');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(listSentPayloads()).toEqual(['post', 'report']);
+});
+
+test('sends later operations while an unattended one keeps failing', async () => {
+  const { sendPayload, enqueuePayload, enqueueUnattended, listSentPayloads } =
+    await startTestQueue();
+  sendPayload.mockRejectedValue(SERVER_ERROR);
+
+  await enqueueUnattended('report');
+  await enqueuePayload('post');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(listSentPayloads()).toContain('post');
+});
+
+test.each([
+  ['it is removed', queue => queue.removeOperation('photo')],
+  ['the queue stops', queue => queue.stopQueue()],
+])(
+  'does not send an operation when %s during its upload',
+  async (_cause, cancelOperation) => {
+    const { queue, uploadPhoto, enqueuePhoto, listSentPayloads } =
+      await startTestQueue();
+    uploadPhoto.mockImplementation(() => cancelOperation(queue));
+
+    await enqueuePhoto('photo');
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(uploadPhoto).toHaveBeenCalledTimes(1);
+    expect(listSentPayloads()).toEqual([]);
+  },
+);
 
 test('skips an operation that the server refused', async () => {
   const { queue, sendPayload, enqueuePayload } = await startTestQueue();
@@ -138,10 +203,7 @@ test.each([
   '%i minutes into a 60-minute lock, has made %i attempts',
   async (elapsedMinutes, expectedAttemptCount) => {
     const { sendPayload, enqueuePayload } = await startTestQueue();
-    const unlockAt = new Date(Date.now() + 60 * MINUTE_MS).toISOString();
-    sendPayload.mockRejectedValueOnce(
-      new RequestError('quiet_hours_active', 'locked', { unlockAt }),
-    );
+    sendPayload.mockRejectedValueOnce(createOneHourLockError());
 
     await enqueuePayload('first');
     await jest.advanceTimersByTimeAsync(elapsedMinutes * MINUTE_MS);

@@ -12,6 +12,7 @@ import type {
 } from './pendingOperation';
 import type { PendingPhotoStore } from './PendingPhotoStore';
 import { classifyFailure } from './retryPolicy';
+import { SerialWorker } from './SerialWorker';
 
 const KEY_PREFIX = 'operations/';
 
@@ -29,14 +30,17 @@ export class PendingOperationQueue {
   readonly operations = new ObservableValue<PendingOperation[]>([]);
   private lastSequenceNumber = 0;
   private isOnline = false;
-  private isSending = false;
-  private pauseTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
+  // Separate, so that a lock or an upload does not delay an unattended operation, nor its unlimited retries a post.
+  private readonly workers = {
+    attended: this.createWorker({ isUnattended: false }),
+    unattended: this.createWorker({ isUnattended: true }),
+  };
 
   constructor(private readonly options: QueueOptions) {}
 
   async startQueue(): Promise<void> {
-    const { storage, networkMonitor } = this.options;
+    const { storage, photoStore, networkMonitor } = this.options;
     const keys = await storage.listKeys(KEY_PREFIX);
     const storedOperations = await Promise.all(
       keys.map(key => storage.readValue<PendingOperation>(key)),
@@ -46,6 +50,7 @@ export class PendingOperationQueue {
     );
     this.lastSequenceNumber =
       this.operations.getValue().at(-1)?.sequenceNumber ?? 0;
+    await photoStore.deleteOtherPhotos(this.listSnapIds());
     this.unsubscribeFromNetwork = networkMonitor.subscribe(isOnline => {
       this.isOnline = isOnline;
       this.resumeSending();
@@ -56,7 +61,7 @@ export class PendingOperationQueue {
     this.unsubscribeFromNetwork?.();
     this.unsubscribeFromNetwork = null;
     this.isOnline = false;
-    clearTimeout(this.pauseTimer);
+    Object.values(this.workers).forEach(worker => worker.cancelPause());
   }
 
   /** Resolves once the operation and its photo are stored. An id that is already queued is ignored. */
@@ -82,7 +87,7 @@ export class PendingOperationQueue {
     if (!this.findOperation(id)) {
       await this.options.storage.writeValue(KEY_PREFIX + id, operation);
       this.setOperations([...this.listOtherOperations(id), operation]);
-      void this.sendOperations();
+      void this.getWorker(operation).runTasks();
     }
   }
 
@@ -94,21 +99,29 @@ export class PendingOperationQueue {
   async removeOperation(id: string): Promise<void> {
     const snapId = this.findOperation(id)?.photo?.snapId;
     await this.options.storage.deleteValue(KEY_PREFIX + id);
-    const remainingOperations = this.listOtherOperations(id);
-    this.setOperations(remainingOperations);
-    if (
-      snapId &&
-      !remainingOperations.some(({ photo }) => photo?.snapId === snapId)
-    ) {
+    this.setOperations(this.listOtherOperations(id));
+    if (snapId && !this.listSnapIds().includes(snapId)) {
       await this.options.photoStore.deletePhoto(snapId);
     }
   }
 
   /** Ends a pause early, for example when a parent lifts a limit. */
   resumeSending(): void {
-    clearTimeout(this.pauseTimer);
-    this.pauseTimer = undefined;
-    void this.sendOperations();
+    Object.values(this.workers).forEach(worker => worker.resumeTasks());
+  }
+
+  /** The ids of the snaps whose photo the queue holds. */
+  listSnapIds(): string[] {
+    return this.operations
+      .getValue()
+      .flatMap(({ photo }) => photo?.snapId ?? []);
+  }
+
+  /** Omits the unattended operations, which the user does not see. */
+  countUnsentOperations(): number {
+    return this.operations
+      .getValue()
+      .filter(operation => !this.isUnattended(operation)).length;
   }
 
   getPhotoPath(snapId: string): string {
@@ -117,6 +130,14 @@ export class PendingOperationQueue {
 
   private findHandler(kind: string): OperationHandler | undefined {
     return this.options.handlers.find(handler => handler.kind === kind);
+  }
+
+  private isUnattended({ kind }: PendingOperation): boolean {
+    return this.findHandler(kind)?.isUnattended ?? false;
+  }
+
+  private isStopped(): boolean {
+    return this.unsubscribeFromNetwork === null;
   }
 
   private findOperation(id: string): PendingOperation | undefined {
@@ -150,31 +171,27 @@ export class PendingOperationQueue {
     }
   }
 
-  private findNextOperation(): PendingOperation | undefined {
-    const canSend = this.isOnline && this.pauseTimer === undefined;
-    return canSend
-      ? this.operations
-          .getValue()
-          .find(operation => operation.errorCode === null)
-      : undefined;
+  private createWorker({
+    isUnattended,
+  }: {
+    isUnattended: boolean;
+  }): SerialWorker<PendingOperation> {
+    const canSend = (operation: PendingOperation) =>
+      this.isOnline &&
+      operation.errorCode === null &&
+      this.isUnattended(operation) === isUnattended;
+    return new SerialWorker(
+      () => this.operations.getValue().find(canSend),
+      operation => this.attemptOperation(operation),
+    );
   }
 
-  private async sendOperations(): Promise<void> {
-    if (this.isSending) {
-      return;
-    }
-    this.isSending = true;
-    try {
-      for (
-        let operation = this.findNextOperation();
-        operation;
-        operation = this.findNextOperation()
-      ) {
-        await this.attemptOperation(operation);
-      }
-    } finally {
-      this.isSending = false;
-    }
+  private getWorker(
+    operation: PendingOperation,
+  ): SerialWorker<PendingOperation> {
+    return this.isUnattended(operation)
+      ? this.workers.unattended
+      : this.workers.attended;
   }
 
   private async attemptOperation(operation: PendingOperation): Promise<void> {
@@ -186,7 +203,13 @@ export class PendingOperationQueue {
           `No handler is registered for operation kind ${operation.kind}`,
         );
       }
-      const sendRequest = () => handler.sendOperation(context, operation);
+      const sendRequest = async () => {
+        // A discard or a sign-out can happen during the upload that precedes this call.
+        if (this.isStopped() || !this.findOperation(operation.id)) {
+          throw new Error(`Operation ${operation.id} was cancelled`);
+        }
+        await handler.sendOperation(context, operation);
+      };
       await (operation.photo
         ? photoStore.sendWithSnap(operation.photo, sendRequest)
         : sendRequest());
@@ -197,20 +220,20 @@ export class PendingOperationQueue {
   }
 
   private async handleFailure(
-    { id, kind, retryCount }: PendingOperation,
+    operation: PendingOperation,
     error: unknown,
   ): Promise<void> {
+    const { id, retryCount } = operation;
     const isOnline =
       !isTransientError(error) ||
       (await this.options.networkMonitor.checkConnection());
-    if (!this.unsubscribeFromNetwork) {
+    if (this.isStopped() || !this.findOperation(id)) {
       return;
     }
-    const isUnattended = this.findHandler(kind)?.isUnattended ?? false;
     const outcome = classifyFailure(error, {
       retryCount,
       isOnline,
-      isUnattended,
+      isUnattended: this.isUnattended(operation),
     });
     switch (outcome.action) {
       case 'drop':
@@ -218,14 +241,10 @@ export class PendingOperationQueue {
       case 'fail':
         return this.updateOperation(id, { errorCode: outcome.errorCode });
       case 'pause':
-        return this.pauseSending(outcome.delayMs);
+        return this.getWorker(operation).pauseTasks(outcome.delayMs);
       case 'retry':
-        this.pauseSending(outcome.delayMs);
+        this.getWorker(operation).pauseTasks(outcome.delayMs);
         return this.updateOperation(id, { retryCount: retryCount + 1 });
     }
-  }
-
-  private pauseSending(delayMs: number): void {
-    this.pauseTimer = setTimeout(() => this.resumeSending(), delayMs);
   }
 }

@@ -15,6 +15,7 @@ interface PendingPhotoStoreOptions {
 /** Holds the photos of queued operations and uploads them. */
 export class PendingPhotoStore {
   private readonly uploadedSnapIds = new Set<string>();
+  private lastCopy: Promise<void> = Promise.resolve();
 
   constructor(private readonly options: PendingPhotoStoreOptions) {}
 
@@ -27,21 +28,31 @@ export class PendingPhotoStore {
     path: sourcePath,
     ...photo
   }: LocalPhoto): Promise<PhotoDetails> {
-    const { fileStore, directory } = this.options;
-    const path = this.getPath(photo.snapId);
-    if (!(await fileStore.hasFile(path))) {
-      const temporaryPath = `${path}.partial`;
-      await fileStore.createDirectory(directory);
-      await fileStore.deletePath(temporaryPath);
-      await fileStore.copyFile(sourcePath, temporaryPath);
-      await fileStore.moveFile(temporaryPath, path);
-    }
+    // One copy at a time: after a double press, two would share a temporary file.
+    this.lastCopy = this.lastCopy
+      .catch(() => undefined)
+      .then(() => this.copyIfMissing(sourcePath, this.getPath(photo.snapId)));
+    await this.lastCopy;
     return photo;
   }
 
   deletePhoto(snapId: string): Promise<void> {
     this.uploadedSnapIds.delete(snapId);
     return this.options.fileStore.deletePath(this.getPath(snapId));
+  }
+
+  /** Deletes the files that a kill left without an operation. Never rejects: the next start tries again. */
+  async deleteOtherPhotos(keptSnapIds: string[]): Promise<void> {
+    const { fileStore, directory } = this.options;
+    const keptPaths = keptSnapIds.map(snapId => this.getPath(snapId));
+    // The directory does not exist before the first photo.
+    const files = await fileStore.listFiles(directory).catch(() => []);
+    await Promise.allSettled(
+      files
+        .map(file => `${directory}/${file.name}`)
+        .filter(path => !keptPaths.includes(path))
+        .map(path => fileStore.deletePath(path)),
+    );
   }
 
   /** Runs sendRequest once the server has the photo's snap, uploading again if it has dropped it. */
@@ -60,6 +71,17 @@ export class PendingPhotoStore {
       }
       await this.uploadSnap(photo);
       await sendRequest();
+    }
+  }
+
+  private async copyIfMissing(sourcePath: string, path: string): Promise<void> {
+    const { fileStore, directory } = this.options;
+    if (!(await fileStore.hasFile(path))) {
+      const temporaryPath = `${path}.partial`;
+      await fileStore.createDirectory(directory);
+      await fileStore.deletePath(temporaryPath);
+      await fileStore.copyFile(sourcePath, temporaryPath);
+      await fileStore.moveFile(temporaryPath, path);
     }
   }
 

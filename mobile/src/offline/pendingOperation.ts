@@ -39,7 +39,7 @@ export interface OperationContext {
 
 export interface OperationHandler<Payload = unknown> {
   kind: string;
-  /** For an operation that no screen shows: it is retried without limit, and dropped if the server refuses it. */
+  /** For an operation that no screen shows: it waits for no other kind, is retried without limit, and is dropped if the server refuses it. */
   isUnattended?: boolean;
   /** Sends an idempotent request and puts its result in the query cache. */
   sendOperation(

@@ -5,7 +5,7 @@ import {
   putAlbumSnap,
   reloadAlbum,
 } from '../../api/albums';
-import { updatePages } from '../../api/pages';
+import { prependItem } from '../../api/pages';
 import type { LocalPhoto, OperationHandler } from '../pendingOperation';
 import type { PendingOperationQueue } from '../PendingOperationQueue';
 
@@ -23,11 +23,7 @@ export const albumSnapOperation: OperationHandler<AlbumSnapPayload> = {
     const item = await putAlbumSnap(http, albumId, snapId);
     queryClient.setQueryData(
       createAlbumItemsQuery(http, albumId).queryKey,
-      data =>
-        updatePages(data, (items, pageIndex) => [
-          ...(pageIndex === 0 ? [item] : []),
-          ...items.filter(other => other.snapId !== snapId),
-        ]),
+      data => prependItem(data, item, 'snapId'),
     );
     void reloadAlbum(queryClient, albumId);
   },

@@ -1,6 +1,6 @@
 import type { Audience } from '@sameroll/contracts/visibility';
 
-import { updatePages } from '../../api/pages';
+import { prependItem } from '../../api/pages';
 import { createJournalQuery, publishPost } from '../../api/posts';
 import { uploadWorkout, type WorkoutUpload } from '../../api/workouts';
 import type { OperationHandler } from '../pendingOperation';
@@ -24,12 +24,9 @@ export const postOperation: OperationHandler<PostPayload> = {
       workoutId: workout?.id,
     });
     const { queryKey } = createJournalQuery(http);
-    queryClient.setQueryData(queryKey, data =>
-      updatePages(data, (posts, pageIndex) => {
-        const otherPosts = posts.filter(other => other.id !== id);
-        return pageIndex === 0 ? [post, ...otherPosts] : otherPosts;
-      }),
-    );
+    // Posting opens the Journal, whose first request can predate the post. Invalidation would not restart it.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, data => prependItem(data, post, 'id'));
     void queryClient.invalidateQueries({ queryKey });
   },
 };

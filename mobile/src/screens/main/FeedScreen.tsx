@@ -8,6 +8,8 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { StatusMessage } from '../../components/StatusMessage';
 import { TitleBar } from '../../components/TitleBar';
 import { ActivityButton } from '../../features/activity/components/ActivityButton';
+import { FailedComments } from '../../features/comments/components/FailedComments';
+import { useFailedComments } from '../../features/comments/hooks/useFailedComments';
 import { useHasIncomingRequests } from '../../features/friends/hooks/useFriendRequests';
 import { useFriends } from '../../features/friends/hooks/useFriends';
 import { EmptyFeedMessage } from '../../features/posts/components/EmptyFeedMessage';
@@ -24,6 +26,7 @@ export function FeedScreen() {
   const feed = useFeed();
   const hasFriends = Boolean(useFriends().data?.length);
   const hasRequests = useHasIncomingRequests();
+  const failedComments = useFailedComments();
 
   return (
     <ScreenFrame
@@ -52,6 +55,11 @@ export function FeedScreen() {
         estimatedItemSize={600}
         gap={SPACING.md}
         onViewableItemsChanged={({ end }) => feed.reportLastVisibleIndex(end)}
+        header={
+          failedComments.length > 0 ? (
+            <FailedComments operations={failedComments} />
+          ) : undefined
+        }
         skeleton={<PostSkeleton />}
         emptyMessage={<EmptyFeedMessage hasFriends={hasFriends} />}
         footer={<StatusMessage icon={CircleCheck} title="You're caught up" />}

@@ -12,7 +12,9 @@ import { TitleBar } from '../../components/TitleBar';
 import { BoostBar } from '../../features/boosts/components/BoostBar';
 import { CommentComposer } from '../../features/comments/components/CommentComposer';
 import { CommentList } from '../../features/comments/components/CommentList';
+import { FailedComments } from '../../features/comments/components/FailedComments';
 import { useComments } from '../../features/comments/hooks/useComments';
+import { useFailedComments } from '../../features/comments/hooks/useFailedComments';
 import { PostContent } from '../../features/posts/components/PostContent';
 import { PostSkeleton } from '../../features/posts/components/PostSkeleton';
 import { PostTitleBar } from '../../features/posts/components/PostTitleBar';
@@ -27,14 +29,13 @@ export function PostDetailScreen({
   const { postId, scrollsToComments } = route.params;
   const postQuery = usePost(postId);
   const commentsQuery = useComments(postId);
+  const failedComments = useFailedComments().filter(
+    ({ payload }) => payload.postId === postId,
+  );
   const deletion = useDeletePost();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const post = postQuery.data;
-  // While the author's own deletion closes the screen, the post stays on it.
-  const isGone =
-    hasErrorCode(postQuery.error, 'not_found') &&
-    !deletion.isPending &&
-    !deletion.isSuccess;
+  const isGone = hasErrorCode(postQuery.error, 'not_found');
   const goBack = () => navigation.goBack();
 
   function scrollToLastComment() {
@@ -48,7 +49,7 @@ export function PostDetailScreen({
     }
   }, [scrollsToComments, commentsQuery.isFetched]);
 
-  if (!post || isGone) {
+  if (!post) {
     return (
       <ScreenFrame
         header={
@@ -56,6 +57,9 @@ export function PostDetailScreen({
         }
       >
         <ScrollBody>
+          {failedComments.length > 0 && (
+            <FailedComments operations={failedComments} />
+          )}
           {isGone ? (
             <StatusMessage
               icon={ImageOff}

@@ -5,12 +5,12 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useAccount } from '../../../context/AccountContext';
 import { albumSnapOperation } from '../../../offline/operations/albumSnapOperation';
 import { SPACING } from '../../../theme/metrics';
+import { KeepInJournalButton } from '../../journal/components/KeepInJournalButton';
 import { LocalImage } from '../../media/components/LocalImage';
 import { SnapImage } from '../../media/components/SnapImage';
 import { PendingStatus } from '../../queue/components/PendingStatus';
 import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
 import { useAlbums } from '../hooks/useAlbums';
-import { KeepInJournalButton } from './KeepInJournalButton';
 
 /** The queued snaps of one album or, without albumId, of all, including albums that the user has since lost. */
 export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
@@ -48,7 +48,7 @@ export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
             />
           </View>
         </View>
-        {photo && errorCode === 'not_found' && (
+        {photo && errorCode !== null && (
           <KeepInJournalButton operationId={id} photo={photo} />
         )}
       </SurfaceCard>

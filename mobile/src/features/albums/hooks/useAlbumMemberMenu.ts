@@ -29,7 +29,8 @@ export function useAlbumMemberMenu(
       onPress: () =>
         showConfirmation({
           title: `Remove ${member.displayName}?`,
-          description: 'Their snaps leave the album too.',
+          description:
+            'Their snaps leave the album too, and any that are only here are deleted.',
           confirmTitle: 'Remove',
           onConfirm: () => removal.mutate(member.id),
         }),

@@ -10,7 +10,7 @@ import { useCloseCaptureFlow, useFinishDraft } from './useFinishDraft';
 
 /** Passes a developed photo to its destination, or to the Compose screen when it has none. */
 export function useSubmitPhoto(destination: CaptureDestination | undefined) {
-  const { queue } = useAccount();
+  const { draftStore, queue } = useAccount();
   const navigation = useRootNavigation();
   const { mutateAsync: enqueueMessage } = useEnqueueMessage();
   const closeCaptureFlow = useCloseCaptureFlow();
@@ -28,7 +28,11 @@ export function useSubmitPhoto(destination: CaptureDestination | undefined) {
           await enqueueAlbumSnap(queue, destination.albumId, photo);
           return finishDraft(photo.snapId);
         case 'chat':
-          await enqueueMessage({ chatId: destination.chatId, photo });
+          await enqueueMessage({
+            id: draftStore.findDraft(photo.snapId)?.postId,
+            chatId: destination.chatId,
+            photo,
+          });
           return finishDraft(photo.snapId);
       }
     },

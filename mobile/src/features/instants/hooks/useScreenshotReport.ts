@@ -14,15 +14,12 @@ export function useScreenshotReport(
   const { http, queue } = useAccount();
   const { screenshotDetector } = useDevice();
   const report = useMutation({
-    // The queued report survives being offline. The direct one does not wait behind an upload or a lock.
+    meta: { hasInlineError: true },
     mutationFn: () =>
-      Promise.allSettled([
-        queue.enqueueOperation(screenshotOperation, {
-          id: instantId,
-          payload: null,
-        }),
-        reportScreenshot(http, instantId),
-      ]),
+      queue
+        .enqueueOperation(screenshotOperation, { id: instantId, payload: null })
+        // A full disk must not suppress the report.
+        .catch(() => reportScreenshot(http, instantId)),
   });
 
   const handleScreenshot = useEffectEvent(() => {

@@ -8,6 +8,7 @@ import type { PendingOperation } from '../../../offline/pendingOperation';
 import { VISIBILITY_OPTIONS } from '../../compose/lib/visibilityOptions';
 import { LocalImage } from '../../media/components/LocalImage';
 import { PendingStatus } from '../../queue/components/PendingStatus';
+import { KeepInJournalButton } from './KeepInJournalButton';
 import { PostThumbnail } from './PostThumbnail';
 
 export function PendingPostCard({
@@ -36,6 +37,13 @@ export function PendingPostCard({
           {VISIBILITY_OPTIONS[payload.visibility].title}
         </ThemedText>
         <PendingStatus operation={operation} />
+        {photo && payload.workout && operation.errorCode !== null && (
+          <KeepInJournalButton
+            operationId={operation.id}
+            photo={photo}
+            caption={payload.caption}
+          />
+        )}
       </View>
     </SurfaceCard>
   );

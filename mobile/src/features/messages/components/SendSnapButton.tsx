@@ -28,6 +28,7 @@ export function SendSnapButton({ chat }: { chat: Chat }) {
       destination: {
         kind: 'chat',
         chatId: chat.id,
+        chatKind: chat.kind,
         name: getChatTitle(chat, userId),
         instantRecipientId,
       },

@@ -9,20 +9,23 @@ import { generateId } from '../../../utils/generateId';
 
 type MessageContent = { text: string } | { snap: Snap } | { photo: LocalPhoto };
 
-function buildInput(content: MessageContent): SendMessageInput {
+function buildInput(
+  content: MessageContent,
+  id = generateId(),
+): SendMessageInput {
   if ('text' in content) {
-    return { id: generateId(), kind: 'text', body: { text: content.text } };
+    return { id, kind: 'text', body: { text: content.text } };
   }
   const snapId = 'snap' in content ? content.snap.id : content.photo.snapId;
-  return { id: generateId(), kind: 'snap', body: { snapId } };
+  return { id, kind: 'snap', body: { snapId } };
 }
 
 /** Queues a text, a snap from the Journal or a new photo. It succeeds once the device has stored the message. */
 export function useEnqueueMessage() {
   const { queue } = useAccount();
   return useMutation({
-    mutationFn(message: MessageContent & { chatId: string }) {
-      const input = buildInput(message);
+    mutationFn(message: MessageContent & { chatId: string; id?: string }) {
+      const input = buildInput(message, message.id);
       return queue.enqueueOperation(messageOperation, {
         id: input.id,
         payload: {

@@ -1,13 +1,22 @@
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '../../../context/AccountContext';
+import type { AccountStorage } from '../../../offline/AccountStorage';
+
+const KEY_PREFIX = 'messageDrafts/';
+
+export async function countMessageDrafts(
+  storage: AccountStorage,
+): Promise<number> {
+  return (await storage.listKeys(KEY_PREFIX)).length;
+}
 
 /** The unsent text of a chat, which outlives its screen and the app. chatId must not change. */
 export function useMessageDraft(
   chatId: string,
 ): [string, (text: string) => void] {
   const { storage } = useAccount();
-  const storageKey = `messageDrafts/${chatId}`;
+  const storageKey = KEY_PREFIX + chatId;
   const [text, setText] = useState<string | null>(null);
 
   useEffect(() => {

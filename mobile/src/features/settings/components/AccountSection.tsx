@@ -8,6 +8,7 @@ import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
 import { useSessionManager } from '../../../context/SessionContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { countMessageDrafts } from '../../messages/hooks/useMessageDraft';
 import { useSignOutAfter } from '../hooks/useSignOutAfter';
 import { DataExportRow } from './DataExportRow';
 import { SettingsSection } from './SettingsSection';
@@ -24,13 +25,15 @@ function describeSignOut(unsentCount: number): string {
 export function AccountSection() {
   const navigation = useRootNavigation();
   const { showConfirmation } = useSheets();
-  const { queue, draftStore } = useAccount();
+  const { queue, draftStore, storage } = useAccount();
   const sessionManager = useSessionManager();
   const globalSignOut = useSignOutAfter(revokeAllSessions);
 
-  function confirmSignOut(title: string, onConfirm: () => unknown) {
+  async function confirmSignOut(title: string, onConfirm: () => unknown) {
     const unsentCount =
-      queue.operations.getValue().length + draftStore.drafts.getValue().length;
+      queue.countUnsentOperations() +
+      draftStore.drafts.getValue().length +
+      (await countMessageDrafts(storage));
     showConfirmation({
       title,
       description: describeSignOut(unsentCount),
