@@ -4,6 +4,7 @@ import {
   reportUsage,
   setLimits,
 } from '@sameroll/dev/testing/testParents';
+import { countQueries } from '@sameroll/dev/testing/testQueries';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
 
@@ -195,15 +196,7 @@ test("does not lock the parent during the teen's quiet hours", async () => {
 
 test('runs no limits query for a user without a parent', async () => {
   const { teen, parent } = await createTestFamily(backend);
-  async function countQueries(user) {
-    const queries = [];
-    const recordQuery = query => queries.push(query);
-    backend.db.on('query', recordQuery);
-    await user.get('/time-zones');
-    backend.db.off('query', recordQuery);
-    return queries.length;
-  }
 
-  expect(await countQueries(parent)).toBe(1);
-  expect(await countQueries(teen)).toBe(2);
+  expect(await countQueries(backend, parent, '/time-zones')).toBe(1);
+  expect(await countQueries(backend, teen, '/time-zones')).toBe(2);
 });
