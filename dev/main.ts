@@ -50,10 +50,7 @@ try {
     onSignInCode: ({ address, code }) =>
       console.log(`Sign-in code for ${address}: ${code}`),
   });
-  const preview = await startPreviewServer(backend, {
-    port: previewPort,
-    watchesFiles: true,
-  });
+  const preview = await startPreviewServer(backend, previewPort);
   printSummary(preview.url, backend.url);
   closeWithGrace(async ({ err }) => {
     if (err) {

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { PaletteName, ScreenSizeName } from '../preview/displayOptions';
+import type {
+  PaletteName,
+  ScreenSizeName,
+  TextSizeName,
+} from '../preview/displayOptions';
 import type { SeedUserKey } from '../seed/seedUsers';
 
 // The first load waits for Vite to bundle the dependencies.
@@ -45,5 +49,7 @@ export async function openPhone(page: Page, userKey?: SeedUserKey) {
       panel.getByLabel('Palette').selectOption(name),
     setScreenSize: (name: ScreenSizeName) =>
       panel.getByLabel('Size').selectOption(name),
+    setTextSize: (name: TextSizeName) =>
+      panel.getByLabel('Text', { exact: true }).selectOption(name),
   };
 }

@@ -87,3 +87,11 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The system text size. fontScale.ts sets these properties. */
+[data-scales] {
+  font-size: calc(
+    var(--font-size) * min(var(--font-scale), var(--max-font-scale))
+  ) !important;
+  line-height: var(--line-height) !important;
+}

@@ -1,11 +1,14 @@
 import {
+  FONT_SCALES,
   PALETTES,
   SCREEN_SIZES,
   type PaletteName,
   type ScreenSizeName,
+  type TextSizeName,
 } from './displayOptions';
 import { setDeviceConnected } from './controlClient';
 import type { PreviewDevice } from './device/createPreviewDevice';
+import { setFontScale } from './fontScale';
 
 export const PERMISSION_LABELS = {
   camera: 'Deny camera',
@@ -25,6 +28,7 @@ export const PERMISSION_NAMES = Object.keys(
 export interface PreviewSettings {
   palette: PaletteName;
   screenSize: ScreenSizeName;
+  textSize: TextSizeName;
   isReducedMotion: boolean;
   isScreenReaderEnabled: boolean;
   isOffline: boolean;
@@ -38,6 +42,7 @@ const STORAGE_KEY = 'previewSettings';
 const DEFAULT_SETTINGS: PreviewSettings = {
   palette: 'light',
   screenSize: '390x844',
+  textSize: 'text100',
   isReducedMotion: false,
   isScreenReaderEnabled: false,
   isOffline: false,
@@ -57,6 +62,7 @@ export async function applySettings(
 ): Promise<void> {
   sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
   resizeScreen(settings.screenSize);
+  setFontScale(FONT_SCALES[settings.textSize]);
   device.systemSettings.setDisplayPreferences({
     ...PALETTES[settings.palette],
     isReducedMotion: settings.isReducedMotion,

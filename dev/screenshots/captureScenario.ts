@@ -1,62 +1,57 @@
-import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Browser, Page } from '@playwright/test';
+import type { Browser } from '@playwright/test';
+import axios from 'axios';
 
 import { VIEWPORT } from '../browser/chromiumOptions';
 import { openPhone } from '../browser/openPhone';
+import type { PreviewTemplate } from '../browser/previewTemplate';
+import { captureVariants } from './captureVariants';
 import type { ScreenshotOptions } from './options';
 import type { ScenarioContext } from './scenario';
+import { trackRequests } from './screenStability';
 
-const ACTION_TIMEOUT_MS = 20_000;
-const FRAME_INTERVAL_MS = 150;
-const MAX_FRAME_COUNT = 6;
+const ACTION_TIMEOUT_MS = 30_000;
+const FRAMELESS_STYLE =
+  '#phone, .phone-frame { border-radius: 0 !important; box-shadow: none }';
 
-/** Captures until two frames are equal. A screen that never stops moving yields its last frame. */
-async function captureStableFrame(page: Page): Promise<Buffer> {
-  let previousFrame: Buffer = Buffer.alloc(0);
-  for (let index = 0; index < MAX_FRAME_COUNT; index++) {
-    await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page
-      .locator('#phone')
-      .screenshot({ style: '#phone { border-radius: 0 !important }' });
-    if (frame.equals(previousFrame)) {
-      break;
-    }
-    previousFrame = frame;
-  }
-  return previousFrame;
-}
-
-/** Runs scenarios/SCENARIO_NAME.ts. When it fails, each of its pages is saved as `*.failure.png`. */
+/** Runs scenarios/SCENARIO_NAME.ts. When it fails, each of its pages is saved as `*.failure.jpg`. */
 export async function captureScenario(
   browser: Browser,
-  previewUrl: string,
+  template: PreviewTemplate,
   scenarioName: string,
-  { outputDirectory, paletteNames, sizeNames }: ScreenshotOptions,
+  options: ScreenshotOptions,
 ): Promise<void> {
-  const pathPrefix = path.join(outputDirectory, scenarioName);
+  const pathPrefix = path.join(options.outputDirectory, scenarioName);
+  const { url, backend, stopPreview } = await template.startPreview();
   const browserContext = await browser.newContext({
-    baseURL: previewUrl,
+    baseURL: url,
     viewport: VIEWPORT,
     deviceScaleFactor: 2,
+    // Sheets then open without an animation.
+    reducedMotion: 'reduce',
   });
   browserContext.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  browserContext.on('page', trackRequests);
   browserContext.on('weberror', webError => console.error(webError.error()));
 
   const context: ScenarioContext = {
-    openPhone: async userKey =>
-      openPhone(await browserContext.newPage(), userKey),
+    async openPhone(userKey, preparePage) {
+      const page = await browserContext.newPage();
+      await preparePage?.(page);
+      return openPhone(page, userKey);
+    },
     async captureScreen(phone, screenName) {
-      for (const sizeName of sizeNames) {
-        await phone.setScreenSize(sizeName);
-        for (const paletteName of paletteNames) {
-          await phone.setPalette(paletteName);
-          const filePath = `${pathPrefix}-${screenName}.${paletteName}.${sizeName}.png`;
-          await writeFile(filePath, await captureStableFrame(phone.page));
-          console.log(filePath);
-        }
-      }
+      await phone.page.addStyleTag({ content: FRAMELESS_STYLE });
+      await captureVariants(phone, `${pathPrefix}-${screenName}`, options);
+    },
+    async createClient(userKey) {
+      const { token } = await backend.createSeedUserSession(userKey);
+      return axios.create({
+        baseURL: backend.url,
+        headers: { Authorization: `Bearer ${token}` },
+        proxy: false,
+      });
     },
   };
 
@@ -65,10 +60,11 @@ export async function captureScenario(
     await runScenario(context);
   } catch (error) {
     for (const [index, page] of browserContext.pages().entries()) {
-      await page.screenshot({ path: `${pathPrefix}-${index}.failure.png` });
+      await page.screenshot({ path: `${pathPrefix}-${index}.failure.jpg` });
     }
     throw error;
   } finally {
     await browserContext.close();
+    await stopPreview();
   }
 }

@@ -1,29 +1,54 @@
 import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '../browser/chromiumOptions';
-import { startTemporaryPreview } from '../browser/startTemporaryPreview';
+import {
+  createPreviewTemplate,
+  type PreviewTemplate,
+} from '../browser/previewTemplate';
 import { captureScenario } from './captureScenario';
-import { parseOptions } from './options';
+import { parseOptions, type ScreenshotOptions } from './options';
+
+// Each worker holds a browser, and a backend with its own PostgreSQL connections.
+const MAX_WORKER_COUNT = 4;
+
+/** Takes scenarios from the shared pendingNames until it is empty. */
+async function runWorker(
+  pendingNames: string[],
+  template: PreviewTemplate,
+  options: ScreenshotOptions,
+): Promise<void> {
+  const browser = await chromium.launch(getLaunchOptions());
+  for (let name = pendingNames.shift(); name; name = pendingNames.shift()) {
+    const startTime = Date.now();
+    try {
+      await captureScenario(browser, template, name, options);
+      console.log(`${name}: ${Math.round((Date.now() - startTime) / 1000)} s`);
+    } catch (error) {
+      console.error(`Scenario ${name} failed:`, error);
+      process.exitCode = 1;
+    }
+  }
+  await browser.close();
+}
 
 try {
   const options = parseOptions();
   await mkdir(options.outputDirectory, { recursive: true });
-  const [browser, preview] = await Promise.all([
-    chromium.launch(getLaunchOptions()),
-    startTemporaryPreview(),
-  ]);
-  for (const name of options.scenarioNames) {
-    await captureScenario(browser, preview.url, name, options).catch(
-      (error: Error) => {
-        console.error(`Scenario ${name} failed: ${error.stack}`);
-        process.exitCode = 1;
-      },
-    );
-  }
-  await browser.close();
-  await preview.stopPreview();
+  const template = await createPreviewTemplate();
+  const pendingNames = [...options.scenarioNames];
+  const workerCount = Math.min(
+    pendingNames.length,
+    availableParallelism(),
+    MAX_WORKER_COUNT,
+  );
+  await Promise.all(
+    Array.from({ length: workerCount }, () =>
+      runWorker(pendingNames, template, options),
+    ),
+  ).finally(template.deleteData);
 } catch (error) {
   console.error(String(error));
   process.exit(1);

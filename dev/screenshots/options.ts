@@ -2,10 +2,14 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { PALETTE_NAMES, SCREEN_SIZE_NAMES } from '../preview/displayOptions';
+import {
+  PALETTE_NAMES,
+  SCREEN_SIZE_NAMES,
+  TEXT_SIZE_NAMES,
+} from '../preview/displayOptions';
 
 const USAGE =
-  'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--scenario LIST] [--palette LIST] [--size LIST]';
+  'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--scenario LIST] [--palette LIST] [--size LIST] [--text LIST]';
 
 export type ScreenshotOptions = ReturnType<typeof parseOptions>;
 
@@ -32,7 +36,8 @@ export function parseOptions() {
     options: {
       scenario: { type: 'string' },
       palette: { type: 'string' },
-      size: { type: 'string', default: '390x844' },
+      size: { type: 'string' },
+      text: { type: 'string' },
     },
   });
   const [outputDirectory] = positionals;
@@ -47,5 +52,6 @@ export function parseOptions() {
     scenarioNames: selectNames('scenario', values.scenario, scenarioNames),
     paletteNames: selectNames('palette', values.palette, PALETTE_NAMES),
     sizeNames: selectNames('size', values.size, SCREEN_SIZE_NAMES),
+    textSizeNames: selectNames('text', values.text, TEXT_SIZE_NAMES),
   };
 }

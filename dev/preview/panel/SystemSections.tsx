@@ -1,4 +1,8 @@
-import { PALETTE_NAMES, SCREEN_SIZE_NAMES } from '../displayOptions';
+import {
+  PALETTE_NAMES,
+  SCREEN_SIZE_NAMES,
+  TEXT_SIZE_NAMES,
+} from '../displayOptions';
 import { PERMISSION_LABELS, PERMISSION_NAMES } from '../previewSettings';
 import {
   Checkbox,
@@ -54,6 +58,12 @@ export function SystemSections({
             options={SCREEN_SIZE_NAMES}
             value={settings.screenSize}
             onChange={screenSize => onChange({ screenSize })}
+          />
+          <Select
+            label="Text"
+            options={TEXT_SIZE_NAMES}
+            value={settings.textSize}
+            onChange={textSize => onChange({ textSize })}
           />
           <Checkbox
             label="Reduce motion"

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
-import type { Connect, Plugin } from 'vite';
+import type { Connect, Plugin, PreviewServer, ViteDevServer } from 'vite';
 
 import type { DevBackend } from '../../backend/startDevBackend';
 import { NetworkProxy } from '../../fakes/NetworkProxy';
@@ -77,12 +77,18 @@ export function createBackendPlugin(backend: DevBackend): Plugin {
     }
   }
 
+  function addHandlers({
+    middlewares,
+    httpServer,
+  }: ViteDevServer | PreviewServer) {
+    middlewares.use('/control', handleControlRequest);
+    middlewares.use(handleApiRequest);
+    httpServer?.on('upgrade', handleUpgrade);
+  }
+
   return {
     name: 'sameroll:backend',
-    configureServer({ middlewares, httpServer }) {
-      middlewares.use('/control', handleControlRequest);
-      middlewares.use(handleApiRequest);
-      httpServer?.on('upgrade', handleUpgrade);
-    },
+    configureServer: addHandlers,
+    configurePreviewServer: addHandlers,
   };
 }

@@ -1,62 +1,67 @@
 import path from 'node:path';
 
-import react from '@vitejs/plugin-react';
-import { createServer } from 'vite';
+import {
+  build,
+  createServer,
+  mergeConfig,
+  preview,
+  type PreviewServer,
+  type ViteDevServer,
+} from 'vite';
 
 import type { DevBackend } from '../../backend/startDevBackend';
 import { createBackendPlugin } from './backendPlugin';
-import { createWorkletsPlugin } from './workletsPlugin';
+import {
+  createPreviewConfig,
+  PREVIEW_DIRECTORY,
+  PREVIEW_HOST,
+} from './previewConfig';
 
-const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '..');
-
-// `.web.js` selects the browser implementations that the libraries ship.
-const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
-const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
-
-interface PreviewServerOptions {
-  /** 0 selects a free port. */
-  port: number;
-  watchesFiles: boolean;
-}
-
-export async function startPreviewServer(
-  backend: DevBackend,
-  { port, watchesFiles }: PreviewServerOptions,
-) {
-  const server = await createServer({
-    configFile: false,
-    root: PREVIEW_DIRECTORY,
-    cacheDir: path.join(PREVIEW_DIRECTORY, '../.data/vite'),
-    appType: 'mpa',
-    logLevel: 'warn',
-    clearScreen: false,
-    define: GLOBALS,
-    plugins: [
-      react({ exclude: /\/(node_modules|\.data)\// }),
-      createWorkletsPlugin(),
-      createBackendPlugin(backend),
-    ],
-    resolve: {
-      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-      extensions: EXTENSIONS,
-    },
-    optimizeDeps: {
-      rolldownOptions: {
-        resolve: { extensions: EXTENSIONS },
-        transform: { define: GLOBALS },
-      },
-    },
-    server: {
-      // The panel signs anyone in as a seeded user, so the preview stays on loopback.
-      host: '127.0.0.1',
-      port,
-      strictPort: true,
-      watch: watchesFiles ? {} : null,
-    },
-  });
-  await server.listen();
+function createServerHandle(server: ViteDevServer | PreviewServer) {
   return {
     url: new URL(server.resolvedUrls?.local[0] ?? '').origin,
     close: () => server.close(),
   };
+}
+
+/** Serves the preview from source, and reloads it when a file changes. */
+export async function startPreviewServer(backend: DevBackend, port: number) {
+  const server = await createServer(
+    mergeConfig(createPreviewConfig({ isDevelopment: true }), {
+      plugins: [createBackendPlugin(backend)],
+      server: { host: PREVIEW_HOST, port, strictPort: true },
+    }),
+  );
+  return createServerHandle(await server.listen());
+}
+
+/** Writes a production build of the preview, which loads and renders faster than the source. */
+export async function buildPreview(buildDirectory: string): Promise<void> {
+  const input = ['index.html', 'phone.html'].map(fileName =>
+    path.join(PREVIEW_DIRECTORY, fileName),
+  );
+  await build({
+    ...createPreviewConfig({ isDevelopment: false }),
+    build: {
+      outDir: buildDirectory,
+      minify: false,
+      reportCompressedSize: false,
+      rolldownOptions: { input },
+    },
+  });
+}
+
+/** Serves the output of buildPreview on a free port. */
+export async function servePreviewBuild(
+  backend: DevBackend,
+  buildDirectory: string,
+) {
+  return createServerHandle(
+    await preview({
+      ...createPreviewConfig({ isDevelopment: false }),
+      plugins: [createBackendPlugin(backend)],
+      build: { outDir: buildDirectory },
+      preview: { host: PREVIEW_HOST, port: 0 },
+    }),
+  );
 }

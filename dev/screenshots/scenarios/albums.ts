@@ -6,21 +6,41 @@ export async function runScenario({
 }: ScenarioContext) {
   const phone = await openPhone('rosa');
   await phone.pressTab('Albums');
-  await phone.app.getByText('City nights').waitFor();
   await captureScreen(phone, 'list');
 
   await phone.pressButton(/^The long way/);
-  await phone.app
-    .getByLabel(/^Snap by You/)
-    .first()
-    .waitFor();
   await captureScreen(phone, 'detail');
+  await phone.pressButton('Maya, member options');
+  await captureScreen(phone, 'memberMenu');
+  await phone.pressButton('Close');
+  await phone.app
+    .getByLabel(/snap options$/)
+    .first()
+    .click();
+  await captureScreen(phone, 'snapMenu');
+  await phone.pressButton('Close');
+
+  await phone.pressButton('Add snaps');
+  await captureScreen(phone, 'addMenu');
+  await phone.pressButton('From your Journal');
+  await phone.app.getByRole('checkbox').nth(1).click();
+  await captureScreen(phone, 'journalPicker');
+  await phone.pressButton('Close');
+  await phone.pressButton('Add snaps');
+  await phone.pressButton('Take a snap');
+  await captureScreen(phone, 'camera');
+  await phone.pressButton('Close');
 
   await phone.pressButton('Album options');
-  await phone.app.getByText('Delete album').waitFor();
   await captureScreen(phone, 'options');
-
+  await phone.pressButton('Invite friends');
+  await captureScreen(phone, 'invite');
   await phone.pressButton('Close');
+  await phone.pressButton('Album options');
+  await phone.pressButton('Rename album');
+  await captureScreen(phone, 'rename');
+  await phone.pressButton('Back');
+
   await phone.pressButton('Back');
   await phone.pressButton('New album');
   await phone.fillField('Album name', 'Lisbon in May');
@@ -29,4 +49,7 @@ export async function runScenario({
   await phone.app.getByRole('checkbox', { name: 'Amara' }).click();
   await phone.pressButton('Done');
   await captureScreen(phone, 'new');
+  await phone.pressButton('Create album');
+  await phone.app.getByText('A fresh roll').waitFor();
+  await captureScreen(phone, 'emptyAlbum');
 }

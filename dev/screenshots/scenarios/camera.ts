@@ -21,6 +21,14 @@ export async function runScenario({
   await phone.app.getByRole('radio', { name: /^Best Friends/ }).click();
   await captureScreen(phone, 'compose');
 
+  await phone.app.getByRole('radio', { name: /^Only these friends/ }).click();
+  await phone.app.getByRole('checkbox', { name: 'Maya' }).click();
+  await captureScreen(phone, 'audiencePicker');
+  await phone.pressButton('Done');
+  await phone.pressButton('Add to album');
+  await captureScreen(phone, 'albumPicker');
+  await phone.pressButton('Close');
+
   await phone.pressButton('Back');
   await phone.pressButton('Discard snap');
   await captureScreen(phone, 'discard');

@@ -14,10 +14,14 @@ export async function runScenario({
   await captureScreen(phone, 'groupThread');
   await phone.pressButton('Group details');
   await captureScreen(phone, 'groupDetails');
+  await phone.pressButton('Options for Theo Baptiste');
+  await captureScreen(phone, 'memberMenu');
+  await phone.pressButton('Close');
   await phone.pressButton('Back');
   await phone.pressButton('Back');
 
   await phone.pressButton('New chat');
+  await captureScreen(phone, 'newChatMenu');
   await phone.pressButton('New group');
   await phone.app.getByRole('checkbox', { name: /Maya/ }).click();
   await captureScreen(phone, 'newGroupMembers');
@@ -32,6 +36,14 @@ export async function runScenario({
   await captureScreen(phone, 'directThread');
   await phone.pressButton(/^Maya: This is why/);
   await captureScreen(phone, 'messageMenu');
+  await phone.pressButton('Select text');
+  await captureScreen(phone, 'selectText');
+  await phone.pressButton('Close');
+  await phone.pressButton('Chat options');
+  await captureScreen(phone, 'chatMenu');
+  await phone.pressButton('Close');
+  await phone.pressButton('Send a snap');
+  await captureScreen(phone, 'snapMenu');
   await phone.pressButton('Close');
 
   await phone.setOnline(false);

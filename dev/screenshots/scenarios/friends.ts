@@ -34,4 +34,14 @@ export async function runScenario({
   await phone.pressButton('From contacts');
   await phone.app.getByText('in your contacts').first().waitFor();
   await captureScreen(phone, 'contacts');
+
+  await phone.pressTab(/^Friends/);
+  await phone.pressButton('Options for Kenji Mori');
+  await phone.pressButton('Block Kenji');
+  await phone.pressButton('Block');
+  await phone.pressButton('Back');
+  await phone.pressTab('Journal');
+  await phone.pressButton('Settings');
+  await phone.pressButton('Blocked users');
+  await captureScreen(phone, 'blocked');
 }

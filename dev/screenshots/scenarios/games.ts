@@ -5,23 +5,19 @@ export async function runScenario({
   captureScreen,
 }: ScenarioContext) {
   const phone = await openPhone('rosa');
-
-  // The narrow screen merges the poll and game buttons, so every step starts on the wide one.
-  async function captureStep(screenName: string) {
-    await captureScreen(phone, screenName);
-    await phone.setScreenSize('390x844');
-  }
-
   await phone.pressTab('Chats');
   await phone.pressButton(/^Lake crew/);
   await phone.app.getByText('Your turn', { exact: true }).waitFor();
-  await captureStep('pollAndTicTacToe');
+  await captureScreen(phone, 'pollAndTicTacToe');
+  await phone.pressButton('See who voted for Back to the lake');
+  await captureScreen(phone, 'voters');
+  await phone.pressButton('Close');
   await phone.app.getByText('Where next Saturday?').hover();
   await phone.page.mouse.wheel(0, -600);
-  await captureStep('guessing');
+  await captureScreen(phone, 'guessing');
   await phone.app.getByRole('radio', { name: 'Kenji', exact: true }).click();
   await phone.app.getByText(/^It was/).waitFor();
-  await captureStep('revealed');
+  await captureScreen(phone, 'revealed');
   await phone.pressButton('Back');
 
   await phone.pressButton(/^Sunday dinner/);
@@ -31,18 +27,19 @@ export async function runScenario({
   await phone.fillField('Option 2', 'Tiramisu');
   await phone.pressButton('Add an option');
   await phone.pressButton('1 day');
-  await captureStep('newPoll');
+  await captureScreen(phone, 'newPoll');
   await phone.pressButton('Send poll');
   await phone.app.getByRole('radio', { name: /^Tiramisu/ }).click();
-  await captureStep('ownPoll');
+  await captureScreen(phone, 'ownPoll');
 
   await phone.pressButton('Start a game');
+  await captureScreen(phone, 'menu');
   await phone.pressButton(/^Tic-tac-toe/);
   await phone.app.getByRole('radio', { name: /^Theo/ }).click();
-  await captureStep('newTicTacToe');
+  await captureScreen(phone, 'newTicTacToe');
   await phone.pressButton('Close');
 
   await phone.pressButton('Start a game');
   await phone.pressButton(/^Guess the snap/);
-  await captureStep('newGuessGame');
+  await captureScreen(phone, 'newGuessGame');
 }

@@ -30,6 +30,7 @@ export async function runScenario({
 
   const parent = await openPhone();
   await parent.pressButton("I'm a parent");
+  await captureScreen(parent, 'welcome');
   await signUp(parent, 'Paulo Costa', 47);
   await parent.fillField('Link code', linkCode);
   await captureScreen(parent, 'enterCode');

@@ -9,6 +9,12 @@ export async function runScenario({
   await phone.pressTab('Feed');
   await app.getByText('Up at five, and worth it.').waitFor();
   await captureScreen(phone, 'feed');
+  await app
+    .getByLabel(/^Options for the post/)
+    .first()
+    .click();
+  await captureScreen(phone, 'friendPostMenu');
+  await phone.pressButton('Close');
 
   await app.getByRole('button', { name: 'More emoji' }).first().click();
   await captureScreen(phone, 'emojiPicker');
@@ -38,6 +44,14 @@ export async function runScenario({
   await captureScreen(phone, 'menu');
   await phone.pressButton('Edit visibility');
   await captureScreen(phone, 'editVisibility');
+  await phone.pressButton('Close');
+
+  await phone.pressButton('Post options');
+  await phone.pressButton('Delete post');
+  await captureScreen(phone, 'deleteConfirmation');
+  await phone.pressButton('Cancel');
+  await phone.pressButton(/Same time next month/);
+  await captureScreen(phone, 'commentMenu');
   await phone.pressButton('Close');
 
   await phone.setOnline(false);

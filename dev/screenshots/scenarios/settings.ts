@@ -26,6 +26,11 @@ export async function runScenario({
     await phone.pressButton('Back');
   }
 
+  await phone.pressButton(/^Default visibility/);
+  await captureScreen(phone, 'defaultVisibility');
+  await phone.pressButton('Close');
+
+  await phone.app.getByText('Delete account').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'account');
   await phone.pressButton('Sign out');
   await phone.app.getByText('Sign out?').waitFor();

@@ -10,6 +10,9 @@ export async function runScenario({
   await captureScreen(phone, 'welcome');
 
   await phone.pressButton('Continue with e-mail');
+  await phone.fillField('E-mail address', 'ana@');
+  await phone.pressButton('Send code');
+  await captureScreen(phone, 'invalidAddress');
   await phone.fillField('E-mail address', 'ana@example.com');
   await captureScreen(phone, 'address');
 
@@ -22,9 +25,4 @@ export async function runScenario({
   await phone.fillField('Display name', 'Ana Ribeiro');
   await phone.fillField('Birth year', '1998');
   await captureScreen(phone, 'firstRun');
-
-  await phone.pressButton('Continue');
-  await phone.pressTab('Feed');
-  await phone.app.getByText('Add friends to fill your feed').waitFor();
-  await captureScreen(phone, 'emptyFeed');
 }

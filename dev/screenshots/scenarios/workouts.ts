@@ -10,6 +10,13 @@ export async function runScenario({
   await app.getByText('Hills before breakfast').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'feedCard');
 
+  // With reduced motion the flyover starts paused.
+  await panel.getByLabel('Reduce motion').check();
+  await app.getByRole('button', { name: 'Play flyover' }).first().click();
+  await app.getByRole('slider').click({ position: { x: 150, y: 20 } });
+  await captureScreen(phone, 'sharedFlyover');
+  await phone.pressButton('Close');
+
   await app.getByRole('tab', { name: 'Albums' }).dblclick();
   await app.getByRole('radio', { name: /^Workouts/ }).waitFor();
   await captureScreen(phone, 'swapPicker');
@@ -34,8 +41,6 @@ export async function runScenario({
   await app.getByRole('img', { name: 'Elevation profile' }).waitFor();
   await captureScreen(phone, 'detail');
 
-  // With reduced motion the flyover starts paused.
-  await panel.getByLabel('Reduce motion').check();
   await phone.pressButton('Play flyover');
   await app.getByRole('slider').click({ position: { x: 120, y: 20 } });
   await captureScreen(phone, 'flyover');
