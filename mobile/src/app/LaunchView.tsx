@@ -23,6 +23,7 @@ export function FailureView({ onRetry }: { onRetry: () => unknown }) {
   return (
     <View style={styles.screen}>
       <StatusMessage
+        isError
         icon={CircleAlert}
         title="Something went wrong"
         description="Your photos, and anything waiting to be sent, are safe."

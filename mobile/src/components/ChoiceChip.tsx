@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
 import { useStyles } from '../theme/useStyles';
 import { IndicatorDot } from './IndicatorDot';
 import { PressableArea } from './PressableArea';
@@ -26,6 +27,7 @@ export function ChoiceChip({
   onPress,
 }: ChoiceChipProps) {
   const styles = useStyles(buildStyles);
+  const isNarrow = useIsNarrowLayout();
   const selectedColor = role === 'tab' ? 'onPrimary' : 'primary';
   return (
     <PressableArea
@@ -33,7 +35,11 @@ export function ChoiceChip({
       label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles[role]]}
+      style={[
+        styles.chip,
+        isNarrow && styles.narrow,
+        isSelected && styles[role],
+      ]}
     >
       <ThemedText variant="label" color={isSelected ? selectedColor : 'text'}>
         {title}
@@ -58,6 +64,7 @@ const buildStyles = ({ colors }: Theme) =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    narrow: { paddingHorizontal: SPACING.sm },
     button: {
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,

@@ -52,6 +52,7 @@ export function DateStamp({
           text={formatStampDate(takenAt)}
           height={height}
           color={FILM_COLORS.stamp}
+          outlineColor={FILM_COLORS.stampOutline}
         />
       </View>
     </View>

@@ -7,15 +7,19 @@ import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
+
+const OFFLINE_TEXT = "You're offline";
 
 export function OfflineStrip() {
   const styles = useStyles(buildStyles);
   const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? null : OFFLINE_TEXT);
   return isOnline ? null : (
-    <View aria-live="polite" style={styles.strip}>
+    <View style={styles.strip}>
       <Icon glyph={CloudOff} color="textSecondary" size={15} />
       <ThemedText variant="caption" color="textSecondary">
-        You're offline
+        {OFFLINE_TEXT}
       </ThemedText>
     </View>
   );

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -21,6 +22,9 @@ export interface PressableAreaProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+// React Native tells VoiceOver of radio buttons and checkboxes in this way, but not of tabs.
+const TAB_VALUE_TEXT = Platform.select({ ios: 'tab' });
+
 /** The base of every control: a role, a label, pressed and disabled states, and a light haptic. */
 export function PressableArea({
   label,
@@ -40,6 +44,7 @@ export function PressableArea({
 
   return (
     <Pressable
+      aria-valuetext={role === 'tab' ? TAB_VALUE_TEXT : undefined}
       {...props}
       role={role}
       aria-label={label}

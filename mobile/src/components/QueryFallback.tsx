@@ -28,6 +28,7 @@ export function QueryFallback({
   if (query.isPaused) {
     return (
       <StatusMessage
+        isError
         icon={CloudOff}
         title={ERROR_TEXT_BY_CODE.network_unavailable}
         description="This will load as soon as you're back online."
@@ -41,6 +42,7 @@ export function QueryFallback({
   if (query.error) {
     return (
       <StatusMessage
+        isError
         icon={CircleAlert}
         title="Couldn't load this"
         description={getErrorText(query.error)}

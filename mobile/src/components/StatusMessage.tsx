@@ -5,12 +5,15 @@ import type { IconGlyph } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PillButton } from './PillButton';
 import { ThemedText } from './ThemedText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StatusMessageProps {
   icon: IconGlyph;
   title: string;
   description?: string;
   action?: { title: string; onPress: () => unknown };
+  /** Has the screen reader announce the message. */
+  isError?: boolean;
 }
 
 /** Explains why there is nothing to show, and what to do next. */
@@ -19,7 +22,11 @@ export function StatusMessage({
   title,
   description,
   action,
+  isError = false,
 }: StatusMessageProps) {
+  useAnnouncement(
+    isError ? [title, description].filter(Boolean).join('. ') : null,
+  );
   return (
     <View style={styles.message}>
       <IconBadge icon={icon} size={72} color="primary" />

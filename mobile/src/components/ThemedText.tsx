@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES } from '../theme/metrics';
+import { MAX_FONT_SCALES, TEXT_STYLES } from '../theme/metrics';
 import type { Palette } from '../theme/palettes';
 import { useActiveTheme } from '../theme/ThemeScope';
 
@@ -20,7 +20,7 @@ export function ThemedText({
   const { colors } = useActiveTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TEXT_STYLES[variant],

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { ThemedText } from './ThemedText';
 import { UserAvatar } from './UserAvatar';
 
@@ -10,6 +11,8 @@ interface UserLineProps {
   user: UserSummary;
   /** Defaults to the username. */
   subtitle?: string;
+  /** Shown after the subtitle. */
+  badge?: ReactNode;
   /** Controls at the end of the line. They move below it when the name would have no room. */
   children?: ReactNode;
 }
@@ -17,24 +20,31 @@ interface UserLineProps {
 export function UserLine({
   user,
   subtitle = `@${user.username}`,
+  badge,
   children,
 }: UserLineProps) {
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
   return (
     <View style={styles.line}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, hasLargeText && styles.wideIdentity]}>
         <UserAvatar user={user} />
         <View accessible style={styles.names}>
-          <ThemedText variant="strong" align="left" numberOfLines={1}>
+          <ThemedText variant="strong" align="left" numberOfLines={lineCount}>
             {user.displayName}
           </ThemedText>
-          <ThemedText
-            variant="caption"
-            align="left"
-            color="textSecondary"
-            numberOfLines={1}
-          >
-            {subtitle}
-          </ThemedText>
+          <View style={styles.details}>
+            <ThemedText
+              variant="caption"
+              align="left"
+              color="textSecondary"
+              numberOfLines={lineCount}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </ThemedText>
+            {badge}
+          </View>
         </View>
       </View>
       <View style={styles.controls}>{children}</View>
@@ -58,6 +68,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  wideIdentity: { flexBasis: 205 },
   names: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  subtitle: { maxWidth: '100%' },
   controls: { flexDirection: 'row', alignItems: 'center' },
 });

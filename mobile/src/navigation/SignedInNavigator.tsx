@@ -1,11 +1,16 @@
 import { isFeatureDisabled } from '@sameroll/contracts/limits';
 import { type ComponentType, type ReactNode, useContext } from 'react';
 
+import { useDisplayPreferences } from '../context/DeviceContext';
 import { LockGuard } from '../features/limits/components/LockGuard';
 import { useIsLocked } from '../features/limits/hooks/useIsLocked';
 import { DisabledFeaturesContext } from '../features/limits/lib/LimitsContext';
 import { useStartsInParentMode } from '../features/parents/hooks/useStartsInParentMode';
-import { RootStack, STACK_SCREEN_OPTIONS } from './RootStack';
+import {
+  applyMotionPreference,
+  RootStack,
+  STACK_SCREEN_OPTIONS,
+} from './RootStack';
 import type { RootRoutes } from './routes/rootRoutes';
 import { albumScreens } from './screenGroups/albumScreens';
 import { captureScreens } from './screenGroups/captureScreens';
@@ -42,6 +47,7 @@ function renderLockGuard({ children }: { children: ReactNode }) {
 export function SignedInNavigator() {
   const startsInParentMode = useStartsInParentMode();
   const isLocked = useIsLocked();
+  const { isReducedMotion } = useDisplayPreferences();
   const disabled = useContext(DisabledFeaturesContext);
   const enabledScreens = Object.entries(SCREENS).filter(
     ([, { feature }]) => !feature || !isFeatureDisabled(disabled, feature),
@@ -59,11 +65,12 @@ export function SignedInNavigator() {
             name={name as keyof RootRoutes}
             component={component as ComponentType}
             layout={isAllowedWhenLocked ? undefined : renderLockGuard}
-            options={
+            options={applyMotionPreference(
               isLocked && !isAllowedWhenLocked
                 ? { ...options, gestureEnabled: false }
-                : options
-            }
+                : options,
+              isReducedMotion,
+            )}
           />
         ),
       )}

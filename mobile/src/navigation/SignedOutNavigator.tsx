@@ -1,8 +1,13 @@
+import { useDisplayPreferences } from '../context/DeviceContext';
 import { AddressScreen } from '../screens/auth/AddressScreen';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { FirstRunScreen } from '../screens/auth/FirstRunScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
-import { RootStack, STACK_SCREEN_OPTIONS } from './RootStack';
+import {
+  applyMotionPreference,
+  RootStack,
+  STACK_SCREEN_OPTIONS,
+} from './RootStack';
 
 /** newAccount is set between a first sign-in and the creation of the profile. */
 export function SignedOutNavigator({
@@ -10,8 +15,14 @@ export function SignedOutNavigator({
 }: {
   newAccount: { token: string; isParent: boolean } | null;
 }) {
+  const { isReducedMotion } = useDisplayPreferences();
   return (
-    <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <RootStack.Navigator
+      screenOptions={applyMotionPreference(
+        STACK_SCREEN_OPTIONS,
+        isReducedMotion,
+      )}
+    >
       {newAccount ? (
         <RootStack.Screen name="FirstRun">
           {() => (

@@ -39,3 +39,14 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** As in the system's own styles, large text grows less. Each heading stays at least as large as body text. */
+export const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
+  heading: 1.3,
+  title: 1.6,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+  overline: 2,
+};

@@ -1,4 +1,5 @@
-import { AVATAR_COLORS, PALETTES } from './palettes';
+import { ROUTE_COLORS } from '../features/workouts/lib/routeColors';
+import { AVATAR_COLORS, FILM_COLORS, PALETTES } from './palettes';
 
 const TEXT_COLORS = ['text', 'textSecondary', 'primary', 'danger', 'success'];
 const BACKGROUND_COLORS = [
@@ -45,6 +46,33 @@ test.each([
           calculateContrast(colors[text], colors[background]) < minContrast,
       ),
     ).toEqual([]);
+  },
+);
+
+test('gives text on the scrim over a white photo a contrast of at least 7', () => {
+  const alpha = Number(FILM_COLORS.scrim.match(/[\d.]+/g).at(-1));
+  const channel = Math.round(255 * (1 - alpha)).toString(16);
+
+  expect(
+    calculateContrast(FILM_COLORS.onScrim, `#${channel.repeat(3)}`),
+  ).toBeGreaterThanOrEqual(7);
+});
+
+test('gives the date stamp a contrast of at least 7 against its outline', () => {
+  expect(
+    calculateContrast(FILM_COLORS.stamp, FILM_COLORS.stampOutline),
+  ).toBeGreaterThanOrEqual(7);
+});
+
+test.each([
+  ['dark', 4.5],
+  ['darkHighContrast', 7],
+])(
+  'gives secondary text on a workout card in the %s palette a contrast of at least %d',
+  (name, minContrast) => {
+    expect(
+      calculateContrast(PALETTES[name].textSecondary, ROUTE_COLORS.upperSky),
+    ).toBeGreaterThanOrEqual(minContrast);
   },
 );
 

@@ -72,7 +72,8 @@ export const FILM_COLORS = {
   paper: '#FFFBF4',
   base: '#221A14',
   stamp: '#FF9A3C',
-  scrim: 'rgba(0, 0, 0, 0.6)',
+  stampOutline: '#3A1404',
+  scrim: 'rgba(0, 0, 0, 0.68)',
   onScrim: '#FFFFFF',
 };
 

@@ -90,6 +90,7 @@ export function AlbumDetailScreen({
       <ScrollBody>
         {albums.isSuccess && albums.fetchStatus === 'idle' ? (
           <StatusMessage
+            isError
             icon={ImageOff}
             title="This album isn't available"
             description="It was deleted, or you're no longer in it."

@@ -34,7 +34,7 @@ export function FriendTabsScreen({
       footer={selectedTab.tab === 'friends' && <InviteCodeCard />}
     >
       <View style={styles.tabs}>
-        <ChipRow role="tablist">
+        <ChipRow role="tablist" selectedIndex={TABS.indexOf(selectedTab)}>
           {TABS.map(({ tab, title }) => {
             const hasIndicator = tab === 'requests' && hasRequests;
             return (

@@ -52,6 +52,7 @@ export function DevelopingView({
       <ScreenFrame header={header}>
         <ScrollBody>
           <StatusMessage
+            isError
             icon={CircleAlert}
             title="Couldn't develop this snap"
             description="Your photo is safe. Check that your phone has free space."

@@ -38,6 +38,7 @@ export function Viewfinder({
     return (
       <ViewfinderMessage
         icon={CameraOff}
+        isError
         title="Camera access is off"
         description="Turn it on in Settings to take snaps."
         action={{
@@ -51,6 +52,7 @@ export function Viewfinder({
     return (
       <ViewfinderMessage
         icon={CameraOff}
+        isError
         title="The preview won't start"
         description="Your phone's own camera works too."
         action={{ title: 'Use phone camera', onPress: onCapture }}

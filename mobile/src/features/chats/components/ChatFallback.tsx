@@ -25,6 +25,7 @@ export function ChatFallback({
       <ScrollBody onRefresh={query.refetch}>
         {query.isUnavailable ? (
           <StatusMessage
+            isError
             icon={MessageCircleOff}
             title="This chat isn't available"
             action={{ title: 'Go back', onPress: () => navigation.goBack() }}

@@ -31,6 +31,7 @@ export function GroupMemberLine({
   const removeAction: MenuAction = {
     title: 'Remove from group',
     icon: UserMinus,
+    isDestructive: true,
     onPress: () =>
       showConfirmation({
         title: `Remove ${member.displayName}?`,

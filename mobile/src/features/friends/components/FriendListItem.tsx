@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { RoundButton } from '../../../components/RoundButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { UserLine } from '../../../components/UserLine';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { StreakBadge } from '../../streaks/components/StreakBadge';
 import { useFriendMenu } from '../hooks/useFriendMenu';
 import { useSetBestFriend } from '../hooks/useSetBestFriend';
@@ -18,11 +19,19 @@ export const FriendListItem = memo(function FriendListItem({
 }) {
   const bestFriendUpdate = useSetBestFriend(friend.id);
   const openMenu = useFriendMenu(friend);
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <SurfaceCard style={styles.card}>
-      <UserLine user={friend}>
-        <StreakBadge friendId={friend.id} />
+      <UserLine
+        user={friend}
+        badge={
+          isNarrow && (
+            <StreakBadge showsZero friendId={friend.id} variant="inline" />
+          )
+        }
+      >
+        {!isNarrow && <StreakBadge showsZero friendId={friend.id} />}
         <RoundButton
           role="checkbox"
           aria-checked={friend.isBestFriend}

@@ -3,17 +3,20 @@ import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '../../../components/PillButton';
+import { RoundButton } from '../../../components/RoundButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { useDevice } from '../../../context/DeviceContext';
 import { SPACING } from '../../../theme/metrics';
 import { ThemeScope } from '../../../theme/ThemeScope';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { formatCode, spellCode } from '../../../utils/formatCode';
 import { useProfile } from '../../profile/hooks/useProfile';
 
 export function InviteCodeCard() {
   const { shareSheet } = useDevice();
   const { inviteCode } = useProfile();
+  const hasLargeText = useHasLargeText();
   const sharing = useMutation({
     mutationFn: () =>
       shareSheet.shareText(
@@ -21,6 +24,11 @@ export function InviteCodeCard() {
       ),
   });
 
+  const buttonProps = {
+    label: 'Share your invite code',
+    icon: Share,
+    onPress: () => sharing.mutate(),
+  };
   return (
     <ThemeScope isAlwaysDark>
       <SurfaceCard style={styles.card}>
@@ -45,12 +53,11 @@ export function InviteCodeCard() {
             {formatCode(inviteCode)}
           </ThemedText>
         </View>
-        <PillButton
-          title="Share"
-          label="Share your invite code"
-          icon={Share}
-          onPress={() => sharing.mutate()}
-        />
+        {hasLargeText ? (
+          <RoundButton {...buttonProps} variant="primary" />
+        ) : (
+          <PillButton {...buttonProps} title="Share" />
+        )}
       </SurfaceCard>
     </ThemeScope>
   );

@@ -32,6 +32,7 @@ export function OpeningStatus({ error, onRetry, onClose }: OpeningStatusProps) {
     <ScrollBody>
       {isInstantUnavailable(error) ? (
         <StatusMessage
+          isError
           icon={TimerOff}
           title="This Instant is gone"
           description="It has been opened, has expired or was deleted."
@@ -39,6 +40,7 @@ export function OpeningStatus({ error, onRetry, onClose }: OpeningStatusProps) {
         />
       ) : (
         <StatusMessage
+          isError
           icon={WifiOff}
           title="Couldn't load this Instant"
           description={getErrorText(error)}

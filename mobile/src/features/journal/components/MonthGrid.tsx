@@ -31,6 +31,7 @@ export function MonthGrid({
           role="heading"
           aria-live="polite"
           variant="title"
+          maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
           {moment(month).format('MMMM')}{' '}
@@ -60,6 +61,7 @@ export function MonthGrid({
             variant="overline"
             color="textSecondary"
             align="center"
+            maxFontSizeMultiplier={1.4}
             style={styles.weekday}
           >
             {initial}

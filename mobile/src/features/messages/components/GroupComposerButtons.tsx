@@ -9,10 +9,10 @@ import type { MenuAction } from '../../../components/MenuSheet';
 import { RoundButton } from '../../../components/RoundButton';
 import { useSheets } from '../../../components/SheetProvider';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { NewGuessGameSheet } from '../../games/components/NewGuessGameSheet';
 import { NewTicTacToeSheet } from '../../games/components/NewTicTacToeSheet';
 import { GAME_TYPES } from '../../games/lib/gameTypes';
-import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 
 export function GroupComposerButtons({ chat }: { chat: Chat }) {
   const navigation = useRootNavigation();

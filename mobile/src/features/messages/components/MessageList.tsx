@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '../../../components/RoundButton';
 import { useAccount } from '../../../context/AccountContext';
+import { useDisplayPreferences } from '../../../context/DeviceContext';
 import { SPACING } from '../../../theme/metrics';
 import type { Thread } from '../hooks/useThread';
 import { getSenderId, type ThreadRow } from '../lib/threadRows';
@@ -22,6 +23,7 @@ interface MessageListProps {
 
 export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
   const insets = useSafeAreaInsets();
+  const animated = !useDisplayPreferences().isReducedMotion;
   const listRef = useRef<LegendListRef>(null);
   const [isNearEnd, setIsNearEnd] = useState(true);
   const { hasOlderMessages, olderPage } = thread;
@@ -39,10 +41,10 @@ export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
   // Sending returns to the end of the thread. An incoming message leaves the scroll position alone.
   useEffect(() => {
     if (lastOwnId && lastOwnId !== previousOwnId.current) {
-      void listRef.current?.scrollToEnd();
+      void listRef.current?.scrollToEnd({ animated });
     }
     previousOwnId.current = lastOwnId;
-  }, [lastOwnId]);
+  }, [animated, lastOwnId]);
 
   function loadOlderPage() {
     if (hasOlderMessages && !olderPage.isPending) {
@@ -82,7 +84,7 @@ export function MessageList({ rows, thread, isInGroup }: MessageListProps) {
           <RoundButton
             icon={ChevronDown}
             label="Go to the latest message"
-            onPress={() => listRef.current?.scrollToEnd()}
+            onPress={() => listRef.current?.scrollToEnd({ animated })}
           />
         </KeyboardStickyView>
       )}

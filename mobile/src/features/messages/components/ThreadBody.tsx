@@ -6,6 +6,7 @@ import { PillButton } from '../../../components/PillButton';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { StatusMessage } from '../../../components/StatusMessage';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAccount } from '../../../context/AccountContext';
 import { messageOperation } from '../../../offline/operations/messageOperation';
 import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
@@ -17,6 +18,8 @@ import { MessageList } from './MessageList';
 import { MessageListItem } from './MessageListItem';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
+const UPDATE_FAILURE_TEXT = "Couldn't update – tap to retry";
+
 export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
   const { userId } = useAccount();
   const operations = usePendingOperations(messageOperation);
@@ -24,6 +27,9 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
   const isInGroup = chat.kind === 'group';
   useReadMarker(chat, messages?.at(-1)?.sequenceNumber);
   useIncomingAnnouncement(chat);
+  useAnnouncement(
+    messages?.length && query.isError ? UPDATE_FAILURE_TEXT : null,
+  );
 
   const rows = useMemo(
     () =>
@@ -63,7 +69,7 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
     <>
       {query.isError && (
         <PillButton
-          title="Couldn't update – tap to retry"
+          title={UPDATE_FAILURE_TEXT}
           variant="plain"
           isCompact
           onPress={() => query.refetch()}

@@ -64,7 +64,7 @@ export function DailyLimitSlider({
         <ThemedText variant="strong" style={styles.fill}>
           Daily limit
         </ThemedText>
-        <ThemedText variant="strong" color="primary">
+        <ThemedText aria-hidden variant="strong" color="primary">
           {valueText}
         </ThemedText>
       </View>
@@ -85,7 +85,7 @@ export function DailyLimitSlider({
           style={styles.slider}
         />
       </View>
-      <View style={styles.row}>
+      <View aria-hidden style={styles.row}>
         <ThemedText variant="caption" color="textSecondary" style={styles.fill}>
           {formatDailyLimit(DAILY_LIMIT_MIN_MINUTES)}
         </ThemedText>

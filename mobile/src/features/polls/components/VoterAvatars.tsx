@@ -19,14 +19,18 @@ export function VoterAvatars({ voters }: { voters: UserSummary[] }) {
   const remainingCount = voters.length - shownVoters.length;
 
   return (
-    <View style={styles.row}>
+    <View aria-hidden style={styles.row}>
       {shownVoters.map((voter, index) => (
         <View key={voter.id} style={[styles.ring, index > 0 && styles.overlap]}>
           <UserAvatar user={voter} size={24} />
         </View>
       ))}
       {remainingCount > 0 && (
-        <ThemedText variant="caption" color="textSecondary">
+        <ThemedText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+        >
           +{remainingCount}
         </ThemedText>
       )}

@@ -9,19 +9,25 @@ import { FlameIcon } from './FlameIcon';
 
 interface StreakBadgeProps {
   friendId: string;
-  /** 'pill' also shows a count of 0. 'inline' follows a name, and 'caption' reads "47-day streak". */
+  /** 'inline' follows a name, and 'caption' reads "47-day streak". */
   variant?: 'pill' | 'inline' | 'caption';
+  /** Without it, a count of 0 renders nothing. */
+  showsZero?: boolean;
 }
 
 export function formatStreak(count: number): string {
   return `${count}-day streak`;
 }
 
-export function StreakBadge({ friendId, variant = 'pill' }: StreakBadgeProps) {
+export function StreakBadge({
+  friendId,
+  variant = 'pill',
+  showsZero = false,
+}: StreakBadgeProps) {
   const styles = useStyles(buildStyles);
   const count = useStreakCount(friendId);
   const isPill = variant === 'pill';
-  if (count === undefined || (count === 0 && !isPill)) {
+  if (count === undefined || (count === 0 && !showsZero)) {
     return null;
   }
   const color = count > 0 ? 'primary' : 'textSecondary';

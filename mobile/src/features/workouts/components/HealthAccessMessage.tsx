@@ -35,6 +35,7 @@ export function HealthAccessMessage({
       return (
         <StatusMessage
           icon={HeartOff}
+          isError
           title="Health access is off"
           description={`To see your workouts here, let Sameroll read them in ${HEALTH_APP_NAME}.`}
           action={{
