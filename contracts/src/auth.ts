@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createPhoneSchema } from './phone';
 import { profileSchema } from './profile';
-import { normalizeCode } from './text';
+import { normalizeCode, normalizePastedText } from './text';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -11,13 +11,7 @@ export const CODE_RESEND_DELAY_SECONDS = 30;
 export const emailSchema = z
   .string()
   .max(300)
-  .overwrite(text =>
-    text
-      .normalize('NFKC')
-      .replace(/\p{Format}/gu, '')
-      .trim()
-      .toLowerCase(),
-  )
+  .overwrite(text => normalizePastedText(text).trim().toLowerCase())
   .pipe(
     z
       .email({ pattern: z.regexes.html5Email })

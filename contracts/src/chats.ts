@@ -12,7 +12,7 @@ const MEMBER_IDS_MAX_LENGTH = 1000;
 
 export const FEATURE_BY_CHAT_KIND = { dm: 'dms', group: 'groups' } as const;
 
-export const groupNameSchema = createLineSchema(GROUP_NAME_MAX_LENGTH);
+const groupNameSchema = createLineSchema(GROUP_NAME_MAX_LENGTH);
 
 export const chatSchema = z.object({
   id: idSchema,

@@ -7,7 +7,7 @@ import { userSummarySchema } from './users';
 export const COMMENT_MAX_LENGTH = 500;
 export const COMMENT_PAGE_SIZE = 30;
 
-export const commentBodySchema = createRequiredTextSchema(COMMENT_MAX_LENGTH);
+const commentBodySchema = createRequiredTextSchema(COMMENT_MAX_LENGTH);
 
 export const commentSchema = z.object({
   id: idSchema,

@@ -6,12 +6,12 @@ import {
 } from 'libphonenumber-js/min';
 import { z } from 'zod';
 
+import { normalizePastedText } from './text';
+
 /** Returns the E.164 form, or null when text is not a full number. region resolves national spellings. */
 export function normalizePhoneNumber(text: string, region = ''): string | null {
-  // Numbers copied from an address book carry invisible direction marks.
-  const visibleText = text.normalize('NFKC').replace(/\p{Format}/gu, '');
   const phoneNumber = parsePhoneNumberFromString(
-    visibleText,
+    normalizePastedText(text),
     isSupportedCountry(region) ? region : undefined,
   );
   return phoneNumber?.isPossible() ? phoneNumber.number : null;

@@ -9,7 +9,7 @@ import { defaultVisibilitySchema } from './visibility';
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const TEEN_MAX_AGE = 18;
 
-export const displayNameSchema = createLineSchema(DISPLAY_NAME_MAX_LENGTH);
+const displayNameSchema = createLineSchema(DISPLAY_NAME_MAX_LENGTH);
 
 export const swapTabSchema = z.enum(['albums', 'workouts']);
 export type SwapTab = z.infer<typeof swapTabSchema>;

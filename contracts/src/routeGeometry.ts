@@ -11,9 +11,14 @@ export function convertToRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+/** Returns the equivalent angle in [-180, 180). */
+export function wrapLongitude(degrees: number): number {
+  return ((degrees + 540) % 360) - 180;
+}
+
 /** Returns the metres east (x) and north (y) of origin, by the shorter way around longitude 180. */
 export function projectToMeters(origin: Position, position: Position) {
-  const eastDegrees = ((position.lon - origin.lon + 540) % 360) - 180;
+  const eastDegrees = wrapLongitude(position.lon - origin.lon);
   return {
     x: eastDegrees * METERS_PER_DEGREE * Math.cos(convertToRadians(origin.lat)),
     y: (position.lat - origin.lat) * METERS_PER_DEGREE,

@@ -4,7 +4,7 @@ import { idSchema, offsetTimestampSchema, timestampSchema } from './common';
 import { uploadResultSchema } from './media';
 import { createLineSchema } from './text';
 
-export const CAPTION_SUGGESTION_COUNT = 3;
+const CAPTION_SUGGESTION_COUNT = 3;
 const CAPTION_SUGGESTION_MAX_LENGTH = 300;
 
 export const snapSchema = uploadResultSchema.extend({

@@ -67,3 +67,8 @@ export function getFirstGrapheme(text: string): string {
   const [grapheme = ''] = splitGraphemes(text);
   return grapheme;
 }
+
+/** Maps full-width characters to ASCII, and drops the invisible direction marks that pasted text carries. */
+export function normalizePastedText(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Format}/gu, '');
+}

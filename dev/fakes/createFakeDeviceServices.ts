@@ -7,8 +7,6 @@ import { FakeSecureStore } from './FakeSecureStore';
 import { FakeViewCapture } from './FakeViewCapture';
 import { NodeWebSocket } from './NodeWebSocket';
 
-export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
-
 /** Creates a device for Jest: online, with empty storage, and granting each permission on request. */
 export function createFakeDeviceServices() {
   const fileStore = new FakeFileStore();

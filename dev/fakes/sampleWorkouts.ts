@@ -2,6 +2,7 @@ import {
   convertToRadians,
   measureCumulativeDistancesM,
   METERS_PER_DEGREE,
+  wrapLongitude,
 } from '@sameroll/contracts/routeGeometry';
 import type { WorkoutType } from '@sameroll/contracts/workouts';
 
@@ -28,7 +29,7 @@ export function offsetCoordinate(
     eastM / METERS_PER_DEGREE / Math.cos(convertToRadians(origin.lat));
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
-    lon: ((origin.lon + eastDegrees + 540) % 360) - 180,
+    lon: wrapLongitude(origin.lon + eastDegrees),
   };
 }
 

@@ -2,9 +2,9 @@ import { existsSync, statSync } from 'node:fs';
 import { mkdir, readdir, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { FULL_SIZE_MAX_EDGE_PIXELS } from '@sameroll/contracts/media';
 import sharp from 'sharp';
 
-import { PHOTO_MAX_EDGE_PIXELS } from '../../mobile/src/features/film/lib/photoSize';
 import { loadSkiaInNode } from '../scenes/loadSkiaInNode';
 
 const USAGE = 'Usage: npm run film:apply -- INPUT_DIRECTORY OUTPUT_DIRECTORY';
@@ -29,7 +29,7 @@ async function listImageFiles(directory: string): Promise<string[]> {
 function readResizedImage(inputPath: string): Promise<Buffer> {
   return sharp(inputPath)
     .autoOrient()
-    .resize(PHOTO_MAX_EDGE_PIXELS, PHOTO_MAX_EDGE_PIXELS, {
+    .resize(FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })

@@ -13,7 +13,7 @@ const RGBA_FORMAT = {
 };
 
 /** Returns an opaque square image whose pixel at (x, y) is getColor(x, y). */
-export function createTestImage(
+export function createSkiaImage(
   size: number,
   getColor: (x: number, y: number) => Rgb,
 ): SkImage {

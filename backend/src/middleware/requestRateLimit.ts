@@ -8,7 +8,7 @@ import { assertConcurrency, consumePoints } from '../services/rateLimits';
 import { getSubscriberKey } from '../utils/ipAddress';
 
 export const REQUESTS_PER_MINUTE = 12_000;
-export const SMALL_BODY_MAX_BYTE_COUNT = 16 * 1024;
+const SMALL_BODY_MAX_BYTE_COUNT = 16 * 1024;
 
 function getCallerKey(request: FastifyRequest): string {
   const isAnonymous =

@@ -8,7 +8,7 @@ import { buildSnapSql } from './snaps';
 import { buildUserSummarySql } from './users';
 import { buildWorkoutSummarySql } from './workouts';
 
-export type StoredPost = Post & { localTakenAt: string };
+type StoredPost = Post & { localTakenAt: string };
 type PostRow = Omit<StoredPost, keyof Audience> & { audience: Audience | null };
 
 const IS_VISIBLE_SQL = buildPostVisibleSql('posts', ':viewerId');

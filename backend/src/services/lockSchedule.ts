@@ -11,7 +11,7 @@ import { subtractDuration } from '../utils/time';
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Local days before and after today. */
-export interface DayRange {
+interface DayRange {
   pastDayCount: number;
   futureDayCount: number;
 }

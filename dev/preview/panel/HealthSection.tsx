@@ -1,14 +1,13 @@
+import {
+  workoutTypeSchema,
+  type WorkoutType,
+} from '@sameroll/contracts/workouts';
 import { useState } from 'react';
 
-import type { DeviceWorkout } from '../../../mobile/src/device/health';
 import type { FakeHealthStore } from '../../fakes/FakeHealthStore';
 import { createWorkoutRecord } from '../../fakes/sampleWorkouts';
 import { parseGpxRoute } from '../device/parseGpxRoute';
 import { FileInput, Section, Select } from './controls';
-
-type WorkoutType = DeviceWorkout['type'];
-
-const WORKOUT_TYPES: WorkoutType[] = ['run', 'ride', 'hike'];
 
 export function HealthSection({
   healthStore,
@@ -26,7 +25,7 @@ export function HealthSection({
     <Section title="Health store">
       <Select<WorkoutType>
         label="Workout type"
-        options={WORKOUT_TYPES}
+        options={workoutTypeSchema.options}
         value={type}
         onChange={setType}
       />

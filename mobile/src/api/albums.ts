@@ -71,7 +71,7 @@ export async function addAlbumMembers(
   await http.post(`/albums/${albumId}/members`, { memberIds });
 }
 
-export async function deleteAlbumMember(
+export async function removeAlbumMember(
   http: HttpClient,
   albumId: string,
   userId: string,
@@ -79,7 +79,7 @@ export async function deleteAlbumMember(
   await http.delete(`/albums/${albumId}/members/${userId}`);
 }
 
-export async function putAlbumSnap(
+export async function addAlbumSnap(
   http: HttpClient,
   albumId: string,
   snapId: string,
@@ -88,7 +88,7 @@ export async function putAlbumSnap(
     .data;
 }
 
-export async function deleteAlbumSnap(
+export async function removeAlbumSnap(
   http: HttpClient,
   albumId: string,
   snapId: string,

@@ -1,3 +1,7 @@
+import { ALBUM_MAX_MEMBER_COUNT } from '@sameroll/contracts/albums';
+import { CODE_RESEND_DELAY_SECONDS } from '@sameroll/contracts/auth';
+import { GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
+
 import { RequestError, type RequestErrorCode } from './RequestError';
 
 const GENERAL_ERROR_TEXT = 'Something went wrong. Try again.';
@@ -6,7 +10,7 @@ export const ERROR_TEXT_BY_CODE: Record<RequestErrorCode, string> = {
   account_suspended: 'This account has been suspended.',
   address_taken: 'Another Sameroll account already uses that.',
   adult_required: 'Only an adult can use parent mode.',
-  album_full: 'Albums hold up to 7 people',
+  album_full: `Albums hold up to ${ALBUM_MAX_MEMBER_COUNT} people`,
   already_linked: 'This account is already linked to a parent.',
   below_minimum_age: "You're not old enough for Sameroll yet.",
   body_too_large: "That's too large to send.",
@@ -19,7 +23,7 @@ export const ERROR_TEXT_BY_CODE: Record<RequestErrorCode, string> = {
     "We couldn't send the code. Check what you typed and try again.",
   feature_disabled: 'Your parent has turned this off.',
   game_over: 'This game has ended.',
-  group_full: 'Groups hold up to 32 people',
+  group_full: `Groups hold up to ${GROUP_MAX_MEMBER_COUNT} people`,
   id_conflict: 'This has already been shared.',
   image_corrupt: "This photo is damaged and can't be sent.",
   image_too_large: 'This photo is too large to send.',
@@ -41,7 +45,7 @@ export const ERROR_TEXT_BY_CODE: Record<RequestErrorCode, string> = {
   quiet_hours_active: "It's quiet hours right now.",
   rate_limited: 'Too many tries. Wait a while, then try again.',
   recipient_unavailable: "Can't send this right now",
-  resend_too_soon: 'We just sent you a code. Give it 30 seconds.',
+  resend_too_soon: `We just sent you a code. Give it ${CODE_RESEND_DELAY_SECONDS} seconds.`,
   self_not_allowed: "That's you!",
   service_unavailable: 'Sameroll is busy. Try again in a moment.',
   sms_unavailable: "We can't send text messages. Use your e-mail instead.",

@@ -14,7 +14,7 @@ export function createNotificationsQuery(http: HttpClient) {
 }
 
 /** Marks the notifications up to createdAt as read. */
-export async function putNotificationReadMarker(
+export async function saveNotificationReadMarker(
   http: HttpClient,
   createdAt: string,
 ): Promise<void> {

@@ -1,14 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
-import { useActiveTheme } from '../theme/ThemeScope';
 import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
+import { FocusedStatusBar } from './FocusedStatusBar';
 import { OfflineStrip } from './OfflineStrip';
 
 /** Null when the screen has no footer. */
@@ -20,14 +19,6 @@ export function useBottomInset(): number {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const hasFooter = useContext(FooterHeightContext) !== null;
   return hasFooter ? 0 : (tabBarHeight ?? insets.bottom);
-}
-
-/** Matches the status bar to the enclosing theme while its screen has the focus. */
-export function FocusedStatusBar() {
-  const { isDark } = useActiveTheme();
-  return useIsFocused() ? (
-    <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-  ) : null;
 }
 
 interface ScreenFrameProps {

@@ -1,3 +1,4 @@
+import type { WorkoutType } from '@sameroll/contracts/workouts';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface Coordinate {
@@ -14,7 +15,7 @@ export interface RecordedPoint extends Coordinate {
 
 export interface DeviceWorkout {
   sourceId: string;
-  type: 'run' | 'ride' | 'hike';
+  type: WorkoutType;
   start: string;
   end: string;
   durationSeconds: number;

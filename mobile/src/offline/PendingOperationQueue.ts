@@ -1,3 +1,4 @@
+import type { ApiClients } from '../api/apiClients';
 import { isTransientError } from '../api/RequestError';
 import type { NetworkMonitor } from '../device/network';
 import type { Unsubscribe } from '../device/subscription';
@@ -6,7 +7,6 @@ import { ObservableValue } from '../utils/ObservableValue';
 import type { AccountStorage } from './AccountStorage';
 import type {
   LocalPhoto,
-  OperationContext,
   OperationHandler,
   PendingOperation,
 } from './pendingOperation';
@@ -21,7 +21,7 @@ interface QueueOptions {
   photoStore: PendingPhotoStore;
   networkMonitor: NetworkMonitor;
   handlers: OperationHandler[];
-  context: OperationContext;
+  context: ApiClients;
 }
 
 /** One account's durable, ordered outbox. An operation leaves it when the server confirms it or the user discards it. */

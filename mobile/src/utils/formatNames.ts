@@ -1,3 +1,5 @@
+import type { UserSummary } from '@sameroll/contracts/users';
+
 const MAX_LISTED_NAME_COUNT = 3;
 
 export function getFirstName({ displayName }: { displayName: string }): string {
@@ -13,4 +15,15 @@ export function formatNameList(names: string[]): string {
   return [parts.slice(0, -1).join(', '), parts.at(-1)]
     .filter(Boolean)
     .join(' and ');
+}
+
+/** member is null when a block or an account deletion hides them. */
+export function getMemberName(
+  member: UserSummary | null,
+  viewerId: string,
+): string {
+  if (!member) {
+    return 'Someone';
+  }
+  return member.id === viewerId ? 'You' : getFirstName(member);
 }

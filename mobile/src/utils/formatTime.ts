@@ -20,3 +20,8 @@ export function formatRelativeTime(
     sameElse: time.isSame(currentTime, 'year') ? 'D MMM' : 'D MMM YYYY',
   });
 }
+
+/** "18:41", in the device's time zone. */
+export function formatTimeOfDay(timestamp: string): string {
+  return moment(timestamp).format('HH:mm');
+}

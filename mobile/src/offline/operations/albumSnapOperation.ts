@@ -2,14 +2,14 @@ import type { Snap } from '@sameroll/contracts/snaps';
 
 import {
   createAlbumItemsQuery,
-  putAlbumSnap,
+  addAlbumSnap,
   reloadAlbum,
 } from '../../api/albums';
 import { prependItem } from '../../api/pages';
 import type { LocalPhoto, OperationHandler } from '../pendingOperation';
 import type { PendingOperationQueue } from '../PendingOperationQueue';
 
-export interface AlbumSnapPayload {
+interface AlbumSnapPayload {
   albumId: string;
   snapId: string;
   /** Set when the server already has the snap, so the operation has no photo. */
@@ -20,7 +20,7 @@ export const albumSnapOperation: OperationHandler<AlbumSnapPayload> = {
   kind: 'albumSnap',
   async sendOperation({ http, queryClient }, { payload }) {
     const { albumId, snapId } = payload;
-    const item = await putAlbumSnap(http, albumId, snapId);
+    const item = await addAlbumSnap(http, albumId, snapId);
     queryClient.setQueryData(
       createAlbumItemsQuery(http, albumId).queryKey,
       data => prependItem(data, item, 'snapId'),

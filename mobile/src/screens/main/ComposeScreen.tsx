@@ -14,7 +14,7 @@ import { AudiencePicker } from '../../features/compose/components/AudiencePicker
 import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
 import { CaptionInput } from '../../features/compose/components/CaptionInput';
 import { useDraftPostForm } from '../../features/compose/hooks/useDraftPostForm';
-import { usePostDraft } from '../../features/compose/hooks/usePostDraft';
+import { usePublishDraft } from '../../features/compose/hooks/usePublishDraft';
 import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
 import { LocalImage } from '../../features/media/components/LocalImage';
 import { getDisplayAspectRatio } from '../../features/media/lib/aspectRatio';
@@ -26,7 +26,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { control, handleSubmit } = useDraftPostForm(photo.snapId);
   const audienceField = useController({ control, name: 'audience' }).field;
   const [albumId, setAlbumId] = useState<string | null>(null);
-  const posting = usePostDraft(photo);
+  const posting = usePublishDraft(photo);
   const submitForm = handleSubmit(values =>
     posting.mutate({ ...values, albumId }),
   );

@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FocusedStatusBar } from '../../components/ScreenFrame';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { TitleBar } from '../../components/TitleBar';
 import { useShowToast } from '../../components/ToastProvider';
 import { UserAvatar } from '../../components/UserAvatar';

@@ -3,8 +3,8 @@ import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { RoundButton } from '../../components/RoundButton';
-import { FocusedStatusBar } from '../../components/ScreenFrame';
 import { ZoomableSnap } from '../../features/posts/components/ZoomableSnap';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { useRootNavigation } from '../../navigation/routes/useRootNavigation';

@@ -28,6 +28,6 @@ function ThreadContent({ chatId }: { chatId: string }) {
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   const { chatId } = route.params;
-  // A notification can change chatId on the open screen. The draft and the scroll position must not carry over.
+  // navigate() can change chatId on the open screen. The draft and the scroll position must not carry over.
   return <ThreadContent key={chatId} chatId={chatId} />;
 }

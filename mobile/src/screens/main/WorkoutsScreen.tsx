@@ -4,7 +4,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { TitleBar } from '../../components/TitleBar';
 import { HealthAccessMessage } from '../../features/workouts/components/HealthAccessMessage';
 import { WorkoutList } from '../../features/workouts/components/WorkoutList';
-import { SkeletonWorkoutRows } from '../../features/workouts/components/WorkoutListItem';
+import { WorkoutListSkeleton } from '../../features/workouts/components/WorkoutListItem';
 import { useHealthPermission } from '../../features/workouts/hooks/useHealthPermission';
 import { HEALTH_QUERY_KEY } from '../../features/workouts/lib/healthQueries';
 import { useRefetchOnFocus } from '../../utils/useRefetchOnFocus';
@@ -31,7 +31,7 @@ export function WorkoutsScreen() {
           ) : (
             <QueryFallback
               query={permission}
-              skeleton={<SkeletonWorkoutRows />}
+              skeleton={<WorkoutListSkeleton />}
             />
           )}
         </ScrollBody>

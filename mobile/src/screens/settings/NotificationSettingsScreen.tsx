@@ -24,6 +24,7 @@ import { useIsFeatureEnabled } from '../../features/limits/hooks/useIsFeatureEna
 import { useProfile } from '../../features/profile/hooks/useProfile';
 import { useUpdateProfile } from '../../features/profile/hooks/useUpdateProfile';
 import { NotificationPermissionNote } from '../../features/settings/components/NotificationPermissionNote';
+import { toggleItem } from '../../utils/toggleItem';
 
 const OPTION_BY_KIND: Record<
   NotificationKind,
@@ -63,9 +64,7 @@ export function NotificationSettingsScreen() {
 
   function toggleKind(kind: NotificationKind) {
     profileUpdate.mutate({
-      mutedNotificationKinds: mutedKinds.includes(kind)
-        ? mutedKinds.filter(mutedKind => mutedKind !== kind)
-        : [...mutedKinds, kind],
+      mutedNotificationKinds: toggleItem(mutedKinds, kind),
     });
   }
 

@@ -1,9 +1,9 @@
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TitleBar } from '../../components/TitleBar';
-import { FamilySettingsSection } from '../../features/parents/components/FamilySettingsSection';
 import { AccountSection } from '../../features/settings/components/AccountSection';
 import { AppSection } from '../../features/settings/components/AppSection';
+import { FamilySection } from '../../features/settings/components/FamilySection';
 import { PrivacySection } from '../../features/settings/components/PrivacySection';
 import { ProfileSection } from '../../features/settings/components/ProfileSection';
 
@@ -14,7 +14,7 @@ export function SettingsHomeScreen() {
         <ProfileSection />
         <PrivacySection />
         <AppSection />
-        <FamilySettingsSection />
+        <FamilySection />
         <AccountSection />
       </ScrollBody>
     </ScreenFrame>

@@ -1,14 +1,10 @@
+import { wrapLongitude } from '@sameroll/contracts/routeGeometry';
 import type { Region } from 'react-native-maps';
 
 import type { Coordinate } from '../../health';
 
 const PADDING_FACTOR = 1.4;
 const MIN_SPAN_DEGREES = 0.004;
-
-/** Returns the equivalent angle in [-180, 180). */
-function wrapLongitude(degrees: number): number {
-  return ((degrees + 540) % 360) - 180;
-}
 
 function calculatePaddedRange(values: number[]) {
   // Math.min(...values) exceeds the argument limit on long routes.

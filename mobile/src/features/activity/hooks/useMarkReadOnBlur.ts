@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import {
   createNotificationsQuery,
   NOTIFICATIONS_QUERY_KEY,
-  putNotificationReadMarker,
+  saveNotificationReadMarker,
 } from '../../../api/notifications';
 import { flattenPages, updatePages } from '../../../api/pages';
 import { reloadQueries } from '../../../api/reloadQueries';
@@ -19,7 +19,7 @@ export function useMarkReadOnBlur(): void {
     meta: { hasInlineError: true },
     networkMode: 'online',
     mutationFn: (createdAt: string) =>
-      putNotificationReadMarker(http, createdAt),
+      saveNotificationReadMarker(http, createdAt),
     onSettled: () =>
       reloadQueries(queryClient, { queryKey: NOTIFICATIONS_QUERY_KEY }),
   });

@@ -11,9 +11,8 @@ import { useAccount } from '../../../context/AccountContext';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
-import { getFirstName } from '../../../utils/formatNames';
+import { getFirstName, getMemberName } from '../../../utils/formatNames';
 import { useAlbumMemberMenu } from '../hooks/useAlbumMemberMenu';
-import { getMemberName } from '../lib/describeAlbum';
 import { useShowInviteSheet } from './AlbumInviteSheet';
 
 export function AlbumMembersCard({ album }: { album: Album }) {

@@ -13,10 +13,10 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { CONTROL_HEIGHT } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { getMemberName } from '../../../utils/formatNames';
 import { SnapImage } from '../../media/components/SnapImage';
 import { getDisplayAspectRatio } from '../../media/lib/aspectRatio';
 import { useAlbumItemMenu } from '../hooks/useAlbumItemMenu';
-import { getMemberName } from '../lib/describeAlbum';
 
 export function AlbumPrint({ item }: { item: AlbumItem }) {
   const styles = useStyles(buildStyles);

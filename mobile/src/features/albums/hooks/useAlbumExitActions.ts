@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {
   createAlbumsQuery,
   deleteAlbum,
-  deleteAlbumMember,
+  removeAlbumMember,
 } from '../../../api/albums';
 import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
@@ -30,7 +30,7 @@ export function useAlbumExitActions(
     );
   }
 
-  const leaving = useAlbumMutation(album.id, deleteAlbumMember, { onSuccess });
+  const leaving = useAlbumMutation(album.id, removeAlbumMember, { onSuccess });
   const deletion = useAlbumMutation(album.id, deleteAlbum, { onSuccess });
   const ownershipText =
     album.ownerId === userId

@@ -2,7 +2,7 @@ import type { AlbumItem } from '@sameroll/contracts/albums';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import Share from 'lucide-react-native/icons/share';
 
-import { deleteAlbumSnap } from '../../../api/albums';
+import { removeAlbumSnap } from '../../../api/albums';
 import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
@@ -19,8 +19,8 @@ export function useAlbumItemMenu({
   const { userId } = useAccount();
   const navigation = useRootNavigation();
   const { showMenu, showConfirmation } = useSheets();
-  const buildReportAction = useReportAction();
-  const removal = useAlbumMutation(albumId, deleteAlbumSnap);
+  const createReportAction = useReportAction();
+  const removal = useAlbumMutation(albumId, removeAlbumSnap);
   const album = useAlbums().data?.find(({ id }) => id === albumId);
 
   const removeAction: MenuAction = {
@@ -50,7 +50,7 @@ export function useAlbumItemMenu({
             title: `Snap by ${addedBy.displayName}`,
             actions: [
               ...(album?.ownerId === userId ? [removeAction] : []),
-              buildReportAction({ kind: 'snap', id: snap.id }),
+              createReportAction({ kind: 'snap', id: snap.id }),
             ],
           },
     );

@@ -2,7 +2,7 @@ import type { Album } from '@sameroll/contracts/albums';
 import type { UserSummary } from '@sameroll/contracts/users';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
-import { deleteAlbumMember } from '../../../api/albums';
+import { removeAlbumMember } from '../../../api/albums';
 import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
@@ -17,11 +17,11 @@ export function useAlbumMemberMenu(
   const { userId } = useAccount();
   const { showMenu, showConfirmation } = useSheets();
   const { leaveAction } = useAlbumExitActions(album);
-  const buildBlockAction = useBlockAction();
-  const buildReportAction = useReportAction();
-  const removal = useAlbumMutation(album.id, deleteAlbumMember);
+  const createBlockAction = useBlockAction();
+  const createReportAction = useReportAction();
+  const removal = useAlbumMutation(album.id, removeAlbumMember);
 
-  function buildRemoveAction(member: UserSummary): MenuAction {
+  function createRemoveAction(member: UserSummary): MenuAction {
     return {
       title: 'Remove from album',
       icon: UserMinus,
@@ -37,17 +37,17 @@ export function useAlbumMemberMenu(
     };
   }
 
-  function buildActions(member: UserSummary): MenuAction[] {
+  function listActions(member: UserSummary): MenuAction[] {
     if (member.id === userId) {
       return [leaveAction];
     }
     return [
-      ...(album.ownerId === userId ? [buildRemoveAction(member)] : []),
-      buildReportAction({ kind: 'user', id: member.id }),
-      buildBlockAction(member),
+      ...(album.ownerId === userId ? [createRemoveAction(member)] : []),
+      createReportAction({ kind: 'user', id: member.id }),
+      createBlockAction(member),
     ];
   }
 
   return member =>
-    showMenu({ title: member.displayName, actions: buildActions(member) });
+    showMenu({ title: member.displayName, actions: listActions(member) });
 }

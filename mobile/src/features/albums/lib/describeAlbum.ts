@@ -1,11 +1,7 @@
 import type { Album } from '@sameroll/contracts/albums';
-import type { UserSummary } from '@sameroll/contracts/users';
 
+import { formatCount } from '../../../utils/formatCount';
 import { formatNameList, getFirstName } from '../../../utils/formatNames';
-
-export function getMemberName(member: UserSummary, viewerId: string): string {
-  return member.id === viewerId ? 'You' : getFirstName(member);
-}
 
 export function describeMembers({ members }: Album, viewerId: string): string {
   const names = members
@@ -15,8 +11,5 @@ export function describeMembers({ members }: Album, viewerId: string): string {
 }
 
 export function describeSnapCount({ snapCount }: Album): string {
-  if (snapCount === 0) {
-    return 'No snaps yet';
-  }
-  return snapCount === 1 ? '1 snap' : `${snapCount} snaps`;
+  return snapCount === 0 ? 'No snaps yet' : formatCount(snapCount, 'snap');
 }

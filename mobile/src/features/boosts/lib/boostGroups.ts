@@ -1,6 +1,7 @@
 import type { Boost } from '@sameroll/contracts/boosts';
 
 import type { BoostChange } from '../../../api/posts';
+import { formatCount } from '../../../utils/formatCount';
 import { formatNameList, getFirstName } from '../../../utils/formatNames';
 import { getEmojiName } from './emojiCatalog';
 
@@ -80,6 +81,5 @@ export function describeBoosts(groups: BoostGroup[]): string {
       ({ emoji, names }) =>
         `${getEmojiName(emoji)} from ${formatNameList(names)}`,
     );
-  const noun = boostCount === 1 ? 'reaction' : 'reactions';
-  return `${boostCount} ${noun}: ${descriptions.join(', ')}`;
+  return `${formatCount(boostCount, 'reaction')}: ${descriptions.join(', ')}`;
 }

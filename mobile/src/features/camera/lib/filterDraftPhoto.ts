@@ -1,7 +1,8 @@
+import { FULL_SIZE_MAX_EDGE_PIXELS } from '@sameroll/contracts/media';
+
 import type { DeviceServices } from '../../../device/deviceServices';
 import type { Draft, DraftStore } from '../../../offline/DraftStore';
 import { applyFilmFilter } from '../../film/lib/applyFilmFilter';
-import { PHOTO_MAX_EDGE_PIXELS } from '../../film/lib/photoSize';
 import { transformEncodedImage } from '../../film/lib/skiaImage';
 
 /** Gives the draft's capture the film look. The result is upright and has no metadata. On failure the capture remains. */
@@ -15,7 +16,7 @@ export async function filterDraftPhoto(
 ): Promise<void> {
   const resizedPath = await imageCompressor.compressImage(
     draftStore.getCapturePath(snapId),
-    PHOTO_MAX_EDGE_PIXELS,
+    FULL_SIZE_MAX_EDGE_PIXELS,
   );
   const base64 = await fileStore
     .readBase64(resizedPath)

@@ -4,9 +4,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import ImageIcon from 'lucide-react-native/icons/image';
 
 import type { IconGlyph } from '../../../components/Icon';
+import { getMemberName } from '../../../utils/formatNames';
 import { getGamePreview } from '../../games/lib/gamePreview';
 import { getInstantPreview } from '../../instants/lib/instantStatus';
-import { getMemberName } from '../../messages/lib/memberName';
 import type { PendingMessage } from '../../messages/lib/threadRows';
 import { getPollPreview } from '../../polls/lib/pollText';
 

@@ -1,6 +1,7 @@
+import { formatCount } from '../../../utils/formatCount';
+
 export function formatCommentCount(commentCount: number): string {
-  if (commentCount === 0) {
-    return 'No comments yet';
-  }
-  return commentCount === 1 ? '1 comment' : `${commentCount} comments`;
+  return commentCount === 0
+    ? 'No comments yet'
+    : formatCount(commentCount, 'comment');
 }

@@ -1,5 +1,7 @@
 import type { Audience } from '@sameroll/contracts/visibility';
 
+import { formatCount } from '../../../utils/formatCount';
+
 /** Names the audience on the button, as a last check before posting. */
 export function getPostButtonTitle({
   visibility,
@@ -11,9 +13,7 @@ export function getPostButtonTitle({
     case 'best':
       return 'Post to Best Friends';
     case 'custom':
-      return audienceIds.length === 1
-        ? 'Post to 1 friend'
-        : `Post to ${audienceIds.length} friends`;
+      return `Post to ${formatCount(audienceIds.length, 'friend')}`;
     case 'private':
       return 'Post to my Journal only';
   }

@@ -2,7 +2,7 @@ import {
   calculateMean,
   calculateMeanColor,
   convertToLch,
-  createTestImage,
+  createSkiaImage,
   getLuma,
   getRedMinusBlue,
   readColors,
@@ -19,7 +19,7 @@ function createGray(level) {
 
 function filterFlatImage(size, color, grainSeed = 1) {
   return applyFilmFilter(
-    createTestImage(size, () => color),
+    createSkiaImage(size, () => color),
     grainSeed,
   );
 }
@@ -149,7 +149,7 @@ test('does not turn a pale sky mint', () => {
 
 test('adds red halation around a highlight', () => {
   const isInSquare = coordinate => coordinate >= 240 && coordinate < 272;
-  const source = createTestImage(512, (x, y) =>
+  const source = createSkiaImage(512, (x, y) =>
     createGray(isInSquare(x) && isInSquare(y) ? 255 : 32),
   );
 

@@ -6,8 +6,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { RoundButton } from '../../../components/RoundButton';
-import { FocusedStatusBar } from '../../../components/ScreenFrame';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { TitleBar } from '../../../components/TitleBar';
@@ -24,7 +24,7 @@ import {
 import { resampleRoute } from '../../workouts/lib/resampleRoute';
 import { sampleSeries } from '../../workouts/lib/series';
 import { useFlyoverClock } from '../hooks/useFlyoverClock';
-import type { Stage } from '../lib/projection';
+import type { VisibleArea } from '../lib/projection';
 import { buildReadoutSeries } from '../lib/readoutSeries';
 import { FlyoverScene } from './FlyoverScene';
 import { ProfileScrubber } from './ProfileScrubber';
@@ -52,7 +52,7 @@ export function FlyoverPlayer({
   const insets = useSafeAreaInsets();
   const units = useUnits();
   const clock = useFlyoverClock();
-  const [stage, setStage] = useState<Stage | null>(null);
+  const [visibleArea, setVisibleArea] = useState<VisibleArea | null>(null);
   const track = useMemo(() => resampleRoute(route), [route]);
   const series = useMemo(
     () => buildReadoutSeries(track, workout),
@@ -74,8 +74,12 @@ export function FlyoverPlayer({
       ]}
     >
       <FocusedStatusBar />
-      {stage && (
-        <FlyoverScene track={track} stage={stage} seconds={clock.seconds} />
+      {visibleArea && (
+        <FlyoverScene
+          track={track}
+          visibleArea={visibleArea}
+          seconds={clock.seconds}
+        />
       )}
       <TitleBar
         variant="centered"
@@ -88,7 +92,7 @@ export function FlyoverPlayer({
         accessible
         role="img"
         aria-label="3D flyover of the route"
-        onLayout={event => setStage(event.nativeEvent.layout)}
+        onLayout={event => setVisibleArea(event.nativeEvent.layout)}
         style={styles.fill}
       />
       <SurfaceCard style={styles.panel}>

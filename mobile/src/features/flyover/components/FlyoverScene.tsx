@@ -12,39 +12,39 @@ import type { Track } from '../../workouts/lib/resampleRoute';
 import { ROUTE_COLORS } from '../../workouts/lib/routeColors';
 import { buildFrame } from '../lib/buildFrame';
 import { planCameraPath } from '../lib/cameraPath';
-import { createViewport, type Stage } from '../lib/projection';
+import { createViewport, type VisibleArea } from '../lib/projection';
 import { buildRouteModel } from '../lib/routeModel';
 import { GroundLayer } from './GroundLayer';
 import { MarkerLayer } from './MarkerLayer';
 import { RouteLayer } from './RouteLayer';
 
-/** The scene fades out behind the controls below the stage. */
+/** The scene fades out behind the controls below the visible area. */
 const FADE_HEIGHT = 120;
 const FADE_COLORS = [`${ROUTE_COLORS.ground}00`, ROUTE_COLORS.ground];
 
 interface FlyoverSceneProps {
   track: Track;
-  stage: Stage;
+  visibleArea: VisibleArea;
   seconds: SharedValue<number>;
 }
 
-/** Fills the screen and keeps the marker inside stage. */
+/** Fills the screen and keeps the marker inside visibleArea. */
 export const FlyoverScene = memo(function FlyoverScene({
   track,
-  stage,
+  visibleArea,
   seconds,
 }: FlyoverSceneProps) {
   const model = useMemo(() => buildRouteModel(track), [track]);
   const cameraPath = useMemo(() => planCameraPath(model), [model]);
-  const viewport = useMemo(() => createViewport(stage), [stage]);
+  const viewport = useMemo(() => createViewport(visibleArea), [visibleArea]);
   const frame = useDerivedValue(() =>
     buildFrame(model, cameraPath, viewport, seconds.get()),
   );
-  const stageBottom = stage.y + stage.height;
+  const visibleBottom = visibleArea.y + visibleArea.height;
   const startLabelStyle = useAnimatedStyle(() => {
     const { x, y } = frame.get().start;
     return {
-      opacity: y < stageBottom ? 1 : 0,
+      opacity: y < visibleBottom ? 1 : 0,
       transform: [{ translateX: x }, { translateY: y }],
     };
   });
@@ -57,8 +57,8 @@ export const FlyoverScene = memo(function FlyoverScene({
         <RouteLayer frame={frame} part="travelled" />
         <Fill>
           <LinearGradient
-            start={{ x: 0, y: stageBottom }}
-            end={{ x: 0, y: stageBottom + FADE_HEIGHT }}
+            start={{ x: 0, y: visibleBottom }}
+            end={{ x: 0, y: visibleBottom + FADE_HEIGHT }}
             colors={FADE_COLORS}
           />
         </Fill>

@@ -54,7 +54,7 @@ export function RouteLayer({ frame, part }: RouteLayerProps) {
       <Group style="stroke" strokeCap="round" strokeJoin="round" color={color}>
         <Points
           mode="lines"
-          points={select(shapes, 'ribs')}
+          points={select(shapes, 'dropLines')}
           strokeWidth={0.7}
           opacity={0.16}
         />

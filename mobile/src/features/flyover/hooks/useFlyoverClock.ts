@@ -20,7 +20,7 @@ import {
   getSecondsAtProgress,
 } from '../lib/timeline';
 
-export type PlaybackStatus = 'playing' | 'paused' | 'ended';
+type PlaybackStatus = 'playing' | 'paused' | 'ended';
 export type FlyoverClock = ReturnType<typeof useFlyoverClock>;
 
 /** The one clock of a flyover. It advances on the UI thread, so only a change of status renders. */

@@ -9,7 +9,7 @@ import { createViewport } from './projection';
 import { buildRouteModel } from './routeModel';
 import { FLYOVER_SECONDS } from './timeline';
 
-const STAGE = { y: 100, width: 390, height: 460 };
+const VISIBLE_AREA = { y: 100, width: 390, height: 460 };
 const FRAME_SECONDS = 1 / 60;
 const SAMPLE_SECONDS = createFractions(120).map(
   fraction => fraction * FLYOVER_SECONDS,
@@ -47,29 +47,29 @@ function createFlyover(getPosition, pointCount = 2000) {
   const cameraPath = planCameraPath(model);
   return {
     getFrame: seconds =>
-      buildFrame(model, cameraPath, createViewport(STAGE), seconds),
+      buildFrame(model, cameraPath, createViewport(VISIBLE_AREA), seconds),
     getBearingDegrees: seconds =>
       (getCameraPose(cameraPath, seconds).bearing * 180) / Math.PI,
   };
 }
 
-function isOutsideStage({ x, y }) {
+function isOutsideVisibleArea({ x, y }) {
   return !(
     x > 0 &&
-    x < STAGE.width &&
-    y > STAGE.y &&
-    y < STAGE.y + STAGE.height
+    x < VISIBLE_AREA.width &&
+    y > VISIBLE_AREA.y &&
+    y < VISIBLE_AREA.y + VISIBLE_AREA.height
   );
 }
 
 test.each(Object.keys(SHAPES))(
-  'keeps the marker inside the stage on %s',
+  'keeps the marker inside the visible area on %s',
   name => {
     const { getFrame } = createFlyover(SHAPES[name]);
 
     const markers = SAMPLE_SECONDS.map(seconds => getFrame(seconds).marker);
 
-    expect(markers.filter(isOutsideStage)).toEqual([]);
+    expect(markers.filter(isOutsideVisibleArea)).toEqual([]);
   },
 );
 
@@ -90,16 +90,19 @@ test.each(Object.keys(SHAPES))(
   },
 );
 
-test.each(Object.keys(SHAPES))('ends with all of %s inside the stage', name => {
-  const { travelled } = createFlyover(SHAPES[name]).getFrame(FLYOVER_SECONDS);
+test.each(Object.keys(SHAPES))(
+  'ends with all of %s inside the visible area',
+  name => {
+    const { travelled } = createFlyover(SHAPES[name]).getFrame(FLYOVER_SECONDS);
 
-  const points = [...travelled.line.matchAll(/([-\d.]+) ([-\d.]+)/g)].map(
-    ([, x, y]) => ({ x: Number(x), y: Number(y) }),
-  );
+    const points = [...travelled.line.matchAll(/([-\d.]+) ([-\d.]+)/g)].map(
+      ([, x, y]) => ({ x: Number(x), y: Number(y) }),
+    );
 
-  expect(points.length).toBeGreaterThan(100);
-  expect(points.filter(isOutsideStage)).toEqual([]);
-});
+    expect(points.length).toBeGreaterThan(100);
+    expect(points.filter(isOutsideVisibleArea)).toEqual([]);
+  },
+);
 
 test('draws as many vertices for 50,000 points as for 500', () => {
   const countVertices = pointCount =>

@@ -16,7 +16,7 @@ import { getRouteProgress } from './timeline';
 const NEAR_PLANE_RATIO = 0.04;
 const GRID_CELLS_PER_RADIUS = 5;
 const GRID_HALF_CELL_COUNT = 36;
-const SAMPLES_PER_RIB = 3;
+const SAMPLES_PER_DROP_LINE = 3;
 const OFFSCREEN_POINT = { x: -1000, y: -1000 };
 
 export const CURTAIN_TOP = { x: 0, y: 0 };
@@ -33,7 +33,7 @@ interface Column {
   top: ScreenPoint;
   ground: ScreenPoint;
   isConnected: boolean;
-  hasRib: boolean;
+  hasDropLine: boolean;
 }
 
 /** The drawing of the travelled or the remaining part of the route. */
@@ -49,7 +49,7 @@ export interface RouteShapes {
   /** CURTAIN_TOP or CURTAIN_BOTTOM for each vertex of curtain. */
   curtainTextures: ScreenPoint[];
   /** The two ends of each vertical line in the curtain. */
-  ribs: ScreenPoint[];
+  dropLines: ScreenPoint[];
 }
 
 /** Plain data in screen coordinates, so that a frame allocates no Skia object. */
@@ -81,7 +81,7 @@ function projectColumn(
     top: projectToScreen(top, viewport),
     ground: projectToScreen(ground, viewport),
     isConnected: model.isConnected[Math.ceil(position)] === true,
-    hasRib: position % SAMPLES_PER_RIB === 0,
+    hasDropLine: position % SAMPLES_PER_DROP_LINE === 0,
   };
 }
 
@@ -97,7 +97,7 @@ function buildRouteShapes(columns: (Column | null)[]): RouteShapes {
   // Skia rejects an empty list of points.
   const curtain = [OFFSCREEN_POINT, OFFSCREEN_POINT];
   const gapDots = [OFFSCREEN_POINT];
-  const ribs = [OFFSCREEN_POINT, OFFSCREEN_POINT];
+  const dropLines = [OFFSCREEN_POINT, OFFSCREEN_POINT];
 
   columns.forEach((column, index) => {
     const previous = columns[index - 1];
@@ -105,7 +105,7 @@ function buildRouteShapes(columns: (Column | null)[]): RouteShapes {
       return;
     }
     if (!column.isConnected) {
-      if (column.hasRib) {
+      if (column.hasDropLine) {
         gapDots.push(column.top);
       }
       return;
@@ -120,15 +120,15 @@ function buildRouteShapes(columns: (Column | null)[]): RouteShapes {
     line += `L${formatPoint(column.top)}`;
     groundLine += `L${formatPoint(column.ground)}`;
     curtain.push(column.top, column.ground);
-    if (column.hasRib) {
-      ribs.push(column.top, column.ground);
+    if (column.hasDropLine) {
+      dropLines.push(column.top, column.ground);
     }
   });
 
   const curtainTextures = curtain.map((_, index) =>
     index % 2 === 0 ? CURTAIN_TOP : CURTAIN_BOTTOM,
   );
-  return { line, groundLine, gapDots, curtain, curtainTextures, ribs };
+  return { line, groundLine, gapDots, curtain, curtainTextures, dropLines };
 }
 
 function buildGrid(

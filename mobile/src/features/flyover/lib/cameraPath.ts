@@ -29,7 +29,7 @@ const FOLLOW_PITCH = convertToRadians(27);
 const OVERVIEW_PITCH = convertToRadians(31);
 /** The distance to the marker as a fraction of the route's radiusM. */
 const FOLLOW_DISTANCE_RATIO = 1.5;
-/** Keeps the marker this many times closer to the centre than the edge of the stage is. */
+/** Keeps the marker this many times closer to the centre than the edge of the visible area is. */
 const MARKER_MARGIN_FACTOR = 1.3;
 
 /** The camera's pose as series of KEYFRAME_COUNT values. */

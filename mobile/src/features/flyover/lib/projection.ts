@@ -35,16 +35,16 @@ export interface Viewport {
 }
 
 /** The part of the screen that no control covers. */
-export interface Stage {
+export interface VisibleArea {
   y: number;
   width: number;
   height: number;
 }
 
-/** How far from the viewport's centre a point stays inside the stage, in focal lengths. */
+/** How far from the viewport's centre a point stays inside the visible area, in focal lengths. */
 const VISIBLE_EXTENT = { side: 0.44, above: 0.56, below: 0.4 };
 
-export function createViewport({ y, width, height }: Stage): Viewport {
+export function createViewport({ y, width, height }: VisibleArea): Viewport {
   return {
     center: { x: width / 2, y: y + height * 0.6 },
     focalLength: Math.min(width, height * 0.85),
@@ -107,7 +107,7 @@ export function clipLine(
   return visibleEnds;
 }
 
-/** Returns the smallest distanceM at which every point is inside the stage. */
+/** Returns the smallest distanceM at which every point is inside the visible area. */
 export function calculateFitDistanceM(
   points: WorldPoint[],
   pose: Omit<CameraPose, 'distanceM'>,

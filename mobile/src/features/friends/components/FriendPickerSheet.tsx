@@ -11,6 +11,7 @@ import { SheetSearchInput } from '../../../components/SheetSearchInput';
 import { SkeletonUserRows } from '../../../components/SkeletonShape';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { toggleItem } from '../../../utils/toggleItem';
 import { useFriends } from '../hooks/useFriends';
 import { filterUsers } from '../lib/filterUsers';
 import { NoFriendsMessage } from './NoFriendsMessage';
@@ -55,11 +56,7 @@ export function FriendPickerSheet({
     if (isSingleChoice) {
       setCheckedIds([friendId]);
     } else {
-      setCheckedIds(ids =>
-        ids.includes(friendId)
-          ? ids.filter(id => id !== friendId)
-          : [...ids, friendId],
-      );
+      setCheckedIds(ids => toggleItem(ids, friendId));
     }
   }
 

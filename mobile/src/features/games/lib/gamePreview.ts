@@ -2,7 +2,7 @@ import type { Game } from '@sameroll/contracts/games';
 
 import type { GameMessage } from '../../../api/games';
 import type { IconGlyph } from '../../../components/Icon';
-import { getMemberName } from '../../messages/lib/memberName';
+import { getMemberName } from '../../../utils/formatNames';
 import { GAME_TYPES } from './gameTypes';
 import { describeGuessPhase } from './guessText';
 import { describeStatus } from './ticTacToeText';

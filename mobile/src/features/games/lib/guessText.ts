@@ -5,8 +5,7 @@ import type {
 } from '@sameroll/contracts/games';
 import type { UserSummary } from '@sameroll/contracts/users';
 
-import { getFirstName } from '../../../utils/formatNames';
-import { getMemberName } from '../../messages/lib/memberName';
+import { getFirstName, getMemberName } from '../../../utils/formatNames';
 
 export function describeGuessPhase(
   state: GuessState,

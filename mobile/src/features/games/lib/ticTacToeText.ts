@@ -6,7 +6,7 @@ import {
   getTurnMark,
 } from '@sameroll/contracts/ticTacToe';
 
-import { getMemberName } from '../../messages/lib/memberName';
+import { getMemberName } from '../../../utils/formatNames';
 
 const ROW_NAMES = ['top', 'middle', 'bottom'];
 const COLUMN_NAMES = ['left', 'centre', 'right'];

@@ -11,8 +11,8 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { formatTimeOfDay } from '../../../utils/formatTime';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
-import { formatMessageTime } from '../../messages/lib/messageTime';
 import { getInstantStatus, INSTANT_STATUSES } from '../lib/instantStatus';
 import { createAttemptQuery } from '../lib/openingAttempts';
 
@@ -40,7 +40,7 @@ export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
   const { icon, title: statusTitle } = INSTANT_STATUSES[status];
   const title = isUnviewed && isLocked ? 'View it later' : statusTitle;
   const subtitle = isUnviewed ? 'Instant · opens once' : 'Instant';
-  const time = formatMessageTime(message.createdAt);
+  const time = formatTimeOfDay(message.createdAt);
 
   function openViewer() {
     Keyboard.dismiss();

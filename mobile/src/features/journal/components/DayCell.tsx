@@ -9,6 +9,7 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { FILM_COLORS } from '../../../theme/palettes';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { formatCount } from '../../../utils/formatCount';
 import type { CalendarDay } from '../lib/calendar';
 import { DayPostsSheet } from './DayPostsSheet';
 import { PostThumbnail } from './PostThumbnail';
@@ -46,7 +47,7 @@ export function DayCell({ day }: { day: CalendarDay }) {
 
   return (
     <PressableArea
-      label={`${date.format('D MMMM')}, ${hasSeveralPosts ? `${day.posts.length} posts` : '1 post'}`}
+      label={`${date.format('D MMMM')}, ${formatCount(day.posts.length, 'post')}`}
       hitSlop={2}
       onPress={() =>
         hasSeveralPosts

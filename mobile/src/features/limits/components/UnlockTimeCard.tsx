@@ -1,10 +1,10 @@
-import moment from 'moment';
 import { StyleSheet, View } from 'react-native';
 
 import { FilmPerforations } from '../../../components/FilmPerforations';
 import { SevenSegmentText } from '../../../components/SevenSegmentText';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { PALETTES } from '../../../theme/palettes';
+import { formatTimeOfDay } from '../../../utils/formatTime';
 
 const { outline, primary, surface } = PALETTES.dark;
 
@@ -14,7 +14,7 @@ export function UnlockTimeCard({ unlockAt }: { unlockAt: string }) {
     <View style={styles.card}>
       <FilmPerforations color={outline} />
       <SevenSegmentText
-        text={moment(unlockAt).format('HH:mm')}
+        text={formatTimeOfDay(unlockAt)}
         height={52}
         color={primary}
       />

@@ -1,6 +1,8 @@
 import type { UpcomingLock } from '@sameroll/contracts/lock';
 import moment from 'moment';
 
+import { formatCount } from '../../../utils/formatCount';
+
 /** "at 15:00", "at midnight", "tomorrow at 07:00", in the device's time zone. */
 export function formatUnlockTime(
   unlockAt: string,
@@ -23,8 +25,7 @@ export function formatLockWarning({
   reason,
   remainingMinutes,
 }: UpcomingLock): string {
-  const duration =
-    remainingMinutes === 1 ? '1 minute' : `${remainingMinutes} minutes`;
+  const duration = formatCount(remainingMinutes, 'minute');
   return reason === 'daily_limit_reached'
     ? `${duration} of Sameroll left today`
     : `Quiet hours start in ${duration}`;

@@ -7,8 +7,8 @@ import { useAccount } from '../../../context/AccountContext';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
-import { getMemberName } from '../lib/memberName';
-import { formatMessageTime } from '../lib/messageTime';
+import { getMemberName } from '../../../utils/formatNames';
+import { formatTimeOfDay } from '../../../utils/formatTime';
 
 interface MessageCardProps {
   message: Message;
@@ -26,7 +26,7 @@ export function MessageCard({
   const { userId } = useAccount();
   const isOwn = message.senderId === userId;
   const senderName = getMemberName(message.sender, userId);
-  const time = formatMessageTime(message.createdAt);
+  const time = formatTimeOfDay(message.createdAt);
 
   return (
     <View style={[styles.card, isOwn ? styles.own : styles.incoming]}>

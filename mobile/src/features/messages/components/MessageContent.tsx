@@ -8,11 +8,11 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { getMemberName } from '../../../utils/formatNames';
+import { formatTimeOfDay } from '../../../utils/formatTime';
 import { GameBubble } from '../../games/components/GameBubble';
 import { InstantBubble } from '../../instants/components/InstantBubble';
 import { PollBubble } from '../../polls/components/PollBubble';
-import { getMemberName } from '../lib/memberName';
-import { formatMessageTime } from '../lib/messageTime';
 import { SnapPrint } from './SnapPrint';
 import { TextBubble } from './TextBubble';
 
@@ -27,7 +27,7 @@ export function MessageContent({ message, onOpenMenu }: MessageContentProps) {
   const { userId } = useAccount();
   const isOwn = message.senderId === userId;
   const senderName = getMemberName(message.sender, userId);
-  const time = formatMessageTime(message.createdAt);
+  const time = formatTimeOfDay(message.createdAt);
 
   switch (message.kind) {
     case 'text':

@@ -5,7 +5,7 @@ import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
 import { isPendingMessage, type ThreadRow } from '../lib/threadRows';
 import { SentMessage } from './SentMessage';
-import { UnsentMessage } from './UnsentMessage';
+import { PendingMessageRow } from './PendingMessageRow';
 
 export const MessageListItem = memo(function MessageListItem({
   entry,
@@ -27,7 +27,7 @@ export const MessageListItem = memo(function MessageListItem({
         </ThemedText>
       ) : null}
       {isPendingMessage(entry) ? (
-        <UnsentMessage operation={entry} />
+        <PendingMessageRow operation={entry} />
       ) : (
         <SentMessage
           message={entry}

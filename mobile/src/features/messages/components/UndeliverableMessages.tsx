@@ -1,7 +1,7 @@
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import type { PendingMessage } from '../lib/threadRows';
-import { UnsentMessage } from './UnsentMessage';
+import { PendingMessageRow } from './PendingMessageRow';
 
 /** Queued messages whose chat has gone, so that no thread can show them. */
 export function UndeliverableMessages({
@@ -15,7 +15,7 @@ export function UndeliverableMessages({
         Not sent, because the chat is gone
       </ThemedText>
       {operations.map(operation => (
-        <UnsentMessage key={operation.id} operation={operation} />
+        <PendingMessageRow key={operation.id} operation={operation} />
       ))}
     </SurfaceCard>
   );

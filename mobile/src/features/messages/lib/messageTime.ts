@@ -1,9 +1,5 @@
 import moment from 'moment';
 
-export function formatMessageTime(timestamp: string): string {
-  return moment(timestamp).format('HH:mm');
-}
-
 /** "Today", "Yesterday", "Saturday", "3 May", "3 May 2026". */
 export function formatDayLabel(
   timestamp: string,

@@ -6,6 +6,7 @@ import { OptionRow } from '../../../components/OptionRow';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
+import { toggleItem } from '../../../utils/toggleItem';
 import { FEATURE_OPTIONS } from '../lib/featureOptions';
 
 interface FeatureTogglesCardProps {
@@ -19,14 +20,6 @@ export function FeatureTogglesCard({
   disabled,
   onChange,
 }: FeatureTogglesCardProps) {
-  function toggleFeature(feature: Feature) {
-    onChange(
-      disabled.includes(feature)
-        ? disabled.filter(name => name !== feature)
-        : [...disabled, feature],
-    );
-  }
-
   return (
     <SurfaceCard hasRows>
       <ThemedText role="heading" variant="strong" style={styles.title}>
@@ -43,7 +36,7 @@ export function FeatureTogglesCard({
             leading={<IconBadge icon={icon} size={34} color="primary" />}
             isChecked={!isFeatureDisabled(disabled, feature)}
             isDisabled={needsDms}
-            onPress={() => toggleFeature(feature)}
+            onPress={() => onChange(toggleItem(disabled, feature))}
           />
         );
       })}

@@ -1,6 +1,5 @@
 import { LINK_CODE_LIFETIME_MINUTES } from '@sameroll/contracts/parents';
 import { useMutation } from '@tanstack/react-query';
-import moment from 'moment';
 import { StyleSheet } from 'react-native';
 
 import { createLinkCode } from '../../../api/parents';
@@ -11,6 +10,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { SPACING } from '../../../theme/metrics';
 import { ThemeScope } from '../../../theme/ThemeScope';
 import { formatCode, spellCode } from '../../../utils/formatCode';
+import { formatTimeOfDay } from '../../../utils/formatTime';
 import { LinkStepCard } from './LinkStepCard';
 
 /** Where a teen creates the code for their parent. */
@@ -38,7 +38,7 @@ export function LinkCodeCard() {
               {formatCode(code.linkCode)}
             </ThemedText>
             <ThemedText variant="caption" color="textSecondary" align="center">
-              {`Works once, until ${moment(code.expiresAt).format('HH:mm')}`}
+              {`Works once, until ${formatTimeOfDay(code.expiresAt)}`}
             </ThemedText>
           </SurfaceCard>
         </ThemeScope>

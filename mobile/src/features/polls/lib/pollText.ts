@@ -4,13 +4,11 @@ import moment from 'moment';
 
 import type { PollMessage } from '../../../api/polls';
 import type { IconGlyph } from '../../../components/Icon';
-import { getMemberName } from '../../messages/lib/memberName';
+import { formatCount } from '../../../utils/formatCount';
+import { getMemberName } from '../../../utils/formatNames';
 
 /** "18:20", "tomorrow, 18:20", "Friday, 18:20", "3 May, 18:20". */
-export function formatDeadline(
-  timestamp: string,
-  currentTime = moment(),
-): string {
+function formatDeadline(timestamp: string, currentTime = moment()): string {
   return moment(timestamp).calendar(currentTime, {
     sameDay: 'HH:mm',
     nextDay: '[tomorrow], HH:mm',
@@ -20,7 +18,7 @@ export function formatDeadline(
 }
 
 export function formatVoteCount(voteCount: number): string {
-  return voteCount === 1 ? '1 vote' : `${voteCount || 'No'} votes`;
+  return voteCount === 0 ? 'No votes' : formatCount(voteCount, 'vote');
 }
 
 /** "3 votes: You, Amara, Maya". */

@@ -5,7 +5,7 @@ import { StatusMessage } from '../../../components/StatusMessage';
 import { useOpenHealthSettings } from '../hooks/useHealthPermission';
 import { useLocalWorkouts } from '../hooks/useLocalWorkouts';
 import { HEALTH_APP_NAME } from '../lib/healthAppName';
-import { SkeletonWorkoutRows, WorkoutListItem } from './WorkoutListItem';
+import { WorkoutListSkeleton, WorkoutListItem } from './WorkoutListItem';
 
 export function WorkoutList() {
   const workouts = useLocalWorkouts();
@@ -17,7 +17,7 @@ export function WorkoutList() {
       keyExtractor={workout => workout.sourceId}
       renderItem={({ item }) => <WorkoutListItem workout={item} />}
       estimatedItemSize={102}
-      skeleton={<SkeletonWorkoutRows />}
+      skeleton={<WorkoutListSkeleton />}
       emptyMessage={
         // HealthKit reports a denial as an empty list, so the text covers both causes.
         <StatusMessage

@@ -72,7 +72,7 @@ export const WorkoutListItem = memo(function WorkoutListItem({
   );
 });
 
-export function SkeletonWorkoutRows() {
+export function WorkoutListSkeleton() {
   return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
     <SurfaceCard key={index} style={styles.row}>
       <SkeletonShape

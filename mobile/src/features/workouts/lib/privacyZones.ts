@@ -3,7 +3,7 @@ import type { RoutePoint } from '@sameroll/contracts/workouts';
 
 import type { CleanedRoute } from './cleanRoute';
 
-export const PRIVACY_ZONE_RADIUS_M = 300;
+const PRIVACY_ZONE_RADIUS_M = 300;
 const ZONE_MAX_OFFSET_M = 100;
 
 /**

@@ -6,7 +6,7 @@ import type { RoutePoint } from '@sameroll/contracts/workouts';
 
 import { createFractions, sampleSeries, smoothSeries } from './series';
 
-export const TRACK_SAMPLE_COUNT = 320;
+const TRACK_SAMPLE_COUNT = 320;
 const ALTITUDE_SMOOTHING_RADIUS = 2;
 /** Smaller changes of altitude count as sensor noise. */
 const CLIMB_THRESHOLD_M = 3;

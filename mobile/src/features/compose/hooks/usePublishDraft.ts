@@ -12,7 +12,7 @@ import { useEnqueuePost } from './useEnqueuePost';
 import type { PostFormValues } from './usePostForm';
 
 /** Queues the draft's photo as a post, and for an album if one is chosen, then opens the Journal. */
-export function usePostDraft(photo: LocalPhoto) {
+export function usePublishDraft(photo: LocalPhoto) {
   const { draftStore, queue } = useAccount();
   const navigation = useRootNavigation();
   const showToast = useShowToast();

@@ -8,7 +8,11 @@ import { MESSAGE_MAX_WIDTH } from './SentMessage';
 import { SnapPrint } from './SnapPrint';
 import { TextBubble } from './TextBubble';
 
-export function UnsentMessage({ operation }: { operation: PendingMessage }) {
+export function PendingMessageRow({
+  operation,
+}: {
+  operation: PendingMessage;
+}) {
   const { input, snap } = operation.payload;
   const photo = snap ?? operation.photo;
   return (

@@ -2,11 +2,10 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { OptionRow } from '../../../components/OptionRow';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { useOwnLimits } from '../../limits/hooks/useOwnLimits';
 import { useProfile } from '../../profile/hooks/useProfile';
+import { SettingsSection } from './SettingsSection';
 
 function TeenRow() {
   const navigation = useRootNavigation();
@@ -48,12 +47,11 @@ function AdultRow() {
   );
 }
 
-export function FamilySettingsSection() {
+export function FamilySection() {
   const { isTeen } = useProfile();
   return (
-    <>
-      <SectionLabel title="Family" />
-      <SurfaceCard hasRows>{isTeen ? <TeenRow /> : <AdultRow />}</SurfaceCard>
-    </>
+    <SettingsSection title="Family">
+      {isTeen ? <TeenRow /> : <AdultRow />}
+    </SettingsSection>
   );
 }
