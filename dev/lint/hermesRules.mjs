@@ -38,6 +38,12 @@ export const hermesRules = {
     'error',
     { selector: 'Literal[regex.flags=/v/]', message },
     {
+      selector:
+        "ObjectExpression:has(> [key.name='flexGrow']):has(> [key.name='flexShrink']) > [key.name='flexBasis']",
+      message:
+        'Unlike a browser, Yoga ignores flexBasis on the only child that both grows and shrinks, so its row never wraps. Omit flexShrink.',
+    },
+    {
       selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
       message: 'Code for the browser preview belongs in dev/.',
     },

@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',

@@ -79,7 +79,11 @@ export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
           {title}
         </ThemedText>
         <View style={styles.details}>
-          <ThemedText variant="caption" color="textSecondary">
+          <ThemedText
+            variant="caption"
+            color="textSecondary"
+            style={styles.subtitle}
+          >
             {subtitle}
           </ThemedText>
           <ThemedText variant="caption" color="textSecondary">
@@ -123,9 +127,9 @@ const buildStyles = ({ colors }: Theme) =>
     },
     texts: { flexGrow: 1, flexShrink: 1 },
     title: { fontWeight: '700' },
+    subtitle: { flexShrink: 1 },
     details: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
       justifyContent: 'space-between',
       columnGap: SPACING.lg,
     },

@@ -5,6 +5,9 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
 
+// Not flexWrap: in a view as wide as its content, Yoga's rounding errors wrap a time that fits.
+const INLINE_TIME_MAX_TEXT_LENGTH = 22;
+
 interface TextBubbleProps {
   text: string;
   isOwn: boolean;
@@ -14,8 +17,15 @@ interface TextBubbleProps {
 
 export function TextBubble({ text, isOwn, time }: TextBubbleProps) {
   const styles = useStyles(buildStyles);
+  const isTimeInline = text.length <= INLINE_TIME_MAX_TEXT_LENGTH;
   return (
-    <View style={[styles.bubble, isOwn ? styles.own : styles.incoming]}>
+    <View
+      style={[
+        styles.bubble,
+        isOwn ? styles.own : styles.incoming,
+        isTimeInline && styles.row,
+      ]}
+    >
       <ThemedText color={isOwn ? 'onPrimary' : 'text'} style={styles.text}>
         {text}
       </ThemedText>
@@ -36,10 +46,6 @@ const buildStyles = ({ colors, isHighContrast }: Theme) =>
   StyleSheet.create({
     bubble: {
       minHeight: CONTROL_HEIGHT.minimum,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'flex-end',
-      columnGap: SPACING.sm,
       paddingHorizontal: 14,
       paddingVertical: 10,
       borderRadius: 22,
@@ -55,6 +61,7 @@ const buildStyles = ({ colors, isHighContrast }: Theme) =>
       borderColor: isHighContrast ? colors.outline : colors.surfaceVariant,
       backgroundColor: colors.surfaceVariant,
     },
-    text: { maxWidth: '100%' },
-    time: { marginLeft: 'auto', fontSize: 12 },
+    row: { flexDirection: 'row', gap: SPACING.sm },
+    text: { flexShrink: 1 },
+    time: { alignSelf: 'flex-end', fontSize: 12 },
   });
