@@ -33,7 +33,7 @@ function waitUntilErased({ fileStore, keyValueStore }, user) {
   );
 }
 
-test('hands an archive with the photos to the share sheet', async () => {
+test('passes an archive with the photos to the share sheet', async () => {
   const { author, post } = await setUpPost(backend);
   const { shareSheet } = await renderSettings(backend, author);
 

@@ -31,7 +31,7 @@ test('shows a boost before the server answers', async () => {
   expect(await findFireChip(true)).toBeOnTheScreen();
 });
 
-test('takes a boost back and says why when its request fails', async () => {
+test('reverts a boost and shows the cause when its request fails', async () => {
   const device = await renderFeed(backend, (await setUpPost(backend)).friend);
   device.setOnline(false);
 
@@ -67,7 +67,7 @@ test('boosts with an emoji that was found by its name', async () => {
   await waitForStoredEmojis(fixture, ['🍕']);
 });
 
-test('reads the boosts out with their number and names', async () => {
+test('labels the boosts with their number and names', async () => {
   const { author, friend, post } = await setUpPost(backend);
   await createTestBoost(author, post.id, '❤️');
   await createTestBoost(author, post.id, '🔥');

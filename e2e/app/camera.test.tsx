@@ -98,7 +98,7 @@ test('stays on the camera when the system camera is cancelled', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('says so when a capture fails', async () => {
+test('shows a message when a capture fails', async () => {
   const device = await openCamera();
   device.camera.captureError = new Error('Session was interrupted');
 

@@ -44,7 +44,7 @@ test('offers only the share sheet without Instagram', async () => {
   expect(screen.queryByText('Share to Instagram story')).toBeNull();
 });
 
-test('says so when sharing fails', async () => {
+test('shows a message when sharing fails', async () => {
   const device = await openCard();
   device.shareSheet.shareError = new Error('No activity found');
 

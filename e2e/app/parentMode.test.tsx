@@ -117,7 +117,7 @@ test('shows Instants as off when direct messages are turned off', async () => {
   ).toBeDisabled();
 });
 
-test('reverts a toggle and says so when the save fails', async () => {
+test('reverts a toggle and shows a message when the save fails', async () => {
   const { device } = await openParentMode();
   device.networkProxy.setConnected(false);
 

@@ -105,7 +105,7 @@ test("removes a deleted post's snap from the queue", async () => {
   await waitFor(() => expect(listStoredKeys()).not.toContain(post.snapId));
 });
 
-test('keeps the post and says why when its deletion fails', async () => {
+test('keeps the post and shows the cause when its deletion fails', async () => {
   const device = await renderOwnPost(
     backend,
     (await setUpPost(backend)).author,

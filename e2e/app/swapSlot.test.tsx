@@ -36,7 +36,7 @@ test('offers the picker as an accessibility action', async () => {
   expect(await screen.findByRole('radio', { name: /^Albums/ })).toBeChecked();
 });
 
-test('restores Albums and says why when the choice cannot be saved', async () => {
+test('restores Albums and shows the cause when the choice cannot be saved', async () => {
   const { device } = await renderApp(backend, await createTestUser(backend));
   await doubleTapBottomBar();
   device.setOnline(false);

@@ -49,7 +49,7 @@ test('shows a move before the server confirms it', async () => {
   expect(screen.getByLabelText('top right, empty')).toBeDisabled();
 });
 
-test('takes back a move that fails', async () => {
+test('reverts a move that fails', async () => {
   const { xPlayer } = await setUpTicTacToe(backend);
   const { device } = await renderGroupThread(backend, xPlayer);
   device.networkProxy.failRequests(/^POST \/games/, 500);

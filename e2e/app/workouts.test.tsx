@@ -76,7 +76,7 @@ test('suggests checking access when the store hides a denial', async () => {
   ).toBeOnTheScreen();
 });
 
-test('says so when the phone has no health store', async () => {
+test('shows a message when the phone has no health store', async () => {
   const device = await createDevice();
   device.healthStore.isAvailable = false;
 

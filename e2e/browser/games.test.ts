@@ -13,7 +13,7 @@ function getRadio(phone, name) {
   return phone.app.getByRole('radio', { name, exact: true });
 }
 
-test('holds a poll between two tabs, one of them offline midway', async ({
+test('completes a poll between two tabs, one of them offline midway', async ({
   context,
 }) => {
   const rosa = await openGroupThread(context, 'rosa');
@@ -33,7 +33,7 @@ test('holds a poll between two tabs, one of them offline midway', async ({
   await expect(getRadio(theo, 'Tiramisu, 1 vote: Rosa')).toBeInViewport();
 });
 
-test('holds tic-tac-toe between two tabs, one of them offline midway', async ({
+test('completes tic-tac-toe between two tabs, one of them offline midway', async ({
   context,
 }) => {
   const rosa = await openGroupThread(context, 'rosa');
@@ -57,7 +57,7 @@ test('holds tic-tac-toe between two tabs, one of them offline midway', async ({
   ).toBeInViewport();
 });
 
-test('holds guess the snap between two tabs, one of them offline midway', async ({
+test('completes guess the snap between two tabs, one of them offline midway', async ({
   context,
 }) => {
   const rosa = await openGroupThread(context, 'rosa');

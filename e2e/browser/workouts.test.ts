@@ -3,9 +3,9 @@ import sharp from 'sharp';
 
 import { openPhone } from '../../dev/browser/openPhone';
 
-/** Counts the bright orange pixels in the lower half of the stage, which is below the horizon. */
-async function countGlowingPixels(stage) {
-  const pixels = await sharp(await stage.screenshot())
+/** Counts the bright orange pixels in the lower half of the flyover, which is below the horizon. */
+async function countGlowingPixels(flyover) {
+  const pixels = await sharp(await flyover.screenshot())
     .removeAlpha()
     .raw()
     .toBuffer();
@@ -34,7 +34,7 @@ test('does not open the Swap picker for quick presses of two tabs', async ({
   await expect(app.getByText('Choose your fifth tab')).toBeHidden();
 });
 
-test('lights up the travelled route when the flyover is scrubbed', async ({
+test('highlights the travelled route when the flyover is scrubbed', async ({
   page,
 }) => {
   const phone = await openPhone(page, 'noor');
@@ -45,10 +45,10 @@ test('lights up the travelled route when the flyover is scrubbed', async ({
   await phone.pressButton('Allow health access');
   await phone.pressButton(/ hike,/);
   await phone.pressButton('Play flyover');
-  const stage = app.getByRole('img', { name: '3D flyover of the route' });
-  expect(await countGlowingPixels(stage)).toBeLessThan(400);
+  const flyover = app.getByRole('img', { name: '3D flyover of the route' });
+  expect(await countGlowingPixels(flyover)).toBeLessThan(400);
 
   await app.getByRole('slider').click();
 
-  await expect.poll(() => countGlowingPixels(stage)).toBeGreaterThan(600);
+  await expect.poll(() => countGlowingPixels(flyover)).toBeGreaterThan(600);
 });

@@ -84,7 +84,7 @@ describe.each(['blocker', 'blocked user'])('for the %s', viewerRole => {
     expect((await user.get(`/chats/${chat.id}/messages`)).status).toBe(404);
   });
 
-  test('answers 404 to a message for the DM', async () => {
+  test('returns 404 to a message for the DM', async () => {
     const { user, friend, chat } = await setUpDirectChat(backend);
     await createBlock(user, friend);
 

@@ -45,7 +45,7 @@ test.each(['dm', 'group'])('refuses a %s with a non-friend', async kind => {
 });
 
 test.each(['dm', 'group'])(
-  "answers id_conflict for a %s with the id of other people's chat",
+  "returns id_conflict for a %s with the id of other people's chat",
   async kind => {
     const { chat } = await setUpDirectChat(backend);
     const [user, friend] = await createFriendPair(backend);

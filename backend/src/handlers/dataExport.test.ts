@@ -21,7 +21,7 @@ function parseFile(bytes) {
   return JSON.parse(strFromU8(bytes));
 }
 
-test("holds a post's full-size photo under its local capture date", async () => {
+test("contains a post's full-size photo under its local capture date", async () => {
   const user = await createTestUser(backend);
   const { snap } = await createTestPost(user, {
     takenAt: '2026-01-31T21:08:00-08:00',
@@ -37,7 +37,7 @@ test("holds a post's full-size photo under its local capture date", async () => 
 });
 
 test.each(['posts.json', 'comments.json', 'messages.json'])(
-  "holds the user's own text and none of a friend's in %s",
+  "contains the user's own text and none of a friend's in %s",
   async fileName => {
     const { user, friend } = await createActiveUser(backend);
 
@@ -48,7 +48,7 @@ test.each(['posts.json', 'comments.json', 'messages.json'])(
   },
 );
 
-test("holds the user's snaps, and no Instant or photo of a friend", async () => {
+test("contains the user's snaps, and no Instant or photo of a friend", async () => {
   const { user } = await createActiveUser(backend);
   const snaps = await backend.db('snaps').where({ owner_id: user.id });
 
@@ -59,7 +59,7 @@ test("holds the user's snaps, and no Instant or photo of a friend", async () => 
   );
 });
 
-test('holds a shared workout with its route', async () => {
+test('contains a shared workout with its route', async () => {
   const user = await createTestUser(backend);
   const route = createTestRoute(3);
   const post = await createTestWorkoutPost(user, { workout: { route } });

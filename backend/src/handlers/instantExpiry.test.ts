@@ -124,7 +124,7 @@ test('does not restore an Instant when a block is undone', async () => {
   expect((await requestOpen(recipient, instant.id)).status).toBe(410);
 });
 
-test('answers 404 to a screenshot report after a block', async () => {
+test('returns 404 to a screenshot report after a block', async () => {
   const { sender, recipient, instant } = await setUpInstant(backend);
   await viewInstant(recipient, instant.id);
   await sender.put(`/blocks/${recipient.id}`);

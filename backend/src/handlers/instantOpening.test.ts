@@ -43,7 +43,7 @@ test('shows the sender the state opened after the first open', async () => {
   });
 });
 
-test('answers 404 when anyone but the recipient opens', async () => {
+test('returns 404 when anyone but the recipient opens', async () => {
   const { sender, instant } = await setUpInstant(backend);
   const otherFriend = await createTestFriend(backend, sender);
 
@@ -78,14 +78,14 @@ test('repeats the bytes, and not the event, for the same session and attemptId',
   expect(await socket.drainEvents('instant.opened')).toHaveLength(1);
 });
 
-test('answers 410 to the same session with another attemptId', async () => {
+test('returns 410 to the same session with another attemptId', async () => {
   const { recipient, instant } = await setUpInstant(backend);
   await requestOpen(recipient, instant.id);
 
   expect((await requestOpen(recipient, instant.id)).status).toBe(410);
 });
 
-test('answers 410 to another session with the same attemptId', async () => {
+test('returns 410 to another session with the same attemptId', async () => {
   const { recipient, instant } = await setUpInstant(backend);
   const secondDevice = await createAdditionalSession(backend, recipient);
   await requestOpen(recipient, instant.id, ATTEMPT_ID);
@@ -95,7 +95,7 @@ test('answers 410 to another session with the same attemptId', async () => {
   expect(response.status).toBe(410);
 });
 
-test('answers 410 to a repeat after the acknowledgement', async () => {
+test('returns 410 to a repeat after the acknowledgement', async () => {
   const { recipient, instant } = await setUpInstant(backend);
   await requestOpen(recipient, instant.id, ATTEMPT_ID);
   await recipient.post(`/instants/${instant.id}/acknowledge`);
@@ -199,7 +199,7 @@ test('refuses a screenshot report for an unopened Instant', async () => {
   expect(response.body).toMatchObject({ code: 'instant_unavailable' });
 });
 
-test('answers 404 to a screenshot report from the sender', async () => {
+test('returns 404 to a screenshot report from the sender', async () => {
   const { sender, recipient, instant } = await setUpInstant(backend);
   await viewInstant(recipient, instant.id);
 

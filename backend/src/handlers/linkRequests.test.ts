@@ -103,7 +103,7 @@ test('returns 404 when the teen confirms after 24 hours', async () => {
   expect((await confirmUser(teen, parent)).status).toBe(404);
 });
 
-test('voids the code when the teen declines', async () => {
+test('invalidates the code when the teen declines', async () => {
   const { teen, parent } = await createUnlinkedFamily();
   const linkCode = await createLinkCode(teen);
   await enterCode(parent, linkCode);
@@ -154,7 +154,7 @@ test.each([
   expect((await enterCode(parent, linkCode)).status).toBe(status);
 });
 
-test('voids a code when the teen creates another', async () => {
+test('invalidates a code when the teen creates another', async () => {
   const { teen, parent } = await createUnlinkedFamily();
   const firstCode = await createLinkCode(teen);
 

@@ -44,7 +44,7 @@ test('pages back without repeats when a message arrives between pages', async ()
 });
 
 test.each(['abc', '-1', '1.5', '99999999999'])(
-  'answers 400 to the cursor %s',
+  'returns 400 to the cursor %s',
   async cursor => {
     const { user, chat } = await setUpDirectChat(backend);
 

@@ -39,7 +39,7 @@ test.each([
   expect(response.status).toBe(expectedStatus);
 });
 
-test('answers 404 when a non-member sends', async () => {
+test('returns 404 when a non-member sends', async () => {
   const { chat } = await setUpGroup(backend);
   const nonMember = await createTestUser(backend);
 
@@ -73,7 +73,7 @@ test('answers a repeat with the stored message after the DM became read-only', a
   expect(response.body).toEqual(message);
 });
 
-test("answers id_conflict for the id of another sender's message", async () => {
+test("returns id_conflict for the id of another sender's message", async () => {
   const { user, friend, chat } = await setUpDirectChat(backend);
   const message = await sendText(user, chat.id);
 
@@ -82,7 +82,7 @@ test("answers id_conflict for the id of another sender's message", async () => {
   expect(response.body).toMatchObject({ code: 'id_conflict' });
 });
 
-test('answers id_conflict for the id of a message in another chat', async () => {
+test('returns id_conflict for the id of a message in another chat', async () => {
   const { user, friend, chat } = await setUpDirectChat(backend);
   const group = await createTestGroup(user, [friend]);
   const message = await sendText(user, chat.id);
@@ -116,7 +116,7 @@ test('keeps the id and no content of a deleted message', async () => {
   ]);
 });
 
-test('answers 410 when a deleted message is sent again', async () => {
+test('returns 410 when a deleted message is sent again', async () => {
   const { user, chat } = await setUpDirectChat(backend);
   const message = await sendText(user, chat.id);
   await user.delete(`/messages/${message.id}`);

@@ -75,7 +75,7 @@ test.each([
   expect((await user.patch('/profile', changes)).status).toBe(400);
 });
 
-test('voids the previous invite code when a new one is generated', async () => {
+test('invalidates the previous invite code when a new one is generated', async () => {
   const [user, otherUser] = [
     await createTestUser(backend),
     await createTestUser(backend),

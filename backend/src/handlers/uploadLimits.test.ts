@@ -57,7 +57,7 @@ test('accepts a file of exactly 10 MB', async () => {
   expect(response.status).toBe(201);
 });
 
-test('lets an oversized body without Content-Length finish, and answers body_too_large', async () => {
+test('lets an oversized body without Content-Length finish, and returns body_too_large', async () => {
   const user = await createTestUser(backend);
   const request = startUpload(
     user,
@@ -169,7 +169,7 @@ test('removes the other renditions when one write fails', async () => {
   expect(await listMediaFiles(backend, mediaKey)).toEqual([]);
 });
 
-test('answers 404 when a photo is deleted during its download', async () => {
+test('returns 404 when a photo is deleted during its download', async () => {
   const user = await createTestUser(backend);
   const post = await createTestPost(user);
   vi.spyOn(backend.mediaStore, 'readRendition').mockImplementationOnce(

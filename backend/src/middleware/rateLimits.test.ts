@@ -98,7 +98,7 @@ test('sends one e-mail address 10 codes across servers', async () => {
   expect(counts).toEqual({ ok: 10, rate_limited: 2 });
 });
 
-test('sends a school behind one address 500 codes across servers', async () => {
+test('sends one IP address 500 codes across servers', async () => {
   const counts = await countOutcomes(502, () =>
     buildCodeRequest('198.51.100.1'),
   );

@@ -11,7 +11,6 @@ export interface Cursor {
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 export const NEWEST_FIRST_START: Cursor = { time: 'infinity', id: NIL_ID };
-export const OLDEST_FIRST_START: Cursor = { time: '-infinity', id: NIL_ID };
 
 // PostgreSQL has no year 0000.
 const cursorSchema = z.object({
@@ -23,12 +22,9 @@ export function encodeCursor({ time, id }: Cursor): string {
   return Buffer.from(`${time} ${id}`).toString('base64url');
 }
 
-export function decodeCursor(
-  text: string | undefined,
-  start = NEWEST_FIRST_START,
-): Cursor {
+export function decodeCursor(text: string | undefined): Cursor {
   if (!text) {
-    return start;
+    return NEWEST_FIRST_START;
   }
   const [time, id] = Buffer.from(text, 'base64url').toString().split(' ');
   const result = cursorSchema.safeParse({ time, id });

@@ -84,13 +84,13 @@ test('keeps a change that arrived while its older page was loading', () => {
   expect(oldestMessage).toEqual(changedMessage);
 });
 
-test('asks for a reset when the server counts other messages', () => {
+test('requires a reset when the server counts other messages', () => {
   const changes = { items: [], revision: 2, hasMore: false, messageCount: 1 };
 
   expect(applyChanges(buildThread([1, 2]), changes)).toBeNull();
 });
 
-test('asks for a reset when the changes exceed one page', () => {
+test('requires a reset when the changes exceed one page', () => {
   const changes = { ...buildPage([2]), hasMore: true, messageCount: 2 };
 
   expect(applyChanges(buildThread([1]), changes)).toBeNull();

@@ -10,7 +10,7 @@ import { TitleBar } from '../../../components/TitleBar';
 import { useAccount } from '../../../context/AccountContext';
 import type { CaptureDestination, Draft } from '../../../offline/DraftStore';
 import { CaptionChips } from '../../captions/components/CaptionChips';
-import { useDevelopment } from '../hooks/useDevelopment';
+import { useDraftFiltering } from '../hooks/useDraftFiltering';
 import { useDiscardDraft } from '../hooks/useDiscardDraft';
 import { describeDestination } from '../lib/describeDestination';
 import { BackgroundGlow } from './BackgroundGlow';
@@ -33,7 +33,7 @@ export function DevelopingView({
     isComplete,
     hasFailed,
     retryFilter,
-  } = useDevelopment(draft);
+  } = useDraftFiltering(draft);
   const confirmDiscard = useDiscardDraft(draft.snapId);
 
   const header = (

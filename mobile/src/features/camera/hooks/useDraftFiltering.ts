@@ -10,7 +10,7 @@ import { filterDraftPhoto } from '../lib/filterDraftPhoto';
 const ANIMATION_DURATION_MS = 4000;
 
 /** Filters the draft's photo while the 4 s animation runs. A photo that is already filtered shows at once. */
-export function useDevelopment(draft: Draft) {
+export function useDraftFiltering(draft: Draft) {
   const device = useDevice();
   const { draftStore } = useAccount();
   const photo = draftStore.getLocalPhoto(draft);
