@@ -8,7 +8,10 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 /** A time with the UTC offset of the device that recorded it. */
 export const offsetTimestampSchema = timestampSchema
   .regex(/^(19[7-9]|2[01]\d)\d-/, 'year must be between 1970 and 2199')
-  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'UTC offset must be less than 15 hours')
+  .regex(
+    /(Z|-(0\d|1[01]):\d\d|-12:00|\+(0\d|1[0-3]):\d\d|\+14:00)$/,
+    'UTC offset must be between -12:00 and +14:00',
+  )
   .max(40);
 
 /** The backend also checks the name against the IANA database. */
