@@ -1,6 +1,7 @@
 import { GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
 import { StyleSheet, View } from 'react-native';
 
+import { removeHiddenGroupMembers } from '../../api/hiddenMembers';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -14,14 +15,17 @@ import { ChatFallback } from '../../features/chats/components/ChatFallback';
 import { GroupMemberLine } from '../../features/chats/components/GroupMemberLine';
 import { GroupSettingsCard } from '../../features/chats/components/GroupSettingsCard';
 import { LeaveGroupButton } from '../../features/chats/components/LeaveGroupButton';
+import { useChatMutation } from '../../features/chats/hooks/useChatMutation';
 import { useChat } from '../../features/chats/hooks/useChats';
 import { getChatTitle } from '../../features/chats/lib/chatNames';
+import { HiddenMembersRow } from '../../features/friends/components/HiddenMembersRow';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { SPACING } from '../../theme/metrics';
 
 export function GroupDetailsScreen({ route }: ScreenProps<'GroupDetails'>) {
   const { userId } = useAccount();
   const chatQuery = useChat(route.params.chatId);
+  const hiddenMemberRemoval = useChatMutation(removeHiddenGroupMembers);
   const chat = chatQuery.data;
 
   if (!chat) {
@@ -46,12 +50,17 @@ export function GroupDetailsScreen({ route }: ScreenProps<'GroupDetails'>) {
         </View>
         <GroupSettingsCard chat={chat} />
         <SectionLabel
-          title={`Members · ${chat.members.length} of ${GROUP_MAX_MEMBER_COUNT}`}
+          title={`Members · ${chat.members.length + chat.hiddenMemberCount} of ${GROUP_MAX_MEMBER_COUNT}`}
         />
         <SurfaceCard style={styles.members}>
           {chat.members.map(member => (
             <GroupMemberLine key={member.id} chat={chat} member={member} />
           ))}
+          <HiddenMembersRow
+            memberCount={chat.hiddenMemberCount}
+            consequence="They won't see this group or its messages any more."
+            onRemove={() => hiddenMemberRemoval.mutate(chat.id)}
+          />
         </SurfaceCard>
         <LeaveGroupButton chat={chat} />
       </ScrollBody>

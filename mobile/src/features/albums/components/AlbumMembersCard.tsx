@@ -2,6 +2,7 @@ import { type Album, ALBUM_MAX_MEMBER_COUNT } from '@sameroll/contracts/albums';
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { removeHiddenAlbumMembers } from '../../../api/hiddenMembers';
 import { Icon } from '../../../components/Icon';
 import { PressableArea } from '../../../components/PressableArea';
 import { SurfaceCard } from '../../../components/SurfaceCard';
@@ -12,7 +13,9 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
 import { getFirstName, getMemberName } from '../../../utils/formatNames';
+import { HiddenMembersRow } from '../../friends/components/HiddenMembersRow';
 import { useAlbumMemberMenu } from '../hooks/useAlbumMemberMenu';
+import { useAlbumMutation } from '../hooks/useAlbumMutation';
 import { useShowInviteSheet } from './AlbumInviteSheet';
 
 export function AlbumMembersCard({ album }: { album: Album }) {
@@ -20,18 +23,21 @@ export function AlbumMembersCard({ album }: { album: Album }) {
   const { userId } = useAccount();
   const showMemberMenu = useAlbumMemberMenu(album);
   const showInviteSheet = useShowInviteSheet(album);
-  const { members, ownerId } = album;
+  const hiddenMemberRemoval = useAlbumMutation(
+    album.id,
+    removeHiddenAlbumMembers,
+  );
+  const { members, ownerId, hiddenMemberCount } = album;
+  const memberCount = members.length + hiddenMemberCount;
   const owner = members.find(member => member.id === ownerId);
   const isOwner = ownerId === userId;
-  const inviteButtonCount = isOwner
-    ? ALBUM_MAX_MEMBER_COUNT - members.length
-    : 0;
+  const inviteButtonCount = isOwner ? ALBUM_MAX_MEMBER_COUNT - memberCount : 0;
 
   return (
     <SurfaceCard>
       <View style={styles.header}>
         <ThemedText role="heading" variant="strong">
-          {members.length} of {ALBUM_MAX_MEMBER_COUNT} seats taken
+          {memberCount} of {ALBUM_MAX_MEMBER_COUNT} seats taken
         </ThemedText>
         {owner && (
           <ThemedText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -78,6 +84,11 @@ export function AlbumMembersCard({ album }: { album: Album }) {
           </PressableArea>
         ))}
       </ScrollView>
+      <HiddenMembersRow
+        memberCount={hiddenMemberCount}
+        consequence="Their snaps leave the album too."
+        onRemove={() => hiddenMemberRemoval.mutate()}
+      />
     </SurfaceCard>
   );
 }
