@@ -1,6 +1,12 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+
 import { createServer } from '@sameroll/backend/server/createServer';
 import type { Dependencies } from '@sameroll/backend/services/dependencies';
-import type { FastifyContextConfig } from 'fastify';
+import type {
+  FastifyContextConfig,
+  FastifyInstance,
+  FastifySchema,
+} from 'fastify';
 
 import type { TestClient } from './testClient';
 
@@ -10,6 +16,7 @@ export interface RegisteredRoute {
   method: keyof TestClient;
   url: string;
   config: FastifyContextConfig;
+  schema: FastifySchema;
 }
 
 /** The routes of the real server, sorted by name, without the HEAD route that Fastify adds to each GET. */
@@ -17,17 +24,27 @@ export async function listRoutes(
   backend: Dependencies,
 ): Promise<RegisteredRoute[]> {
   const routes: RegisteredRoute[] = [];
+  function recordRoutes(message: unknown) {
+    const { fastify } = message as { fastify: FastifyInstance };
+    fastify.addHook(
+      'onRoute',
+      ({ method: methods, url, config = {}, schema = {} }) => {
+        for (const method of [methods].flat().filter(name => name !== 'HEAD')) {
+          routes.push({
+            name: `${method} ${url}`,
+            method: method.toLowerCase() as keyof TestClient,
+            url,
+            config,
+            schema,
+          });
+        }
+      },
+    );
+  }
+  // A hook added after createServer would miss the routes that it declares outside a plugin.
+  subscribe('fastify.initialization', recordRoutes);
   const server = createServer(backend);
-  server.addHook('onRoute', ({ method: methods, url, config = {} }) => {
-    for (const method of [methods].flat().filter(name => name !== 'HEAD')) {
-      routes.push({
-        name: `${method} ${url}`,
-        method: method.toLowerCase() as keyof TestClient,
-        url,
-        config,
-      });
-    }
-  });
+  unsubscribe('fastify.initialization', recordRoutes);
   await server.ready();
   await server.close();
   return routes.sort((first, second) => (first.name < second.name ? -1 : 1));

@@ -13,6 +13,7 @@ const routes = allRoutes.filter(({ config }) => config.access !== 'public');
 const PUBLIC_ROUTES = [
   'GET /auth/methods',
   'GET /health',
+  'GET /openapi.json',
   'POST /auth/start',
   'POST /auth/verify',
 ];
