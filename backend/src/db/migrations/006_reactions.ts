@@ -7,7 +7,7 @@ export async function up(db: Knex): Promise<void> {
       user_id uuid references profiles on delete cascade,
       emoji text collate "C",
       created_at timestamptz(3) not null,
-      primary key (post_id, user_id, emoji)
+      primary key (post_id, user_id, emoji) include (created_at)
     );
     create index on boosts (user_id);
 
