@@ -12,6 +12,7 @@ import {
   IMPORT_ZONES,
   OVERSIZED_IMPORTS,
 } from './dev/lint/importRules.mjs';
+import { TRANSACTION_RESTRICTIONS } from './dev/lint/transactionRules.mjs';
 
 const TEST_FILES = ['**/*.test.{js,ts,tsx}', '**/*.spec.ts'];
 
@@ -83,6 +84,11 @@ export default defineConfig(
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
       ],
     },
+  },
+  {
+    files: ['backend/src/services/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...TRANSACTION_RESTRICTIONS] },
   },
   {
     files: ['{contracts,mobile}/src/**'],

@@ -1,4 +1,7 @@
 /** Measures the backend's peak memory under simultaneous uploads. Arguments select scenarios by name. Linux only. */
+import { once } from 'node:events';
+import { request as createRequest, type IncomingMessage } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { UPLOAD_MAX_BYTE_COUNT } from '@sameroll/contracts/media';
@@ -29,7 +32,6 @@ const SCENARIOS = [
     image: createLargestImage()
       .ensureAlpha(0.5)
       .toColourspace('rgb16')
-      .withMetadata({ orientation: 6 })
       .png({ progressive: true }),
   },
   {
@@ -52,12 +54,11 @@ const backend = await startTestBackend();
 
 async function measureScenario(scenario: (typeof SCENARIOS)[number]) {
   // Decoders ignore the zeros that pad the file to the byte limit.
-  const largeImage = new Blob([
-    Buffer.concat([await scenario.image.toBuffer()], UPLOAD_MAX_BYTE_COUNT),
-  ]);
-  const appImage = new Blob([
-    Buffer.from(await createTestImage(1536, 2048).jpeg().toBuffer()),
-  ]);
+  const largeImage = Buffer.concat(
+    [await scenario.image.toBuffer()],
+    UPLOAD_MAX_BYTE_COUNT,
+  );
+  const appImage = await createTestImage(1536, 2048).jpeg().toBuffer();
   const otherUser = await createTestUser(backend);
   const users = await Promise.all(
     Array.from({ length: scenario.userCount }, () => createTestUser(backend)),
@@ -67,16 +68,16 @@ async function measureScenario(scenario: (typeof SCENARIOS)[number]) {
     mediaDirectory: backend.config.MEDIA_DIRECTORY,
   });
 
-  async function uploadImage({ token }: TestUser, body: Blob): Promise<void> {
-    const response = await fetch(`${backendProcess.url}/media`, {
+  async function uploadImage({ token }: TestUser, body: Buffer): Promise<void> {
+    const request = createRequest(`${backendProcess.url}/media`, {
       method: 'PUT',
       headers: { authorization: `Bearer ${token}` },
-      body,
-    });
-    const text = await response.text();
-    if (response.status !== 201) {
+    }).end(body);
+    const [response] = (await once(request, 'response')) as [IncomingMessage];
+    const text = await readText(response);
+    if (response.statusCode !== 201) {
       throw new Error(
-        `Expected status 201, received ${response.status} ${text}`,
+        `Expected status 201, received ${response.statusCode} ${text}`,
       );
     }
   }

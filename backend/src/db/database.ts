@@ -7,6 +7,8 @@ export type Transaction = Knex.Transaction;
 
 const POOL_MAX_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Releases the locks of a process that has frozen or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 // The default random_page_cost assumes a rotating disk, and makes a list of 150 friends scan every
 // profile. JIT compilation takes longer than any of these queries.
 const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
@@ -29,6 +31,9 @@ export function createDatabase(databaseUrl: string): Database {
       connectionString: databaseUrl,
       options: PLANNER_OPTIONS,
       types: createTypeParsers(),
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     },
     pool: { min: 0, max: POOL_MAX_SIZE },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,

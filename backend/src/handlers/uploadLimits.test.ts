@@ -132,13 +132,20 @@ test('stops counting the uploads of a client that has disconnected', async () =>
     .toMatchObject({ status: 201 });
 });
 
-test('gives a spooled upload no name in the media directory', async () => {
-  const spoolFile = await backend.mediaStore.spoolUpload([jpeg]);
-  onTestFinished(spoolFile.closeFile);
+test.each([
+  ['valid', jpeg],
+  ['corrupt', jpeg.subarray(0, 100)],
+])('keeps no original of a %s upload', async (_name, image) => {
+  const user = await createTestUser(backend);
 
-  const names = await readdir(backend.config.MEDIA_DIRECTORY);
+  await user.put('/media', image);
 
-  expect(names.filter(name => name !== 'snaps')).toEqual([]);
+  await expect
+    .poll(
+      () => readdir(`${backend.config.MEDIA_DIRECTORY}/uploads`),
+      POLL_OPTIONS,
+    )
+    .toEqual([]);
 });
 
 test('refuses an upload above the daily limit', async () => {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { FastifyBaseLogger } from 'fastify';
 import {
   Logger,
@@ -11,6 +14,7 @@ import type { Dependencies } from '../services/dependencies';
 import { TASKS } from './tasks';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
 
 export function createTaskList(dependencies: Dependencies): TaskList {
   return Object.fromEntries(
@@ -21,7 +25,7 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   );
 }
 
-export function startJobRunner(
+function createRunner(
   dependencies: Dependencies,
   logger: FastifyBaseLogger,
 ): Promise<Runner> {
@@ -33,7 +37,7 @@ export function startJobRunner(
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY + 1,
     noHandleSignals: true,
-    // Only batched results are retried. Unbatched, a dropped connection is an unhandled rejection.
+    // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(cronItems),
@@ -49,4 +53,42 @@ export function startJobRunner(
       logger[method](message);
     }),
   });
+}
+
+/** graphile-worker stops for good when it cannot record a job's result, so this replaces the runner. */
+async function runJobsUntilAborted(
+  dependencies: Dependencies,
+  logger: FastifyBaseLogger,
+  signal: AbortSignal,
+): Promise<void> {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await createRunner(dependencies, logger);
+      await Promise.race([runner.promise, aborted]);
+      if (signal.aborted) {
+        return await runner.stop();
+      }
+    } catch (error) {
+      logger.error({ err: error }, 'the job runner failed');
+    }
+    await sleep(RESTART_DELAY_MS);
+  }
+}
+
+/** The result stops the runner once its jobs in progress have ended. */
+export function startJobRunner(
+  dependencies: Dependencies,
+  logger: FastifyBaseLogger,
+): () => Promise<void> {
+  const controller = new AbortController();
+  const completion = runJobsUntilAborted(
+    dependencies,
+    logger,
+    controller.signal,
+  );
+  return () => {
+    controller.abort();
+    return completion;
+  };
 }

@@ -27,6 +27,8 @@ const JSON_BODY_MAX_BYTE_COUNT = 256 * 1024;
 const MAX_CONNECTION_COUNT = 20_000;
 // Long enough for the largest upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
+// Releases a response that nobody reads. An upload is inactive too, while it waits for a decoder.
+const INACTIVITY_TIMEOUT_MS = 30 * 60 * 1000;
 
 export function createServer(
   dependencies: Dependencies,
@@ -41,8 +43,7 @@ export function createServer(
       ((_address, hopIndex) => hopIndex === 0),
     bodyLimit: JSON_BODY_MAX_BYTE_COUNT,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    // Releases a response that the client has stopped reading.
-    connectionTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
   server.server.maxConnections = MAX_CONNECTION_COUNT;

@@ -2,6 +2,7 @@ import type { VerifyAddressInput } from '@sameroll/contracts/auth';
 import type { Profile } from '@sameroll/contracts/profile';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   claimAddress,
   deleteAccountRows,
@@ -9,6 +10,7 @@ import {
   markAccountDeleted,
 } from '../repository/accounts';
 import { rewindChatNotifications } from '../repository/chatNotifications';
+import { lockChatsOfUser } from '../repository/chatWrites';
 import { findFriends, lockUserPair } from '../repository/friendships';
 import { enqueueJob } from '../repository/jobs';
 import { filterVisibleUserIds } from '../repository/reactions';
@@ -31,7 +33,7 @@ export async function changeAddress(
   const address = getAddress(input);
   // The code comes first, so that only the owner of an address learns that it is in use.
   await redeemCode(dependencies, address, input.code);
-  const isClaimed = await dependencies.db.transaction(transaction =>
+  const isClaimed = await runTransaction(dependencies.db, transaction =>
     claimAddress(transaction, userId, address),
   );
   if (!isClaimed) {
@@ -61,7 +63,7 @@ export function deleteAccount(
   { db }: Dependencies,
   userId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await markAccountDeleted(transaction, userId);
     await revokeSessions(transaction, userId, null);
     await endLinksOfUser(transaction, userId);
@@ -75,10 +77,16 @@ export function purgeAccount(
   { db, clock }: Dependencies,
   userId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
-    for (const friend of await findFriends(transaction, userId)) {
-      await lockUserPair(transaction, userId, friend.id);
-      await endFriendship(transaction, userId, friend.id);
+  return runTransaction(db, async transaction => {
+    const friends = await findFriends(transaction, userId);
+    const friendIds = friends.map(friend => friend.id).sort();
+    // Every pair before any chat, to keep the lock order.
+    for (const friendId of friendIds) {
+      await lockUserPair(transaction, userId, friendId);
+    }
+    await lockChatsOfUser(transaction, userId);
+    for (const friendId of friendIds) {
+      await endFriendship(transaction, userId, friendId);
     }
     await leaveAllChats(transaction, userId, clock.getCurrentTime());
     await leaveAllAlbums(transaction, userId);

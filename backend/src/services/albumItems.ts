@@ -5,6 +5,7 @@ import {
 import type { Page } from '@sameroll/contracts/common';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   type AlbumItemKey,
   deleteAlbumItem,
@@ -50,7 +51,7 @@ export function addAlbumItem(
   userId: string,
   key: AlbumItemKey,
 ): Promise<AlbumItem> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, key.albumId);
     await requireOwnSnap(transaction, userId, key.snapId);
     const addedAt = clock.getCurrentTime();
@@ -78,7 +79,7 @@ export function removeAlbumItem(
   userId: string,
   key: AlbumItemKey,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, key.albumId);
     const item = await findAlbumItem(transaction, userId, key);
     if (!item) {

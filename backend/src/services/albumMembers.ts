@@ -1,6 +1,7 @@
 import { ALBUM_MAX_MEMBER_COUNT } from '@sameroll/contracts/albums';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   deleteAlbumMember,
   deleteAlbumRow,
@@ -79,7 +80,7 @@ export function inviteToAlbum(
   albumId: string,
   inviteeIds: string[],
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, albumId);
     assertAlbumOwner(album, userId);
     await addAlbumMembers(
@@ -98,7 +99,7 @@ export function removeAlbumMember(
   albumId: string,
   memberId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, albumId);
     if (memberId !== userId) {
       assertAlbumOwner(album, userId);
@@ -113,7 +114,7 @@ export function removeHiddenAlbumMembers(
   userId: string,
   albumId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, albumId);
     assertAlbumOwner(album, userId);
     const { memberIds } = album;

@@ -1,6 +1,7 @@
 import type { Album, CreateAlbumInput } from '@sameroll/contracts/albums';
 import type { Page } from '@sameroll/contracts/common';
 
+import { runTransaction } from '../db/transaction';
 import {
   deleteAlbumRow,
   findVisibleAlbum,
@@ -33,7 +34,7 @@ export function createAlbum(
   { id, name, memberIds: inviteeIds }: CreateAlbumInput,
 ): Promise<Album> {
   const createdAt = clock.getCurrentTime();
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     if (await insertAlbum(transaction, { id, ownerId, name, createdAt })) {
       const memberIds = [ownerId];
       await insertAlbumMembers(transaction, id, memberIds, createdAt);
@@ -58,7 +59,7 @@ export function renameAlbum(
   albumId: string,
   name: string,
 ): Promise<Album> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, albumId);
     assertAlbumOwner(album, userId);
     await updateAlbumRow(transaction, albumId, { name });
@@ -72,7 +73,7 @@ export function deleteAlbum(
   userId: string,
   albumId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const album = await lockAlbumAsMember(transaction, userId, albumId);
     assertAlbumOwner(album, userId);
     await deleteAlbumRow(transaction, albumId);

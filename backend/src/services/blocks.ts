@@ -1,6 +1,7 @@
 import type { Page } from '@sameroll/contracts/common';
 import type { UserSummary } from '@sameroll/contracts/users';
 
+import { runTransaction } from '../db/transaction';
 import {
   deleteBlock,
   findBlockedUsers,
@@ -33,7 +34,7 @@ export async function blockUser(
   blockedId: string,
 ): Promise<void> {
   assertOtherUser(userId, blockedId);
-  await db.transaction(async transaction => {
+  await runTransaction(db, async transaction => {
     await lockUserPair(transaction, userId, blockedId);
     if (!(await findProfile(transaction, blockedId))) {
       throw createNotFoundError('user', blockedId);
@@ -58,7 +59,7 @@ export async function unblockUser(
   userId: string,
   blockedId: string,
 ): Promise<void> {
-  await db.transaction(async transaction => {
+  await runTransaction(db, async transaction => {
     await lockUserPair(transaction, userId, blockedId);
     if (await deleteBlock(transaction, userId, blockedId)) {
       await revisePollsAndGamesBetween(transaction, userId, blockedId);

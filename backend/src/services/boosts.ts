@@ -1,6 +1,7 @@
 import { BOOST_MAX_COUNT, type BoostParams } from '@sameroll/contracts/boosts';
 import type { Post } from '@sameroll/contracts/posts';
 
+import { runTransaction } from '../db/transaction';
 import { deleteBoost, insertBoost, lockOwnBoosts } from '../repository/boosts';
 import { parseEmoji } from '../utils/emoji';
 import { ServiceError } from '../utils/serviceError';
@@ -15,7 +16,7 @@ export function addBoost(
   { postId, emoji: emojiText }: BoostParams,
 ): Promise<Post> {
   const emoji = parseEmoji(emojiText);
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const { authorId } = await requireVisiblePost(transaction, userId, postId);
     const ownEmojis = await lockOwnBoosts(transaction, userId, postId);
     if (ownEmojis.includes(emoji)) {
@@ -48,7 +49,7 @@ export function removeBoost(
   { postId, emoji: emojiText }: BoostParams,
 ): Promise<Post> {
   const emoji = parseEmoji(emojiText);
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await requireVisiblePost(transaction, userId, postId);
     if (await deleteBoost(transaction, { postId, userId, emoji })) {
       await publishReactionsChanged(transaction, userId, postId);

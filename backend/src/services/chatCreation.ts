@@ -1,6 +1,7 @@
 import type { Chat, CreateChatInput } from '@sameroll/contracts/chats';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { findMembership } from '../repository/chatReads';
 import { insertChat, insertMembers } from '../repository/chatWrites';
 import { createIdConflictError } from '../utils/serviceError';
@@ -37,7 +38,7 @@ export async function createChat(
   input: CreateChatInput,
 ): Promise<Chat> {
   const createdAt = dependencies.clock.getCurrentTime();
-  const chatId = await dependencies.db.transaction(transaction =>
+  const chatId = await runTransaction(dependencies.db, transaction =>
     input.kind === 'group'
       ? storeGroup(transaction, userId, input, createdAt)
       : lockOrCreateDirectChat(

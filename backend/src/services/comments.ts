@@ -6,6 +6,7 @@ import {
 import type { Page } from '@sameroll/contracts/common';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   findComment,
   findPostComments,
@@ -51,7 +52,7 @@ export function addComment(
   postId: string,
   input: CreateCommentInput,
 ): Promise<Comment> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const { authorId } = await requireVisiblePost(transaction, userId, postId);
     const createdAt = clock.getCurrentTime();
     const isInserted = await insertComment(transaction, {
@@ -104,7 +105,7 @@ export function deleteComment(
   userId: string,
   { postId, commentId }: { postId: string; commentId: string },
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const { authorId } = await requireVisiblePost(transaction, userId, postId);
     const comment = await findComment(transaction, commentId);
     if (

@@ -7,6 +7,7 @@ import type {
 import type { UserSummary } from '@sameroll/contracts/users';
 
 import type { Database, Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   deleteFriendRequest,
   findFriendRequests,
@@ -93,7 +94,7 @@ export async function sendFriendRequest(
   assertOtherUser(userId, otherId);
   const createdAt = clock.getCurrentTime();
 
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const user = await lockVisibleUser(transaction, userId, otherId);
     if (await acceptPendingRequest(transaction, userId, otherId, createdAt)) {
       return { user, status: 'accepted' };
@@ -116,7 +117,7 @@ export function acceptFriendRequest(
   userId: string,
   senderId: string,
 ): Promise<FriendRequestResult> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const user = await lockVisibleUser(transaction, userId, senderId);
     if (
       !(await acceptPendingRequest(
@@ -138,7 +139,7 @@ export function removeFriendRequest(
   userId: string,
   otherId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockUserPair(transaction, userId, otherId);
     await deleteFriendRequest(transaction, otherId, userId);
     const isCancelled = await deleteFriendRequest(transaction, userId, otherId);

@@ -2,6 +2,7 @@ import type { Page } from '@sameroll/contracts/common';
 import type { Friend } from '@sameroll/contracts/friends';
 
 import type { Database, Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import {
   deleteFriendship,
@@ -92,7 +93,7 @@ export function removeFriend(
   userId: string,
   friendId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockUserPair(transaction, userId, friendId);
     await endFriendship(transaction, userId, friendId);
   });

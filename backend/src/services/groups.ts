@@ -1,6 +1,7 @@
 import { type Chat, GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { findMemberIds, type Membership } from '../repository/chatReads';
 import {
   deleteChat,
@@ -99,7 +100,7 @@ export async function addGroupMembers(
   chatId: string,
   inviteeIds: string[],
 ): Promise<Chat> {
-  await dependencies.db.transaction(async transaction => {
+  await runTransaction(dependencies.db, async transaction => {
     await lockGroup(transaction, userId, chatId);
     const joinedAt = dependencies.clock.getCurrentTime();
     await admitMembers(transaction, userId, chatId, inviteeIds, joinedAt);
@@ -114,7 +115,7 @@ export function removeGroupMember(
   chatId: string,
   memberId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const membership = await lockGroup(transaction, userId, chatId);
     if (memberId !== userId) {
       assertGroupOwner(membership);
@@ -129,7 +130,7 @@ export function removeHiddenGroupMembers(
   userId: string,
   chatId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     assertGroupOwner(await lockGroup(transaction, userId, chatId));
     const memberIds = await findMemberIds(transaction, chatId);
     const visibleIds = await filterVisibleUserIds(
@@ -154,7 +155,7 @@ export async function renameGroup(
   chatId: string,
   name: string,
 ): Promise<Chat> {
-  await dependencies.db.transaction(async transaction => {
+  await runTransaction(dependencies.db, async transaction => {
     assertGroupOwner(await lockGroup(transaction, userId, chatId));
     await updateChatName(transaction, chatId, name);
     const memberIds = await findMemberIds(transaction, chatId);

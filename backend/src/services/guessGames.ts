@@ -2,6 +2,7 @@ import { GUESS_DURATION_HOURS } from '@sameroll/contracts/games';
 import type { Message } from '@sameroll/contracts/messages';
 
 import type { Database, Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   findCandidatePostIds,
   findGuessGames,
@@ -147,7 +148,7 @@ export async function revealOverdueGames({
   clock,
 }: Dependencies): Promise<void> {
   for (const gameId of await findOverdueGameIds(db, clock.getCurrentTime())) {
-    await db.transaction(async transaction => {
+    await runTransaction(db, async transaction => {
       await lockChatsOfMessages(transaction, [gameId]);
       await revealGame(transaction, gameId);
     });

@@ -1,4 +1,5 @@
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   findOverdueInstantIds,
   findUnopenedInstantIds,
@@ -13,7 +14,7 @@ import { reviseMessage } from './messageLog';
 
 const UNSENT_UPLOAD_RETENTION_MINUTES = 10;
 
-async function expireInstants(
+export async function expireInstants(
   transaction: Transaction,
   instantIds: string[],
 ): Promise<void> {
@@ -47,7 +48,7 @@ export async function expireOverdueInstants({
 }: Dependencies): Promise<void> {
   const instantIds = await findOverdueInstantIds(db, clock.getCurrentTime());
   for (const instantId of instantIds) {
-    await db.transaction(transaction =>
+    await runTransaction(db, transaction =>
       expireInstants(transaction, [instantId]),
     );
   }
@@ -61,7 +62,7 @@ export function deleteUnsentInstantUploads({
   const createdBefore = subtractDuration(clock.getCurrentTime(), {
     minutes: UNSENT_UPLOAD_RETENTION_MINUTES,
   });
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await deleteMedia(
       transaction,
       await lockUnsentUploads(transaction, createdBefore),

@@ -2,6 +2,7 @@
 import { INSTANT_OPENING_TIMEOUT_SECONDS } from '@sameroll/contracts/instants';
 
 import type { Database, Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import {
   findInstants,
@@ -92,7 +93,7 @@ export function openInstant(
 ): Promise<Buffer> {
   const attempt = { sessionId: session.id, attemptId };
   const currentTime = clock.getCurrentTime();
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockChatsOfMessages(transaction, [instantId]);
     const instant = await requireReceivedInstant(
       transaction,
@@ -122,7 +123,7 @@ export async function completeInstantOpening(
   const [instant] = await findInstants(db, [instantId], clock.getCurrentTime());
   const mediaKey = instant?.mediaKey;
   if (mediaKey) {
-    await db.transaction(async transaction => {
+    await runTransaction(db, async transaction => {
       await lockChatsOfMessages(transaction, [instantId]);
       await deleteMedia(transaction, [mediaKey]);
     });
@@ -157,7 +158,7 @@ export function reportScreenshot(
   instantId: string,
 ): Promise<void> {
   const currentTime = clock.getCurrentTime();
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockChatsOfMessages(transaction, [instantId]);
     const instant = await requireReceivedInstant(
       transaction,

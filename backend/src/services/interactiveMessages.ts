@@ -2,6 +2,7 @@
 import type { Message } from '@sameroll/contracts/messages';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import type { MessageRow } from '../repository/messageReads';
 import { ServiceError } from '../utils/serviceError';
 import { lockGroup, lockVisibleMessage } from './chatAccess';
@@ -38,7 +39,7 @@ export function updateInteractiveMessage(
   messageId: string,
   updateBody: (transaction: Transaction, message: MessageRow) => Promise<void>,
 ): Promise<Message> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const message = await lockVisibleMessage(transaction, userId, messageId);
     await updateBody(transaction, message);
     return getVisibleMessage({ db: transaction, clock }, userId, messageId);

@@ -7,6 +7,7 @@ import type { UserSummary } from '@sameroll/contracts/users';
 
 import { generateAlphanumericCode, hashWithSecret } from '../auth/secrets';
 import { acquireTransactionLock, type Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   claimLinkCode,
   deleteExpiredLinkRequests,
@@ -49,7 +50,7 @@ export async function createLinkCode(
   const expiresAt = addDuration(clock.getCurrentTime(), {
     minutes: LINK_CODE_LIFETIME_MINUTES,
   });
-  await db.transaction(async transaction => {
+  await runTransaction(db, async transaction => {
     if (await lockAndFindParentId(transaction, teenId)) {
       throw new ServiceError('already_linked', `teen ${teenId} has a parent`);
     }
@@ -72,7 +73,7 @@ export async function createLinkRequest(
   await consumeSharedLimit(db, 'linkCodeAttempts', parentId);
   const currentTime = clock.getCurrentTime();
 
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const teen = await claimLinkCode(transaction, {
       codeHash: hashWithSecret(config.AUTH_SECRET, linkCode),
       parentId,
@@ -98,7 +99,7 @@ export function confirmLinkRequest(
 ): Promise<void> {
   const { teenId, parentId } = userIds;
   const currentTime = clock.getCurrentTime();
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     if ((await lockAndFindParentId(transaction, teenId)) === parentId) {
       return;
     }
@@ -122,7 +123,7 @@ export function removeLinkRequest(
   userId: string,
   otherId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     for (const userIds of [
       { teenId: userId, parentId: otherId },
       { teenId: otherId, parentId: userId },

@@ -7,6 +7,7 @@ import type {
 } from '@sameroll/contracts/media';
 
 import type { Database } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { enqueueJob } from '../repository/jobs';
 import {
   deleteMedia,
@@ -27,38 +28,25 @@ export const UNREFERENCED_RETENTION_SECONDS = 24 * 60 * 60;
 // Only two of a user's uploads enter the shared decoding queues at a time, so users take turns.
 const uploadLimiter = new KeyedLimiter(2);
 
-async function receiveImage(
-  { mediaStore }: Dependencies,
+function scheduleRenditions(
   ownerId: string,
-  chunks: AsyncIterable<Buffer>,
+  filePath: string,
   purpose: MediaPurpose,
 ) {
-  const spoolFile = await mediaStore.spoolUpload(chunks);
-  try {
-    // Unlike the limit on large requests, this counts uploads whose client has disconnected.
-    assertConcurrency('uploads', uploadLimiter.countTasks(ownerId));
-    return await uploadLimiter.runTask(ownerId, () =>
-      createRenditions(spoolFile.readBytes, purpose),
-    );
-  } finally {
-    await spoolFile.closeFile();
-  }
+  // Unlike the limit on large requests, this counts uploads whose client has disconnected.
+  assertConcurrency('uploads', uploadLimiter.countTasks(ownerId));
+  return uploadLimiter.runTask(ownerId, () =>
+    createRenditions(filePath, purpose),
+  );
 }
 
 export async function uploadMedia(
-  dependencies: Dependencies,
+  { db, mediaStore, clock }: Dependencies,
   ownerId: string,
   chunks: AsyncIterable<Buffer>,
   purpose: MediaPurpose,
 ): Promise<UploadResult> {
-  const { db, mediaStore, clock } = dependencies;
   await consumeSharedLimit(db, 'uploads', ownerId);
-  const { renditions, ...image } = await receiveImage(
-    dependencies,
-    ownerId,
-    chunks,
-    purpose,
-  );
   const mediaKey = randomUUID();
   // Files precede the row, so that no row lacks its files. The job removes them if the row never follows.
   await enqueueJob(
@@ -66,6 +54,11 @@ export async function uploadMedia(
     'deleteMediaFiles',
     { mediaKeys: [mediaKey] },
     UNREFERENCED_RETENTION_SECONDS,
+  );
+  const { renditions, ...image } = await mediaStore.spoolUpload(
+    mediaKey,
+    chunks,
+    filePath => scheduleRenditions(ownerId, filePath, purpose),
   );
   await Promise.all(
     renditions.map(rendition =>
@@ -126,7 +119,7 @@ export function deleteUnreferencedMedia({
   const createdBefore = subtractDuration(clock.getCurrentTime(), {
     seconds: UNREFERENCED_RETENTION_SECONDS,
   });
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await deleteMedia(
       transaction,
       await lockUnreferencedMedia(transaction, createdBefore),

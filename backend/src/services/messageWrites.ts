@@ -1,6 +1,7 @@
 import type { Message, SendMessageInput } from '@sameroll/contracts/messages';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import {
   findMessageWithViewers,
   type MessageRow,
@@ -48,7 +49,7 @@ export async function createMessageOnce(
   storeMessage: (transaction: Transaction) => Promise<MessageRow>,
 ): Promise<Message> {
   try {
-    const row = await dependencies.db.transaction(storeMessage);
+    const row = await runTransaction(dependencies.db, storeMessage);
     return await buildMessage(dependencies, identity.senderId, row);
   } catch (error) {
     const repeatedMessage =
@@ -91,7 +92,7 @@ export function deleteMessage(
   userId: string,
   messageId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const message = await lockVisibleMessage(transaction, userId, messageId);
     if (message.senderId !== userId) {
       throw new ServiceError(

@@ -1,4 +1,5 @@
 /** What an operator does from the command line. These functions check no access. */
+import { runTransaction } from '../db/transaction';
 import { updateStatusByUsername } from '../repository/accounts';
 import { findComment } from '../repository/comments';
 import { deleteMedia } from '../repository/media';
@@ -61,7 +62,7 @@ export async function dismissReport(
 }
 
 /** Deletes the photo from every post, album and chat. */
-async function removePhoto(
+export async function removePhoto(
   dependencies: Dependencies,
   ownerId: string,
   mediaKey: string,
@@ -71,7 +72,7 @@ async function removePhoto(
   if (snap?.postId) {
     await deletePost(dependencies, ownerId, snap.postId);
   } else if (snap) {
-    await db.transaction(async transaction => {
+    await runTransaction(db, async transaction => {
       await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
       await publishSnapAlbumsChanged(transaction, snap.id);
       await deleteMedia(transaction, [mediaKey]);
@@ -93,14 +94,14 @@ async function removeTarget(
     case 'post':
       return deletePost(dependencies, reportedUserId, targetId);
     case 'comment':
-      return db.transaction(async transaction => {
+      return runTransaction(db, async transaction => {
         const comment = await findComment(transaction, targetId);
         if (comment) {
           await eraseComment(transaction, comment, clock.getCurrentTime());
         }
       });
     case 'message':
-      return db.transaction(async transaction => {
+      return runTransaction(db, async transaction => {
         await lockChatsOfMessages(transaction, [targetId]);
         await eraseMessage(transaction, targetId, clock.getCurrentTime());
       });
@@ -132,7 +133,7 @@ export function setAccountStatus(
   username: string,
   status: 'active' | 'suspended',
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const userId = await updateStatusByUsername(transaction, username, status);
     if (!userId) {
       throw createNotFoundError('user', username);

@@ -10,6 +10,7 @@ import type {
 } from '@sameroll/contracts/parents';
 
 import type { Database, Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import { findPendingUsers } from '../repository/linkRequests';
 import {
@@ -126,7 +127,7 @@ export function updateLimits(
   changes: UpdateLimitsInput,
 ): Promise<void> {
   const timeZone = changes.timeZone && parseTimeZone(changes.timeZone);
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const isLinked = await updateLimitsRow(
       transaction,
       userIds,
@@ -144,7 +145,7 @@ export function unlinkTeen(
   { db }: Dependencies,
   userIds: LinkUserIds,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const links = await deleteParentLink(transaction, userIds);
     await publishLimitsChanged(transaction, links);
   });
@@ -163,7 +164,7 @@ export function endLinksOfFormerTeens({
   db,
   clock,
 }: Dependencies): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const links = await deleteLinksOfTeensBornBefore(
       transaction,
       getEarliestTeenBirthYear(clock),

@@ -5,8 +5,14 @@ import type {
 } from '@sameroll/contracts/posts';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
+import { findGameIdsOfPost } from '../repository/guessGames';
 import { deleteMedia } from '../repository/media';
+import {
+  lockChatsOfMessages,
+  lockSnapMessageIds,
+} from '../repository/messageWrites';
 import { findPostViewerIds, findVisiblePost } from '../repository/postReads';
 import {
   type ContentOwnership,
@@ -95,7 +101,7 @@ export function updatePost(
   postId: string,
   changes: UpdatePostInput,
 ): Promise<Post> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const { caption } = await requireOwnPost(transaction, authorId, postId);
     await publishPostChanged(transaction, postId);
     await updatePostRow(transaction, postId, { caption, ...changes });
@@ -112,13 +118,25 @@ export function updatePost(
   });
 }
 
+/** Locks the snap, then every chat that shows it in one statement, to keep the lock order. */
+async function lockSnapAndItsChats(
+  transaction: Transaction,
+  postId: string,
+  snapId: string,
+): Promise<void> {
+  await lockChatsOfMessages(transaction, [
+    ...(await lockSnapMessageIds(transaction, snapId)),
+    ...(await findGameIdsOfPost(transaction, postId)),
+  ]);
+}
+
 /** Also deletes the post's workout, and its snap from every album and chat. */
 export function deletePost(
   { db, clock }: Dependencies,
   authorId: string,
   postId: string,
 ): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const existingPost = await lockOwnPost(transaction, authorId, postId);
     if (existingPost?.deletedAt) {
       return;
@@ -131,6 +149,7 @@ export function deletePost(
     await publishPostChanged(transaction, postId);
     await markPostDeleted(transaction, postId, clock.getCurrentTime());
     if (snap) {
+      await lockSnapAndItsChats(transaction, postId, snap.id);
       await cancelGamesOfPost(transaction, postId);
       await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
       await publishSnapAlbumsChanged(transaction, snap.id);

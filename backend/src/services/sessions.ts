@@ -6,6 +6,7 @@ import {
 
 import { generateToken, hashToken } from '../auth/secrets';
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import { type Address, findOrInsertAccount } from '../repository/accounts';
 import { deleteExpiredRateLimits } from '../repository/rateLimits';
@@ -96,7 +97,7 @@ export function signOut(
   userId: string,
   sessionId: string | null,
 ): Promise<void> {
-  return db.transaction(transaction =>
+  return runTransaction(db, transaction =>
     revokeSessions(transaction, userId, sessionId),
   );
 }

@@ -1,6 +1,7 @@
 import type { CreateSnapInput, Snap } from '@sameroll/contracts/snaps';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { lockOwnMedia } from '../repository/media';
 import { insertSnap, lockOwnSnap } from '../repository/snaps';
 import { createIdConflictError, ServiceError } from '../utils/serviceError';
@@ -24,7 +25,7 @@ export function createSnap(
   ownerId: string,
   input: CreateSnapInput,
 ): Promise<Snap> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const hasMedia = await lockOwnMedia(
       transaction,
       ownerId,

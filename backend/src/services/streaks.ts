@@ -2,6 +2,7 @@ import type { Page } from '@sameroll/contracts/common';
 import type { Streak } from '@sameroll/contracts/streaks';
 
 import type { Transaction } from '../db/database';
+import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import { lockDirectChatRow } from '../repository/chatWrites';
 import {
@@ -120,7 +121,7 @@ export async function recalculateStreaks({
   const currentTime = clock.getCurrentTime();
   let rowCount: number;
   do {
-    rowCount = await db.transaction(transaction =>
+    rowCount = await runTransaction(db, transaction =>
       recalculateBatch(transaction, currentTime),
     );
   } while (rowCount === RECALCULATION_BATCH_SIZE);

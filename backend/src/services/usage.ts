@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
 } from '@sameroll/contracts/lock';
 
+import { runTransaction } from '../db/transaction';
 import {
   findLimits,
   type LimitsRow,
@@ -66,7 +67,7 @@ export function recordUsage(
 ): Promise<void> {
   const currentTime = clock.getCurrentTime();
   const minutes = convertToServerMinutes(report, currentTime);
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockParentLinkRow(transaction, userId);
     const limits = await findLimits(
       transaction,

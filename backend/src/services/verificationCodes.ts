@@ -6,6 +6,7 @@ import {
 } from '@sameroll/contracts/auth';
 
 import { generateNumericCode, hashWithSecret } from '../auth/secrets';
+import { runTransaction } from '../db/transaction';
 import type { Address } from '../repository/accounts';
 import {
   deleteCode,
@@ -68,7 +69,7 @@ export async function sendCode(
 
   await consumeSharedLimit(db, 'codesPerIpAddress', ipAddress);
   // One transaction, so that a refused request neither voids the current code nor spends a point.
-  await db.transaction(async transaction => {
+  await runTransaction(db, async transaction => {
     if (
       !(await replaceCode(
         transaction,

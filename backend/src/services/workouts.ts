@@ -5,6 +5,7 @@ import type {
   WorkoutSummary,
 } from '@sameroll/contracts/workouts';
 
+import { runTransaction } from '../db/transaction';
 import {
   deleteWorkoutsWithoutPost,
   findVisibleWorkout,
@@ -25,7 +26,7 @@ export function createWorkout(
   ownerId: string,
   input: CreateWorkoutInput,
 ): Promise<WorkoutSummary> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await insertWorkout(transaction, {
       ...input,
       ownerId,
@@ -59,7 +60,7 @@ export function deleteUnreferencedWorkouts({
   const createdBefore = subtractDuration(clock.getCurrentTime(), {
     seconds: UNREFERENCED_RETENTION_SECONDS,
   });
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const workoutIds = await lockUnreferencedWorkouts(
       transaction,
       createdBefore,

@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+
 import {
   FULL_SIZE_MAX_EDGE_PIXELS,
   UPLOAD_MAX_PIXEL_COUNT,
@@ -25,6 +27,8 @@ sharp.unblock({
 });
 // No upload is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
+// Each thread has buffers of its own, so the default would make memory depend on the core count.
+sharp.concurrency(1);
 
 function throwDecodingError(error: Error): never {
   if (error.message.includes('unsupported image format')) {
@@ -33,22 +37,21 @@ function throwDecodingError(error: Error): never {
       'image format must be JPEG, PNG or WebP',
     );
   }
-  throw new ServiceError(
-    'image_corrupt',
-    `image is truncated or corrupt: ${error.message}`,
-  );
+  throw new ServiceError('image_corrupt', 'image is truncated or corrupt', {
+    cause: error,
+  });
 }
 
-function openImage(bytes: Buffer): Sharp {
-  return sharp(bytes, { failOn: 'truncated', limitInputPixels: false });
+function openImage(filePath: string): Sharp {
+  return sharp(filePath, { failOn: 'truncated', limitInputPixels: false });
 }
 
 /** Reads the header only, and throws unless the dimensions are within the limits. */
-export async function readPixelCount(bytes: Buffer): Promise<number> {
-  if (bytes.length === 0) {
+export async function readPixelCount(filePath: string): Promise<number> {
+  if ((await stat(filePath)).size === 0) {
     throw new ServiceError('image_corrupt', 'image is empty');
   }
-  const { width, height } = await openImage(bytes)
+  const { width, height } = await openImage(filePath)
     .metadata()
     .catch(throwDecodingError);
   if (
@@ -64,8 +67,8 @@ export async function readPixelCount(bytes: Buffer): Promise<number> {
 }
 
 /** Returns upright, opaque sRGB pixels that fit FULL_SIZE_MAX_EDGE_PIXELS, without metadata. Call readPixelCount first. */
-export function decodeImage(bytes: Buffer): Promise<DecodedImage> {
-  return openImage(bytes)
+export function decodeImage(filePath: string): Promise<DecodedImage> {
+  return openImage(filePath)
     .autoOrient()
     .resize(FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS, {
       fit: 'inside',

@@ -16,13 +16,15 @@ import {
   mediaSizeSchema,
 } from '@sameroll/contracts/media';
 
-import { createSpoolFile, type SpoolFile } from './spoolFile';
-
 export type RenditionName = MediaSize | 'instant';
 
 export interface MediaStore {
-  /** Holds an upload on disk while it waits to be decoded. */
-  spoolUpload(chunks: AsyncIterable<Buffer>): Promise<SpoolFile>;
+  /** Streams an upload to a file, which exists until processFile ends. After a crash, deleteRenditions removes it. */
+  spoolUpload<Result>(
+    mediaKey: string,
+    chunks: AsyncIterable<Buffer>,
+    processFile: (filePath: string) => Promise<Result>,
+  ): Promise<Result>;
   /** Resolves once the file would survive a power failure. A failure can leave a partial file. */
   writeRendition(
     mediaKey: string,
@@ -44,6 +46,10 @@ export const RENDITION_NAMES_BY_PURPOSE: Record<MediaPurpose, RenditionName[]> =
   };
 
 const RENDITION_FILE_NAME = /^(?<mediaKey>[\da-f-]{36})(-[a-z]+)?\.jpg$/;
+
+async function createParentDirectory(filePath: string): Promise<void> {
+  await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
+}
 
 async function flushDirectory(directory: string): Promise<void> {
   const handle = await open(directory);
@@ -69,15 +75,27 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
         );
   }
 
+  function getSpoolPath(mediaKey: string): string {
+    return path.join(mediaDirectory, 'uploads', mediaKey);
+  }
+
   return {
-    spoolUpload: chunks => createSpoolFile(mediaDirectory, chunks),
+    async spoolUpload(mediaKey, chunks, processFile) {
+      const filePath = getSpoolPath(mediaKey);
+      await createParentDirectory(filePath);
+      try {
+        await writeFile(filePath, chunks, { mode: 0o600 });
+        return await processFile(filePath);
+      } finally {
+        await rm(filePath, { force: true });
+      }
+    },
     async writeRendition(mediaKey, name, bytes) {
       const filePath = getRenditionPath(mediaKey, name);
-      const directory = path.dirname(filePath);
-      await mkdir(directory, { recursive: true, mode: 0o700 });
+      await createParentDirectory(filePath);
       // No temporary name: after a crash, deleteRenditions would not find that copy of the photo.
       await writeFile(filePath, bytes, { mode: 0o600, flush: true });
-      await flushDirectory(directory);
+      await flushDirectory(path.dirname(filePath));
     },
     readRendition: (mediaKey, name) =>
       readFile(getRenditionPath(mediaKey, name)),
@@ -88,10 +106,12 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
       );
     },
     async deleteRenditions(mediaKey) {
-      const names = Object.values(RENDITION_NAMES_BY_PURPOSE).flat();
+      const renditionPaths = Object.values(RENDITION_NAMES_BY_PURPOSE)
+        .flat()
+        .map(name => getRenditionPath(mediaKey, name));
       await Promise.all(
-        names.map(name =>
-          rm(getRenditionPath(mediaKey, name), { force: true }),
+        [...renditionPaths, getSpoolPath(mediaKey)].map(filePath =>
+          rm(filePath, { force: true }),
         ),
       );
     },

@@ -68,10 +68,10 @@ async function calculatePlaceholderColor(image: DecodedImage): Promise<string> {
 }
 
 async function processImage(
-  bytes: Buffer,
+  filePath: string,
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
-  const image = await decodeImage(bytes);
+  const image = await decodeImage(filePath);
   const [renditions, placeholderColor] = await Promise.all([
     Promise.all(
       RENDITION_SETTINGS[purpose].map(settings =>
@@ -88,17 +88,14 @@ async function processImage(
   };
 }
 
-/** Calls readBytes only when a decoder is free, so that a waiting upload holds no memory. */
 export async function createRenditions(
-  readBytes: () => Promise<Buffer>,
+  filePath: string,
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
-  const pixelCount = await limitSmallImages(async () =>
-    readPixelCount(await readBytes()),
-  );
+  const pixelCount = await limitSmallImages(readPixelCount, filePath);
   const limitConcurrency =
     pixelCount > SMALL_IMAGE_MAX_PIXEL_COUNT
       ? limitLargeImages
       : limitSmallImages;
-  return limitConcurrency(async () => processImage(await readBytes(), purpose));
+  return limitConcurrency(processImage, filePath, purpose);
 }
