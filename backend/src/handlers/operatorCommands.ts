@@ -6,6 +6,12 @@ import { normalizeUsername } from '@sameroll/contracts/users';
 
 import type { Dependencies } from '../services/dependencies';
 import {
+  countPhotosToDelete,
+  findMediaMismatches,
+  type MediaMismatches,
+  repairMedia,
+} from '../services/mediaRepair';
+import {
   dismissReport,
   listOpenReports,
   readReportedPhoto,
@@ -44,6 +50,20 @@ function formatReport(report: StoredReport): string {
     `  Account   @${report.reportedUsername} (reports in total: ${report.reportCount})`,
     `  Content   ${report.targetKind} ${quoteText(report.targetText)}`,
     `  Photo     ${report.mediaKey ? 'yes' : 'no'}`,
+  ].join('\n');
+}
+
+function formatMismatches(mismatches: MediaMismatches): string {
+  const photoCount = countPhotosToDelete(mismatches);
+  const instantCount = mismatches.instantsWithoutFiles.length;
+  if (photoCount + instantCount === 0) {
+    return 'Every row has its files, and every file has its row.';
+  }
+  return [
+    `Instants without a file  ${instantCount}`,
+    `Photos without a file    ${mismatches.photosWithoutFiles.length}`,
+    `Photos without a row     ${mismatches.keysWithoutRows.length}`,
+    `To expire these Instants and delete these photos, stop the backend and run: repair-media ${photoCount}`,
   ].join('\n');
 }
 
@@ -106,6 +126,24 @@ const COMMANDS: OperatorCommand[] = [
         'active',
       );
       return `Restored ${username}.`;
+    },
+  },
+  {
+    name: 'check-media',
+    parameterNames: [],
+    async runCommand(dependencies) {
+      return formatMismatches(await findMediaMismatches(dependencies));
+    },
+  },
+  {
+    name: 'repair-media',
+    parameterNames: ['PHOTO_COUNT'],
+    async runCommand(dependencies, photoCount) {
+      const { instantsWithoutFiles } = await repairMedia(
+        dependencies,
+        Number(photoCount),
+      );
+      return `Expired ${instantsWithoutFiles.length} Instants and deleted ${photoCount} photos.`;
     },
   },
 ];

@@ -134,6 +134,13 @@ export function findOverdueInstantIds(
     .pluck<string[]>('id');
 }
 
+export function findInstantIdsOfMedia(
+  db: Database,
+  mediaKey: string,
+): Promise<string[]> {
+  return db('instants').where({ media_key: mediaKey }).pluck<string[]>('id');
+}
+
 export function findUnopenedInstantIds(
   db: Database,
   userIds: [string, string],

@@ -117,3 +117,13 @@ export function filterStoredMediaKeys(
     .whereRaw('key = any(?)', [mediaKeys])
     .pluck<string[]>('key');
 }
+
+export function findAllMedia(db: Database) {
+  return db('media').select<
+    Pick<NewMedia, 'mediaKey' | 'ownerId' | 'purpose'>[]
+  >({
+    mediaKey: 'key',
+    ownerId: 'owner_id',
+    purpose: 'purpose',
+  });
+}
