@@ -66,6 +66,6 @@ export type CreateChatInput = z.infer<typeof createChatSchema>;
 
 export const renameGroupSchema = z.strictObject({ name: groupNameSchema });
 
-export const addMembersSchema = z.object({ memberIds: memberIdsSchema });
+export const addGroupMembersSchema = z.object({ memberIds: memberIdsSchema });
 
-export const readMarkerSchema = z.object({ sequenceNumber: counterSchema });
+export const chatReadMarkerSchema = z.object({ sequenceNumber: counterSchema });

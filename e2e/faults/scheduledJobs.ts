@@ -19,7 +19,7 @@ const PENDING_ROWS_SQL_BY_TASK: Record<string, string> = {
     "instants where state = 'sent' or media_key is not null",
   recalculateStreaks:
     "streak_ranges where recalculate_at < now() - interval '1 day'",
-  removeExpiredLinkRequests: 'link_requests',
+  deleteExpiredLinkRequests: 'link_requests',
   revealOverdueGames: 'guess_games where not is_revealed',
   unlockAbandonedJobs: 'graphile_worker.jobs where locked_at is not null',
 };

@@ -1,10 +1,10 @@
 import {
-  addMembersSchema,
+  addGroupMembersSchema,
   chatMemberParamsSchema,
   chatParamsSchema,
   chatSchema,
   createChatSchema,
-  readMarkerSchema,
+  chatReadMarkerSchema,
   renameGroupSchema,
 } from '@sameroll/contracts/chats';
 import { createPageSchema } from '@sameroll/contracts/common';
@@ -72,7 +72,7 @@ export const registerChatRoutes: RoutePlugin = async (
 
   server.post(
     '/chats/:chatId/members',
-    { schema: { ...chatResultSchema, body: addMembersSchema } },
+    { schema: { ...chatResultSchema, body: addGroupMembersSchema } },
     ({ session, params, body }) =>
       addGroupMembers(
         dependencies,
@@ -131,7 +131,7 @@ export const registerChatRoutes: RoutePlugin = async (
     '/chats/:chatId/read-marker',
     {
       config: { isAllowedWhenLocked: true },
-      schema: { ...noContentSchema, body: readMarkerSchema },
+      schema: { ...noContentSchema, body: chatReadMarkerSchema },
     },
     async ({ session, params, body }, reply) => {
       await markChatRead(

@@ -208,7 +208,7 @@ test('deletes the row of an expired code', async () => {
   await createLinkCode(teen);
   backend.clock.advanceTime({ minutes: 15 });
 
-  await runScheduledTask(backend, 'removeExpiredLinkRequests');
+  await runScheduledTask(backend, 'deleteExpiredLinkRequests');
 
   expect(await backend.db('link_requests').where({ teen_id: teen.id })).toEqual(
     [],

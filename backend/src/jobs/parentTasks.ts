@@ -1,4 +1,4 @@
-import { removeExpiredLinkRequests } from '../services/linkRequests';
+import { deleteExpiredLinkRequests } from '../services/linkRequests';
 import { endLinksOfFormerTeens } from '../services/parentLinks';
 import { deleteExpiredUsage } from '../services/usage';
 import { defineScheduledTask, type Task } from './task';
@@ -11,9 +11,9 @@ export const parentTasks: Task[] = [
     endLinksOfFormerTeens,
   ),
   defineScheduledTask(
-    'removeExpiredLinkRequests',
+    'deleteExpiredLinkRequests',
     '50 * * * *',
-    removeExpiredLinkRequests,
+    deleteExpiredLinkRequests,
   ),
   defineScheduledTask('deleteExpiredUsage', '50 * * * *', deleteExpiredUsage),
 ];

@@ -11,7 +11,7 @@ function buildMessageShownSql(messageAlias: string): string {
  * A chat's notification stands for all its messages but refers to the newest. Once that one, sent by
  * actorId, is deleted or hidden, this moves the notification to the newest that the recipient still sees.
  */
-export async function rewindChatNotifications(
+export async function retargetChatNotifications(
   db: Database,
   actorId: string,
   scope: { messageId?: string; recipientId?: string } = {},

@@ -127,7 +127,10 @@ export async function findChat(
 }
 
 /** Longest-standing member first, with suspended and deleted accounts last. */
-export function findMemberIds(db: Database, chatId: string): Promise<string[]> {
+export function findChatMemberIds(
+  db: Database,
+  chatId: string,
+): Promise<string[]> {
   return db('chat_members')
     .join('accounts', 'accounts.id', 'user_id')
     .where({ chat_id: chatId })

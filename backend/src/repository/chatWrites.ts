@@ -58,7 +58,7 @@ export function lockChatsOfUser(
 }
 
 /** Locks the pair's DM and returns its id, if they have one. */
-export async function lockDirectChatRow(
+export async function lockDmRow(
   transaction: Transaction,
   userId: string,
   otherId: string,
@@ -114,7 +114,7 @@ export async function deleteChat(db: Database, chatId: string): Promise<void> {
   await db('chats').where({ id: chatId }).delete();
 }
 
-export async function insertMembers(
+export async function insertChatMembers(
   db: Database,
   chatId: string,
   userIds: string[],
@@ -129,7 +129,7 @@ export async function insertMembers(
 }
 
 /** Returns false when userId was not a member. */
-export async function deleteMember(
+export async function deleteChatMember(
   db: Database,
   chatId: string,
   userId: string,
@@ -140,7 +140,7 @@ export async function deleteMember(
   return rowCount > 0;
 }
 
-export async function updateMuted(
+export async function updateChatMuted(
   db: Database,
   chatId: string,
   userId: string,

@@ -74,7 +74,7 @@ export async function deleteLinkRequest(
   return rowCount > 0;
 }
 
-export async function deleteExpiredLinkRequests(
+export async function deleteLinkRequestsExpiredAt(
   db: Database,
   currentTime: Date,
 ): Promise<void> {

@@ -1,11 +1,12 @@
 import type { MediaPurpose, UploadResult } from '@sameroll/contracts/media';
 
 import {
-  type Database,
   queryPreparedRows,
   queryRows,
+  type Database,
   type Transaction,
 } from '../db/database';
+import { buildSnapInChatSql } from './chatPredicates';
 import { enqueueJob } from './jobs';
 import { buildSnapVisibleSql } from './snapAccess';
 
@@ -126,4 +127,18 @@ export function findAllMedia(db: Database) {
     ownerId: 'owner_id',
     purpose: 'purpose',
   });
+}
+
+export async function isMediaInChat(
+  db: Database,
+  viewerId: string,
+  mediaKey: string,
+): Promise<boolean> {
+  const rows = await queryRows(
+    db,
+    `select 1 from snaps
+    where snaps.media_key = :mediaKey and ${buildSnapInChatSql('snaps', ':viewerId')}`,
+    { viewerId, mediaKey },
+  );
+  return rows.length > 0;
 }

@@ -1,7 +1,7 @@
 import type { MessageKind } from '@sameroll/contracts/messages';
 
 import { queryPreparedRows, type Transaction } from '../db/database';
-import { rewindChatNotifications } from './chatNotifications';
+import { retargetChatNotifications } from './chatNotifications';
 import { buildMessageVisibleSql } from './chatPredicates';
 import { deleteMedia } from './media';
 import { MESSAGE_COLUMNS_SQL, type MessageRow } from './messageReads';
@@ -112,7 +112,7 @@ export async function markMessageDeleted(
     .update({ text: null, snap_id: null, deleted_at: deletedAt })
     .returning<{ sender_id: string }[]>('sender_id');
   if (message) {
-    await rewindChatNotifications(transaction, message.sender_id, {
+    await retargetChatNotifications(transaction, message.sender_id, {
       messageId,
     });
   }

@@ -1,9 +1,5 @@
-import {
-  type Database,
-  queryPreparedRows,
-  type Transaction,
-} from '../db/database';
-import { buildPostVisibleSql, buildUserVisibleSql } from './accessPredicates';
+import { queryPreparedRows, type Transaction } from '../db/database';
+import { buildPostVisibleSql } from './accessPredicates';
 
 const LOCK_VISIBLE_POST = {
   name: 'lock_visible_post',
@@ -24,16 +20,4 @@ export async function lockVisiblePost(
     { viewerId, postId },
   );
   return post;
-}
-
-/** Returns those candidateIds that have no block with userId in either direction. */
-export function filterVisibleUserIds(
-  db: Database,
-  userId: string,
-  candidateIds: string[],
-): Promise<string[]> {
-  return db('profiles')
-    .whereRaw('id = any(?)', [candidateIds])
-    .whereRaw(buildUserVisibleSql('profiles.id', ':userId'), { userId })
-    .pluck<string[]>('id');
 }

@@ -52,16 +52,3 @@ export async function findVisibleTarget(
   );
   return content;
 }
-
-export async function findSnapOfMedia(
-  db: Database,
-  mediaKey: string,
-): Promise<{ id: string; postId: string | null } | undefined> {
-  return db('snaps')
-    .leftJoin('posts', 'posts.snap_id', 'snaps.id')
-    .where({ media_key: mediaKey })
-    .first<{ id: string; postId: string | null } | undefined>({
-      id: 'snaps.id',
-      postId: 'posts.id',
-    });
-}

@@ -69,3 +69,11 @@ export async function deleteSessionsUsedBefore(
 ): Promise<void> {
   await db('sessions').where('last_used_at', '<', time).delete();
 }
+
+export async function hasSession(
+  db: Database,
+  sessionId: string,
+): Promise<boolean> {
+  const rows = await db('sessions').where({ id: sessionId }).select('id');
+  return rows.length > 0;
+}

@@ -65,3 +65,16 @@ export async function insertSnap(
     .onConflict()
     .ignore();
 }
+
+export async function findSnapOfMedia(
+  db: Database,
+  mediaKey: string,
+): Promise<{ id: string; postId: string | null } | undefined> {
+  return db('snaps')
+    .leftJoin('posts', 'posts.snap_id', 'snaps.id')
+    .where({ media_key: mediaKey })
+    .first<{ id: string; postId: string | null } | undefined>({
+      id: 'snaps.id',
+      postId: 'posts.id',
+    });
+}

@@ -82,3 +82,14 @@ export function findUsersByPhoneHash(
       db.raw(`${buildUserSummarySql('profiles.id')} as "user"`),
     );
 }
+
+/** Returns those candidateIds that no block, suspension or deletion hides from viewerId. */
+export function filterVisibleUserIds(
+  db: Database,
+  viewerId: string,
+  candidateIds: string[],
+): Promise<string[]> {
+  return queryVisibleUsers(db, viewerId)
+    .whereRaw('id = any(?)', [candidateIds])
+    .pluck<string[]>('id');
+}

@@ -5,7 +5,7 @@ import { startJobRunner } from '../jobs/jobRunner';
 import type { Dependencies } from '../services/dependencies';
 import { createServer } from './createServer';
 
-export interface RunningBackend {
+interface RunningBackend {
   url: string;
   /** Finishes the requests and jobs in progress, then closes every connection. */
   stopBackend: () => Promise<void>;

@@ -9,11 +9,11 @@ import {
   findRelatedUserIds,
   markAccountDeleted,
 } from '../repository/accounts';
-import { rewindChatNotifications } from '../repository/chatNotifications';
+import { retargetChatNotifications } from '../repository/chatNotifications';
 import { lockChatsOfUser } from '../repository/chatWrites';
 import { findFriends, lockUserPair } from '../repository/friendships';
 import { enqueueJob } from '../repository/jobs';
-import { filterVisibleUserIds } from '../repository/reactions';
+import { filterVisibleUserIds } from '../repository/users';
 import { ServiceError } from '../utils/serviceError';
 import { leaveAllAlbums } from './albumMembers';
 import type { Dependencies } from './dependencies';
@@ -50,7 +50,7 @@ export async function publishStatusChanged(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  await rewindChatNotifications(transaction, userId);
+  await retargetChatNotifications(transaction, userId);
   const relatedIds = await findRelatedUserIds(transaction, userId);
   await publishFriendsChanged(
     transaction,

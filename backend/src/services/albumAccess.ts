@@ -7,7 +7,7 @@ import {
   lockAlbum,
   type LockedAlbum,
 } from '../repository/albums';
-import { filterVisibleUserIds } from '../repository/reactions';
+import { filterVisibleUserIds } from '../repository/users';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
 
 export async function getVisibleAlbum(

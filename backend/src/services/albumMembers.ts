@@ -11,7 +11,7 @@ import {
   type LockedAlbum,
   updateAlbumRow,
 } from '../repository/albums';
-import { filterVisibleUserIds } from '../repository/reactions';
+import { filterVisibleUserIds } from '../repository/users';
 import { ServiceError } from '../utils/serviceError';
 import {
   assertAlbumOwner,

@@ -7,7 +7,7 @@ import {
   findBlockedUsers,
   insertBlock,
 } from '../repository/blocks';
-import { rewindChatNotifications } from '../repository/chatNotifications';
+import { retargetChatNotifications } from '../repository/chatNotifications';
 import { deleteFriendRequest } from '../repository/friendRequests';
 import { lockUserPair } from '../repository/friendships';
 import { findProfile } from '../repository/profiles';
@@ -44,10 +44,10 @@ export async function blockUser(
     await deleteFriendRequest(transaction, blockedId, userId);
     await endFriendship(transaction, userId, blockedId);
     await endGamesBetween(transaction, userId, blockedId);
-    await rewindChatNotifications(transaction, blockedId, {
+    await retargetChatNotifications(transaction, blockedId, {
       recipientId: userId,
     });
-    await rewindChatNotifications(transaction, userId, {
+    await retargetChatNotifications(transaction, userId, {
       recipientId: blockedId,
     });
     await publishFriendsChanged(transaction, [userId, blockedId]);

@@ -90,3 +90,12 @@ export async function lockVisibleMessage(
   await lockChatsOfMessages(transaction, [messageId]);
   return requireVisibleMessageRow(transaction, viewerId, messageId);
 }
+
+export function assertMessageSender(message: MessageRow, userId: string): void {
+  if (message.senderId !== userId) {
+    throw new ServiceError(
+      'owner_required',
+      `user ${userId} is not the sender of message ${message.id}`,
+    );
+  }
+}

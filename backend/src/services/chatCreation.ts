@@ -3,13 +3,13 @@ import type { Chat, CreateChatInput } from '@sameroll/contracts/chats';
 import type { Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import { findMembership } from '../repository/chatReads';
-import { insertChat, insertMembers } from '../repository/chatWrites';
+import { insertChat, insertChatMembers } from '../repository/chatWrites';
 import { createIdConflictError } from '../utils/serviceError';
 import { getChat } from './chats';
 import type { Dependencies } from './dependencies';
-import { lockOrCreateDirectChat } from './directChats';
+import { lockOrCreateDm } from './dms';
 import { assertFeatureEnabled } from './featureAccess';
-import { admitMembers } from './groups';
+import { storeGroupMembers } from './groups';
 
 async function storeGroup(
   transaction: Transaction,
@@ -20,8 +20,8 @@ async function storeGroup(
   const { id, memberIds } = input;
   await assertFeatureEnabled(transaction, ownerId, 'groups');
   if (await insertChat(transaction, { ...input, ownerId, createdAt })) {
-    await insertMembers(transaction, id, [ownerId], createdAt);
-    await admitMembers(transaction, ownerId, id, memberIds, createdAt);
+    await insertChatMembers(transaction, id, [ownerId], createdAt);
+    await storeGroupMembers(transaction, ownerId, id, memberIds, createdAt);
     return id;
   }
   const membership = await findMembership(transaction, ownerId, id);
@@ -41,7 +41,7 @@ export async function createChat(
   const chatId = await runTransaction(dependencies.db, transaction =>
     input.kind === 'group'
       ? storeGroup(transaction, userId, input, createdAt)
-      : lockOrCreateDirectChat(
+      : lockOrCreateDm(
           transaction,
           userId,
           input.memberIds[0],

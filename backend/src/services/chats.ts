@@ -4,7 +4,7 @@ import type { Page } from '@sameroll/contracts/common';
 import type { Database } from '../db/database';
 import { publishEvent } from '../realtime/publishEvent';
 import { type ChatRow, findChat, findChats } from '../repository/chatReads';
-import { advanceReadMarker, updateMuted } from '../repository/chatWrites';
+import { advanceReadMarker, updateChatMuted } from '../repository/chatWrites';
 import { findMessages } from '../repository/messageReads';
 import { buildSinglePage } from '../utils/pagination';
 import { createNotFoundError } from '../utils/serviceError';
@@ -72,7 +72,7 @@ export async function setChatMuted(
   isMuted: boolean,
 ): Promise<void> {
   await requireMembership(db, userId, chatId);
-  await updateMuted(db, chatId, userId, isMuted);
+  await updateChatMuted(db, chatId, userId, isMuted);
   await publishChatChanged(db, [userId], chatId);
 }
 

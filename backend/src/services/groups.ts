@@ -2,17 +2,17 @@ import { type Chat, GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
 
 import type { Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
-import { findMemberIds, type Membership } from '../repository/chatReads';
+import { findChatMemberIds, type Membership } from '../repository/chatReads';
 import {
   deleteChat,
-  deleteMember,
-  insertMembers,
+  deleteChatMember,
+  insertChatMembers,
   lockChatsOfUser,
   replaceChatOwner,
   updateChatName,
 } from '../repository/chatWrites';
 import { filterFeatureEnabledIds } from '../repository/disabledFeatures';
-import { filterVisibleUserIds } from '../repository/reactions';
+import { filterVisibleUserIds } from '../repository/users';
 import { ServiceError } from '../utils/serviceError';
 import { lockGroup } from './chatAccess';
 import { getChat, publishChatChanged } from './chats';
@@ -44,14 +44,14 @@ async function publishGroupChanged(
 }
 
 /** Adds those inviteeIds that are not members yet. The caller has locked or just created the group. */
-export async function admitMembers(
+export async function storeGroupMembers(
   transaction: Transaction,
   inviterId: string,
   chatId: string,
   inviteeIds: string[],
   joinedAt: Date,
 ): Promise<void> {
-  const memberIds = await findMemberIds(transaction, chatId);
+  const memberIds = await findChatMemberIds(transaction, chatId);
   const newIds = inviteeIds.filter(id => !memberIds.includes(id));
   const allIds = [...memberIds, ...newIds];
   if (allIds.length > GROUP_MAX_MEMBER_COUNT) {
@@ -69,22 +69,22 @@ export async function admitMembers(
   for (const newId of newIds) {
     await assertRecipientAvailable(transaction, newId, 'groups');
   }
-  await insertMembers(transaction, chatId, newIds, joinedAt);
+  await insertChatMembers(transaction, chatId, newIds, joinedAt);
   await publishGroupChanged(transaction, allIds, chatId);
 }
 
 /** The caller has locked the group. It passes to the longest-standing member, or is deleted with its last. */
-async function endMembership(
+async function endGroupMembership(
   transaction: Transaction,
   chatId: string,
   memberId: string,
   currentTime: Date,
 ): Promise<void> {
-  if (!(await deleteMember(transaction, chatId, memberId))) {
+  if (!(await deleteChatMember(transaction, chatId, memberId))) {
     return;
   }
   await endGamesOfMember(transaction, chatId, memberId, currentTime);
-  const remainingIds = await findMemberIds(transaction, chatId);
+  const remainingIds = await findChatMemberIds(transaction, chatId);
   const [successorId] = remainingIds;
   if (successorId) {
     await replaceChatOwner(transaction, chatId, memberId, successorId);
@@ -103,7 +103,7 @@ export async function addGroupMembers(
   await runTransaction(dependencies.db, async transaction => {
     await lockGroup(transaction, userId, chatId);
     const joinedAt = dependencies.clock.getCurrentTime();
-    await admitMembers(transaction, userId, chatId, inviteeIds, joinedAt);
+    await storeGroupMembers(transaction, userId, chatId, inviteeIds, joinedAt);
   });
   return getChat(dependencies, userId, chatId);
 }
@@ -120,7 +120,12 @@ export function removeGroupMember(
     if (memberId !== userId) {
       assertGroupOwner(membership);
     }
-    await endMembership(transaction, chatId, memberId, clock.getCurrentTime());
+    await endGroupMembership(
+      transaction,
+      chatId,
+      memberId,
+      clock.getCurrentTime(),
+    );
   });
 }
 
@@ -132,14 +137,14 @@ export function removeHiddenGroupMembers(
 ): Promise<void> {
   return runTransaction(db, async transaction => {
     assertGroupOwner(await lockGroup(transaction, userId, chatId));
-    const memberIds = await findMemberIds(transaction, chatId);
+    const memberIds = await findChatMemberIds(transaction, chatId);
     const visibleIds = await filterVisibleUserIds(
       transaction,
       userId,
       memberIds,
     );
     for (const memberId of memberIds.filter(id => !visibleIds.includes(id))) {
-      await endMembership(
+      await endGroupMembership(
         transaction,
         chatId,
         memberId,
@@ -158,7 +163,7 @@ export async function renameGroup(
   await runTransaction(dependencies.db, async transaction => {
     assertGroupOwner(await lockGroup(transaction, userId, chatId));
     await updateChatName(transaction, chatId, name);
-    const memberIds = await findMemberIds(transaction, chatId);
+    const memberIds = await findChatMemberIds(transaction, chatId);
     await publishGroupChanged(transaction, memberIds, chatId);
   });
   return getChat(dependencies, userId, chatId);
@@ -174,7 +179,7 @@ export async function leaveAllChats(
   await cancelGamesOfAccount(transaction, userId);
   for (const chat of chats) {
     if (chat.kind === 'group') {
-      await endMembership(transaction, chat.id, userId, currentTime);
+      await endGroupMembership(transaction, chat.id, userId, currentTime);
     } else {
       // No event: the DM has been hidden since the account's deletion, or since an earlier block.
       await deleteChat(transaction, chat.id);

@@ -18,11 +18,10 @@ import { lockChatsOfMessages } from '../repository/messageWrites';
 import { createSquareCrop } from '../storage/squareCrop';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
 import { addDuration } from '../utils/time';
-import { requireVisibleMessageRow } from './chatAccess';
+import { assertMessageSender, requireVisibleMessageRow } from './chatAccess';
 import type { Dependencies } from './dependencies';
 import { buildGuessState, findPlayer } from './guessRules';
 import {
-  assertStarter,
   createInteractiveMessage,
   updateInteractiveMessage,
 } from './interactiveMessages';
@@ -136,7 +135,7 @@ export function revealGameEarly(
     gameId,
     async (transaction, message) => {
       await requireGuessGame(transaction, userId, gameId);
-      assertStarter(message, userId);
+      assertMessageSender(message, userId);
       await revealGame(transaction, gameId);
     },
   );

@@ -7,7 +7,7 @@ import { lockOwnMedia } from '../repository/media';
 import type { MessageRow } from '../repository/messageReads';
 import { createIdConflictError, ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
-import { lockOrCreateDirectChat } from './directChats';
+import { lockOrCreateDm } from './dms';
 import { assertRecipientAvailable } from './featureAccess';
 import { appendMessage } from './messageLog';
 import { createMessageOnce } from './messageWrites';
@@ -20,7 +20,7 @@ async function storeInstant(
   sentAt: Date,
 ): Promise<MessageRow> {
   const { id, recipientId, mediaKey } = input;
-  const chatId = await lockOrCreateDirectChat(
+  const chatId = await lockOrCreateDm(
     transaction,
     senderId,
     recipientId,

@@ -4,7 +4,6 @@ import type { Message } from '@sameroll/contracts/messages';
 import type { Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import type { MessageRow } from '../repository/messageReads';
-import { ServiceError } from '../utils/serviceError';
 import { lockGroup, lockVisibleMessage } from './chatAccess';
 import type { Dependencies } from './dependencies';
 import { appendMessage } from './messageLog';
@@ -44,13 +43,4 @@ export function updateInteractiveMessage(
     await updateBody(transaction, message);
     return getVisibleMessage({ db: transaction, clock }, userId, messageId);
   });
-}
-
-export function assertStarter(message: MessageRow, userId: string): void {
-  if (message.senderId !== userId) {
-    throw new ServiceError(
-      'owner_required',
-      `only the sender can end ${message.kind} ${message.id}`,
-    );
-  }
 }

@@ -10,7 +10,7 @@ import { acquireTransactionLock, type Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import {
   claimLinkCode,
-  deleteExpiredLinkRequests,
+  deleteLinkRequestsExpiredAt,
   deleteLinkRequest,
   findPendingUsers,
   upsertLinkCode,
@@ -135,9 +135,9 @@ export function removeLinkRequest(
   });
 }
 
-export function removeExpiredLinkRequests({
+export function deleteExpiredLinkRequests({
   db,
   clock,
 }: Dependencies): Promise<void> {
-  return deleteExpiredLinkRequests(db, clock.getCurrentTime());
+  return deleteLinkRequestsExpiredAt(db, clock.getCurrentTime());
 }

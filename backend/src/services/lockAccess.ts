@@ -1,7 +1,7 @@
 import type { Feature } from '@sameroll/contracts/limits';
 import { calculateLock, type Lock } from '@sameroll/contracts/lock';
 
-import { isMediaInChat } from '../repository/chatMedia';
+import { isMediaInChat } from '../repository/media';
 import { findLimits } from '../repository/parentLinks';
 import { ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';

@@ -6,9 +6,7 @@ import {
 import moment from 'moment-timezone';
 
 import type { LimitsRow } from '../repository/parentLinks';
-import { subtractDuration } from '../utils/time';
-
-const DATE_FORMAT = 'YYYY-MM-DD';
+import { getLocalDate, subtractDuration } from '../utils/time';
 
 /** Local days before and after today. */
 interface DayRange {
@@ -19,7 +17,7 @@ interface DayRange {
 export const USAGE_HISTORY_RANGE = { pastDayCount: 6, futureDayCount: 0 };
 
 function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD');
 }
 
 export function listLocalDates(
@@ -27,7 +25,7 @@ export function listLocalDates(
   currentTime: Date,
   { pastDayCount, futureDayCount }: DayRange,
 ): string[] {
-  const today = moment.tz(currentTime, timeZone).format(DATE_FORMAT);
+  const today = getLocalDate(currentTime, timeZone);
   return Array.from({ length: pastDayCount + 1 + futureDayCount }, (_, index) =>
     addDays(today, index - pastDayCount),
   );

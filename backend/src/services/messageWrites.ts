@@ -7,7 +7,11 @@ import {
   type MessageRow,
 } from '../repository/messageReads';
 import { ServiceError } from '../utils/serviceError';
-import { lockVisibleMessage, lockWritableChat } from './chatAccess';
+import {
+  assertMessageSender,
+  lockVisibleMessage,
+  lockWritableChat,
+} from './chatAccess';
 import type { Dependencies } from './dependencies';
 import { appendMessage, eraseMessage } from './messageLog';
 import { buildMessage } from './messageReads';
@@ -94,12 +98,7 @@ export function deleteMessage(
 ): Promise<void> {
   return runTransaction(db, async transaction => {
     const message = await lockVisibleMessage(transaction, userId, messageId);
-    if (message.senderId !== userId) {
-      throw new ServiceError(
-        'owner_required',
-        `only the sender can delete message ${messageId}`,
-      );
-    }
+    assertMessageSender(message, userId);
     if (message.kind !== 'deleted') {
       await eraseMessage(transaction, messageId, clock.getCurrentTime());
     }

@@ -2,7 +2,6 @@
 import { runTransaction } from '../db/transaction';
 import { updateStatusByUsername } from '../repository/accounts';
 import { findComment } from '../repository/comments';
-import { deleteMedia } from '../repository/media';
 import { lockChatsOfMessages } from '../repository/messageWrites';
 import {
   findOpenReports,
@@ -10,15 +9,15 @@ import {
   resolveReports,
   type StoredReport,
 } from '../repository/reports';
-import { findSnapOfMedia } from '../repository/reportTargets';
+import { findSnapOfMedia } from '../repository/snaps';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
 import { publishStatusChanged } from './accounts';
-import { publishSnapAlbumsChanged } from './albumItems';
 import { eraseComment } from './comments';
 import type { Dependencies } from './dependencies';
-import { eraseMessage, eraseSnapMessages } from './messageLog';
+import { eraseMessage } from './messageLog';
 import { deletePost } from './postWrites';
 import { revokeSessions } from './sessions';
+import { eraseSnap } from './snapDeletion';
 
 export type { StoredReport };
 
@@ -73,9 +72,11 @@ export async function removePhoto(
     await deletePost(dependencies, ownerId, snap.postId);
   } else if (snap) {
     await runTransaction(db, async transaction => {
-      await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
-      await publishSnapAlbumsChanged(transaction, snap.id);
-      await deleteMedia(transaction, [mediaKey]);
+      await eraseSnap(
+        transaction,
+        { id: snap.id, mediaKey },
+        clock.getCurrentTime(),
+      );
     });
   }
 }

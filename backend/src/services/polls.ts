@@ -8,9 +8,9 @@ import {
 import type { Database } from '../db/database';
 import { insertPoll, updateClosesAt, upsertVote } from '../repository/polls';
 import { createNotFoundError, ServiceError } from '../utils/serviceError';
+import { assertMessageSender } from './chatAccess';
 import type { Dependencies } from './dependencies';
 import {
-  assertStarter,
   createInteractiveMessage,
   updateInteractiveMessage,
 } from './interactiveMessages';
@@ -98,7 +98,7 @@ export function closePoll(
     async (transaction, message) => {
       const currentTime = dependencies.clock.getCurrentTime();
       const poll = await requirePoll(transaction, userId, pollId, currentTime);
-      assertStarter(message, userId);
+      assertMessageSender(message, userId);
       if (!poll.isClosed) {
         await updateClosesAt(transaction, pollId, currentTime);
         await reviseMessage(transaction, pollId);

@@ -8,7 +8,6 @@ import type { Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
 import { findGameIdsOfPost } from '../repository/guessGames';
-import { deleteMedia } from '../repository/media';
 import {
   lockChatsOfMessages,
   lockSnapMessageIds,
@@ -30,15 +29,14 @@ import {
   createNotFoundError,
   ServiceError,
 } from '../utils/serviceError';
-import { publishSnapAlbumsChanged } from './albumItems';
 import type { Dependencies } from './dependencies';
 import { assertFeatureEnabled } from './featureAccess';
-import { eraseSnapMessages } from './messageLog';
 import { cancelGamesOfPost } from './participation';
 import { getVisiblePost } from './postReads';
+import { eraseSnap } from './snapDeletion';
 
 /** Tells those who can see the post at this point of the transaction to reload it after the commit. */
-export async function publishPostChanged(
+async function publishPostChanged(
   transaction: Transaction,
   postId: string,
 ): Promise<void> {
@@ -151,9 +149,7 @@ export function deletePost(
     if (snap) {
       await lockSnapAndItsChats(transaction, postId, snap.id);
       await cancelGamesOfPost(transaction, postId);
-      await eraseSnapMessages(transaction, snap.id, clock.getCurrentTime());
-      await publishSnapAlbumsChanged(transaction, snap.id);
-      await deleteMedia(transaction, [snap.mediaKey]);
+      await eraseSnap(transaction, snap, clock.getCurrentTime());
     }
     if (workoutId) {
       await deleteWorkout(transaction, workoutId);

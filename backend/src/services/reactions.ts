@@ -1,7 +1,8 @@
 import type { Transaction } from '../db/database';
 import { publishEvent } from '../realtime/publishEvent';
 import { findPostViewerIds } from '../repository/postReads';
-import { filterVisibleUserIds, lockVisiblePost } from '../repository/reactions';
+import { lockVisiblePost } from '../repository/reactions';
+import { filterVisibleUserIds } from '../repository/users';
 import { createNotFoundError } from '../utils/serviceError';
 
 /** Locks the post, so that a boost or a comment cannot outlive a concurrent deletion. */

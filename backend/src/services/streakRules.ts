@@ -13,10 +13,6 @@ function parseDate(localDate: string): moment.Moment {
   return moment.utc(Date.parse(localDate));
 }
 
-export function getLocalDate(time: Date, timeZone: string): string {
-  return moment.tz(time, timeZone).format('YYYY-MM-DD');
-}
-
 /** How many days apart two successive sends can be. A change of zone allows one missing date. */
 function getMaxIntervalDays(
   earlierTimeZone: string,

@@ -4,7 +4,7 @@ import type { Streak } from '@sameroll/contracts/streaks';
 import type { Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
-import { lockDirectChatRow } from '../repository/chatWrites';
+import { lockDmRow } from '../repository/chatWrites';
 import {
   deleteSendingRange,
   deleteStreakRows,
@@ -18,12 +18,12 @@ import {
   upsertSendingDate,
 } from '../repository/streaks';
 import { buildSinglePage } from '../utils/pagination';
+import { getLocalDate } from '../utils/time';
 import type { Dependencies } from './dependencies';
 import {
   calculateSendingDeadline,
   calculateSendingRange,
   calculateStreak,
-  getLocalDate,
 } from './streakRules';
 
 const RECALCULATION_BATCH_SIZE = 100;
@@ -85,7 +85,7 @@ export async function endStreak(
   otherId: string,
 ): Promise<void> {
   // Waits for a send in progress, which would otherwise commit its rows after the deletion.
-  await lockDirectChatRow(transaction, userId, otherId);
+  await lockDmRow(transaction, userId, otherId);
   await deleteStreakRows(transaction, [userId, otherId]);
 }
 

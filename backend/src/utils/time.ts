@@ -31,3 +31,8 @@ export function parseTimeZone(timeZone: string): string {
   }
   return zone.name;
 }
+
+/** Returns YYYY-MM-DD. */
+export function getLocalDate(time: Date, timeZone: string): string {
+  return moment.tz(time, timeZone).format('YYYY-MM-DD');
+}

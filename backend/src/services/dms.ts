@@ -4,8 +4,8 @@ import type { Transaction } from '../db/database';
 import {
   buildPairKey,
   insertChat,
-  insertMembers,
-  lockDirectChatRow,
+  insertChatMembers,
+  lockDmRow,
 } from '../repository/chatWrites';
 import { lockUserPair } from '../repository/friendships';
 import { createIdConflictError } from '../utils/serviceError';
@@ -13,7 +13,7 @@ import { assertFeatureEnabled } from './featureAccess';
 import { assertFriends, assertOtherUser } from './friendships';
 
 /** Locks the DM of two friends and returns its id. A pair without one gets it under newChatId. */
-export async function lockOrCreateDirectChat(
+export async function lockOrCreateDm(
   transaction: Transaction,
   userId: string,
   friendId: string,
@@ -24,7 +24,7 @@ export async function lockOrCreateDirectChat(
   await assertFeatureEnabled(transaction, userId, 'dms');
   await lockUserPair(transaction, userId, friendId);
   await assertFriends(transaction, userId, [friendId]);
-  const chatId = await lockDirectChatRow(transaction, userId, friendId);
+  const chatId = await lockDmRow(transaction, userId, friendId);
   if (chatId) {
     return chatId;
   }
@@ -37,6 +37,11 @@ export async function lockOrCreateDirectChat(
   if (!isInserted) {
     throw createIdConflictError(newChatId);
   }
-  await insertMembers(transaction, newChatId, [userId, friendId], createdAt);
+  await insertChatMembers(
+    transaction,
+    newChatId,
+    [userId, friendId],
+    createdAt,
+  );
   return newChatId;
 }
