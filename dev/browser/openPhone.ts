@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type {
-  PaletteName,
-  ScreenSizeName,
-  TextSizeName,
+import {
+  type PaletteName,
+  SCREEN_SIZES,
+  type ScreenSizeName,
+  type TextSizeName,
 } from '../preview/displayOptions';
 import type { SeedUserKey } from '../seed/seedUsers';
 
@@ -47,8 +48,12 @@ export async function openPhone(page: Page, userKey?: SeedUserKey) {
       panel.getByLabel('Photo file').setInputFiles(path),
     setPalette: (name: PaletteName) =>
       panel.getByLabel('Palette').selectOption(name),
-    setScreenSize: (name: ScreenSizeName) =>
-      panel.getByLabel('Size').selectOption(name),
+    async setScreenSize(name: ScreenSizeName) {
+      await panel.getByLabel('Size').selectOption(name);
+      await page
+        .locator(`#phone[width="${SCREEN_SIZES[name].width}"]`)
+        .waitFor();
+    },
     setTextSize: (name: TextSizeName) =>
       panel.getByLabel('Text', { exact: true }).selectOption(name),
   };

@@ -25,6 +25,7 @@ export function FakeTimePicker({
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={1.5}
       value={invalidText ?? value}
       onChangeText={handleChangeText}
       onBlur={() => setInvalidText(null)}

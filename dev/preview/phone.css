@@ -95,3 +95,12 @@ textarea {
   ) !important;
   line-height: var(--line-height) !important;
 }
+
+/* On a phone, a long word breaks to fit its row, and an icon keeps its size. */
+#app [dir='auto'] {
+  min-width: 0;
+}
+
+#app svg {
+  flex-shrink: 0;
+}

@@ -61,7 +61,7 @@ export async function applySettings(
   settings: PreviewSettings,
 ): Promise<void> {
   sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
-  resizeScreen(settings.screenSize);
+  void resizeScreen(settings.screenSize);
   setFontScale(FONT_SCALES[settings.textSize]);
   device.systemSettings.setDisplayPreferences({
     ...PALETTES[settings.palette],
@@ -87,11 +87,18 @@ function applyPermissions(device: PreviewDevice, settings: PreviewSettings) {
   }
 }
 
-function resizeScreen(sizeName: ScreenSizeName): void {
+async function resizeScreen(sizeName: ScreenSizeName): Promise<void> {
   const { width, height, insetTop, insetBottom } = SCREEN_SIZES[sizeName];
   const { style } = document.documentElement;
   style.setProperty('--inset-top', `${insetTop}px`);
   style.setProperty('--inset-bottom', `${insetBottom}px`);
+  // The app reads the insets when the window resizes, so their CSS transition must end first.
+  await Promise.allSettled(
+    document
+      .getAnimations()
+      .filter(animation => animation instanceof CSSTransition)
+      .map(transition => transition.finished),
+  );
   window.frameElement?.setAttribute('width', String(width));
   window.frameElement?.setAttribute('height', String(height));
 }

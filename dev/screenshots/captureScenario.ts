@@ -3,17 +3,19 @@ import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import axios from 'axios';
 
-import { VIEWPORT } from '../browser/chromiumOptions';
 import { openPhone } from '../browser/openPhone';
 import type { PreviewTemplate } from '../browser/previewTemplate';
-import { captureVariants } from './captureVariants';
+import { SCREEN_SIZES } from '../preview/displayOptions';
+import {
+  captureVariants,
+  DEFAULT_SIZE_NAME,
+  PIXEL_RATIO,
+} from './captureVariants';
 import type { ScreenshotOptions } from './options';
 import type { ScenarioContext } from './scenario';
 import { trackRequests } from './screenStability';
 
-const ACTION_TIMEOUT_MS = 30_000;
-const FRAMELESS_STYLE =
-  '#phone, .phone-frame { border-radius: 0 !important; box-shadow: none }';
+const ACTION_TIMEOUT_MS = 60_000;
 
 /** Runs scenarios/SCENARIO_NAME.ts. When it fails, each of its pages is saved as `*.failure.jpg`. */
 export async function captureScenario(
@@ -24,10 +26,11 @@ export async function captureScenario(
 ): Promise<void> {
   const pathPrefix = path.join(options.outputDirectory, scenarioName);
   const { url, backend, stopPreview } = await template.startPreview();
+  const { width, height } = SCREEN_SIZES[DEFAULT_SIZE_NAME];
   const browserContext = await browser.newContext({
     baseURL: url,
-    viewport: VIEWPORT,
-    deviceScaleFactor: 2,
+    viewport: { width, height },
+    deviceScaleFactor: PIXEL_RATIO,
     // Sheets then open without an animation.
     reducedMotion: 'reduce',
   });
@@ -41,10 +44,8 @@ export async function captureScenario(
       await preparePage?.(page);
       return openPhone(page, userKey);
     },
-    async captureScreen(phone, screenName) {
-      await phone.page.addStyleTag({ content: FRAMELESS_STYLE });
-      await captureVariants(phone, `${pathPrefix}-${screenName}`, options);
-    },
+    captureScreen: (phone, screenName) =>
+      captureVariants(phone, `${pathPrefix}-${screenName}`, options),
     async createClient(userKey) {
       const { token } = await backend.createSeedUserSession(userKey);
       return axios.create({

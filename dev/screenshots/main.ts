@@ -9,6 +9,7 @@ import {
   type PreviewTemplate,
 } from '../browser/previewTemplate';
 import { captureScenario } from './captureScenario';
+import { PIXEL_RATIO } from './captureVariants';
 import { parseOptions, type ScreenshotOptions } from './options';
 
 // Each worker holds a browser, and a backend with its own PostgreSQL connections.
@@ -20,7 +21,9 @@ async function runWorker(
   template: PreviewTemplate,
   options: ScreenshotOptions,
 ): Promise<void> {
-  const browser = await chromium.launch(getLaunchOptions());
+  const launchOptions = getLaunchOptions();
+  launchOptions.args?.push(`--force-device-scale-factor=${PIXEL_RATIO}`);
+  const browser = await chromium.launch(launchOptions);
   for (let name = pendingNames.shift(); name; name = pendingNames.shift()) {
     const startTime = Date.now();
     try {

@@ -14,7 +14,14 @@ async function seedTeenChat({ backend, users }: SeedContext): Promise<void> {
   const chat = await openDirectChat(users.sam, users.rosa);
   await sendText(users.sam, chat.id, 'Can I borrow your old camera?');
   backend.clock.advanceTime({ minutes: 4 });
-  await sendText(users.rosa, chat.id, 'Only if I get to see the roll');
+  const { sequenceNumber } = await sendText(
+    users.rosa,
+    chat.id,
+    'Only if I get to see the roll',
+  );
+  await requireSuccess(
+    users.rosa.put(`/chats/${chat.id}/read-marker`, { sequenceNumber }),
+  );
 }
 
 /** Sets no quiet hours, so that Sam's test login is unlocked at any time of day. */
