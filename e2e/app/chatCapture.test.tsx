@@ -18,7 +18,7 @@ const backend = setUpTestBackend();
 async function takePhotoInThread() {
   await openThread('Lake crew');
   await pressButton('Send a snap');
-  await pressButton(/^Take a photo/);
+  await pressButton(/^Take a snap/);
   await takePhoto();
 }
 

@@ -129,7 +129,7 @@ test('sends a snap from the camera', async () => {
   await setUpOpenThread();
 
   await pressButton('Send a snap');
-  await pressButton(/^Take a photo/);
+  await pressButton(/^Take a snap/);
   await takePhoto();
   await pressButton('Send');
 

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { useStyles } from '../theme/useStyles';
 import { InlineError } from './InlineError';
 import { RoundButton } from './RoundButton';
 import { ThemedInput, type ThemedInputProps } from './ThemedInput';
 
 const INPUT_MAX_HEIGHT = 112;
+const PLACEHOLDER_MAX_LENGTH = 19;
 
 interface ComposerBarProps extends ThemedInputProps {
   sendLabel: string;
@@ -30,6 +32,8 @@ export function ComposerBar({
   ...inputProps
 }: ComposerBarProps) {
   const styles = useStyles(buildStyles);
+  const wouldLabelWrap =
+    useHasLargeText() || inputProps.label.length > PLACEHOLDER_MAX_LENGTH;
   return (
     <>
       <InlineError text={errorText} />
@@ -43,7 +47,7 @@ export function ComposerBar({
         ) : null}
         <ThemedInput
           multiline
-          placeholder={inputProps.label}
+          placeholder={wouldLabelWrap ? 'Aa' : inputProps.label}
           {...inputProps}
           style={styles.input}
         />

@@ -14,9 +14,10 @@ import {
   useRef,
 } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDevice } from '../context/DeviceContext';
+import { useDevice, useDisplayPreferences } from '../context/DeviceContext';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { ThemeScope, useActiveTheme } from '../theme/ThemeScope';
 import type { Theme } from '../theme/theme';
@@ -65,6 +66,7 @@ export function ModalSheet({
   const styles = useStyles(buildStyles);
   const { isDark } = useActiveTheme();
   const insets = useSafeAreaInsets();
+  const { isReducedMotion } = useDisplayPreferences();
   const { backButton } = useDevice();
   const changeSheetCount = useRequiredContext(
     SheetCounterContext,
@@ -129,6 +131,8 @@ export function ModalSheet({
       ref={sheetRef}
       accessible={false}
       stackBehavior="push"
+      // Reanimated reads the system setting only when the app starts.
+      overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : undefined}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       topInset={insets.top}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import type { Theme } from '../theme/theme';
+import { useHasLargeText } from '../theme/useHasLargeText';
 import { useStyles } from '../theme/useStyles';
 import { Icon, type IconGlyph } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -40,6 +41,7 @@ export function OptionRow({
   onPress,
 }: OptionRowProps) {
   const styles = useStyles(buildStyles);
+  const hasLargeText = useHasLargeText();
   const iconColor = isChecked ? 'primary' : 'textSecondary';
 
   return (
@@ -52,7 +54,7 @@ export function OptionRow({
       style={[styles.row, role === 'radio' && isChecked && styles.selected]}
     >
       {leading}
-      {icon && (
+      {icon && !hasLargeText && (
         <IconBadge icon={icon} color={isDestructive ? 'danger' : iconColor} />
       )}
       <View style={styles.text}>

@@ -39,7 +39,7 @@ export function PillButton({
 }: PillButtonProps) {
   const styles = useStyles(buildStyles);
   const { colors } = useActiveTheme();
-  const color = CONTENT_COLORS[variant];
+  const color = props.isReadOnly ? 'textSecondary' : CONTENT_COLORS[variant];
 
   return (
     <PressableArea

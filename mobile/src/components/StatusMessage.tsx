@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
+import { useIsNarrowLayout } from '../theme/useIsNarrowLayout';
+import { BlankPrints } from './BlankPrints';
 import type { IconGlyph } from './Icon';
 import { IconBadge } from './IconBadge';
 import { PillButton } from './PillButton';
@@ -27,9 +29,15 @@ export function StatusMessage({
   useAnnouncement(
     isError ? [title, description].filter(Boolean).join('. ') : null,
   );
+  // A small screen needs the room for the text and the action.
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.message}>
-      <IconBadge icon={icon} size={72} color="primary" />
+    <View style={[styles.message, isNarrow && styles.narrow]}>
+      {isError || isNarrow ? (
+        <IconBadge icon={icon} size={isNarrow ? 56 : 72} color="primary" />
+      ) : (
+        <BlankPrints icon={icon} />
+      )}
       <ThemedText role="heading" variant="title" align="center">
         {title}
       </ThemedText>
@@ -51,5 +59,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.xl,
   },
+  narrow: { paddingHorizontal: SPACING.sm },
   action: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xl },
 });

@@ -34,6 +34,7 @@ export function TitleBar({
 }: TitleBarProps) {
   const navigation = useNavigation();
   const isCentered = variant === 'centered';
+  const lineCount = variant === 'large' ? 2 : 1;
   const align = isCentered ? 'center' : 'left';
 
   return (
@@ -50,7 +51,7 @@ export function TitleBar({
           role="heading"
           variant={variant === 'large' ? 'heading' : 'strong'}
           align={align}
-          numberOfLines={1}
+          numberOfLines={lineCount}
           maxFontSizeMultiplier={1.3}
         >
           {title}
@@ -60,7 +61,7 @@ export function TitleBar({
             variant="caption"
             color="textSecondary"
             align={align}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             maxFontSizeMultiplier={1.3}
           >
             {subtitle}

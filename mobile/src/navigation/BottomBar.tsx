@@ -54,6 +54,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={styles.container}
     >
+      <View style={styles.backdrop} />
       <GestureDetector gesture={doubleTap}>
         <View
           role="tablist"
@@ -91,6 +92,15 @@ const buildStyles = ({ colors }: Theme) =>
       right: SPACING.md,
       bottom: 0,
       pointerEvents: 'box-none',
+    },
+    // Hides the content that would scroll between the bar and the edge of the screen.
+    backdrop: {
+      position: 'absolute',
+      top: RADIUS.tabBar,
+      bottom: 0,
+      left: -SPACING.md,
+      right: -SPACING.md,
+      backgroundColor: colors.background,
     },
     bar: {
       flexDirection: 'row',

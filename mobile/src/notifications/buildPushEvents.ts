@@ -9,7 +9,11 @@ import {
   getSubjectRoute,
   type SubjectRoute,
 } from '../features/activity/lib/subjectRoute';
-import { formatNameList, getFirstName } from '../utils/formatNames';
+import {
+  formatNameList,
+  getFirstName,
+  isolateName,
+} from '../utils/formatNames';
 
 const MAX_SEPARATE_EVENT_COUNT = 3;
 const ACTIVITY_ROUTE: SubjectRoute = { name: 'Activity', params: undefined };
@@ -21,7 +25,9 @@ function buildPushEvent(notification: Notification): PushEvent {
   return {
     id: collapseKey,
     channel: chatId ? 'messages' : 'activity',
-    title: quotedText ? `${actor.displayName} ${action}` : actor.displayName,
+    title: quotedText
+      ? `${isolateName(actor.displayName)} ${action}`
+      : actor.displayName,
     body: quotedText ?? action.charAt(0).toUpperCase() + action.slice(1),
     data: JSON.stringify(getSubjectRoute(notification)),
   };

@@ -1,4 +1,14 @@
-import { formatNameList } from './formatNames';
+import { formatNameList, getFirstName } from './formatNames';
+
+test('isolates a right-to-left first name', () => {
+  expect(getFirstName({ displayName: 'نور حداد' })).toBe(
+    '\u200E\u2068نور\u2069',
+  );
+});
+
+test('leaves a left-to-right first name unchanged', () => {
+  expect(getFirstName({ displayName: 'Maya Lindqvist' })).toBe('Maya');
+});
 
 test.each([
   [[], ''],

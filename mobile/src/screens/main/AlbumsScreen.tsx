@@ -12,12 +12,15 @@ import { TitleBar } from '../../components/TitleBar';
 import { AlbumCard } from '../../features/albums/components/AlbumCard';
 import { PendingAlbumSnaps } from '../../features/albums/components/PendingAlbumSnaps';
 import { useAlbums } from '../../features/albums/hooks/useAlbums';
+import { usePendingOperations } from '../../features/queue/hooks/usePendingOperations';
 import { useRootNavigation } from '../../navigation/routes/useRootNavigation';
+import { albumSnapOperation } from '../../offline/operations/albumSnapOperation';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 export function AlbumsScreen() {
   const navigation = useRootNavigation();
   const albums = useAlbums();
+  const hasPendingSnaps = usePendingOperations(albumSnapOperation).length > 0;
   const openNewAlbumScreen = () => navigation.navigate('NewAlbum');
 
   return (
@@ -42,9 +45,11 @@ export function AlbumsScreen() {
         estimatedItemSize={260}
         gap={SPACING.md}
         header={
-          <View style={styles.header}>
-            <PendingAlbumSnaps />
-          </View>
+          hasPendingSnaps ? (
+            <View style={styles.header}>
+              <PendingAlbumSnaps />
+            </View>
+          ) : undefined
         }
         skeleton={
           <SurfaceCard>

@@ -55,7 +55,8 @@ export function ChatsScreen({ dismissButton }: { dismissButton?: 'back' }) {
   const [selectedFilter, setSelectedFilter] = useState(ALL_CHATS_FILTER);
   useRefetchOnFocus(CHATS_QUERY_KEY);
 
-  const hasFilters = enabledKinds.dm && enabledKinds.group;
+  const hasFilters =
+    enabledKinds.dm && enabledKinds.group && chats.data?.length !== 0;
   const activeFilter = hasFilters ? selectedFilter : ALL_CHATS_FILTER;
   const rows =
     chats.data && buildChatRows(chats.data, pendingMessages, activeFilter.kind);

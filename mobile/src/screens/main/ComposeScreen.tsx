@@ -20,6 +20,7 @@ import { LocalImage } from '../../features/media/components/LocalImage';
 import { getDisplayAspectRatio } from '../../features/media/lib/aspectRatio';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 
 export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { photo } = route.params;
@@ -27,6 +28,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const audienceField = useController({ control, name: 'audience' }).field;
   const [albumId, setAlbumId] = useState<string | null>(null);
   const posting = usePublishDraft(photo);
+  const hasLargeText = useHasLargeText();
   const submitForm = handleSubmit(values =>
     posting.mutate({ ...values, albumId }),
   );
@@ -45,7 +47,7 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
       }
     >
       <ScrollBody>
-        <View style={styles.summary}>
+        <View style={[styles.summary, !hasLargeText && styles.row]}>
           <PrintFrame style={styles.print}>
             <View
               accessible
@@ -60,7 +62,10 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
               <DateStamp takenAt={photo.takenAt} height={11} />
             </View>
           </PrintFrame>
-          <CaptionInput control={control} style={styles.caption} />
+          <CaptionInput
+            control={control}
+            style={!hasLargeText && styles.caption}
+          />
         </View>
         <CaptionChipsField
           control={control}
@@ -78,7 +83,8 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACING.md },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
   print: { width: '48%', alignSelf: 'flex-start' },
   photo: { overflow: 'hidden' },
   caption: { flex: 1 },

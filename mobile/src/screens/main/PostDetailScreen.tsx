@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { hasErrorCode } from '../../api/RequestError';
@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { StatusMessage } from '../../components/StatusMessage';
 import { SurfaceCard } from '../../components/SurfaceCard';
 import { TitleBar } from '../../components/TitleBar';
+import { useDisplayPreferences } from '../../context/DeviceContext';
 import { BoostBar } from '../../features/boosts/components/BoostBar';
 import { CommentComposer } from '../../features/comments/components/CommentComposer';
 import { CommentList } from '../../features/comments/components/CommentList';
@@ -33,21 +34,22 @@ export function PostDetailScreen({
     ({ payload }) => payload.postId === postId,
   );
   const deletion = useDeletePost();
+  const animated = !useDisplayPreferences().isReducedMotion;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const post = postQuery.data;
   const isGone = hasErrorCode(postQuery.error, 'not_found');
   const goBack = () => navigation.goBack();
 
-  function scrollToLastComment() {
+  const scrollToLastComment = useCallback(() => {
     // A row has its layout one frame after it mounts.
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-  }
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated }));
+  }, [animated]);
 
   useEffect(() => {
     if (scrollsToComments && commentsQuery.isFetched) {
       scrollToLastComment();
     }
-  }, [scrollsToComments, commentsQuery.isFetched]);
+  }, [scrollsToComments, commentsQuery.isFetched, scrollToLastComment]);
 
   if (!post) {
     return (

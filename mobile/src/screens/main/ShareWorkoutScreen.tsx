@@ -26,6 +26,7 @@ import { useWorkoutUpload } from '../../features/workouts/hooks/useWorkoutUpload
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { navigateToTab } from '../../navigation/routes/useRootNavigation';
 import { RADIUS, SPACING } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 
 export function ShareWorkoutScreen({
   navigation,
@@ -41,6 +42,7 @@ export function ShareWorkoutScreen({
   const audienceField = useController({ control, name: 'audience' }).field;
   const posting = useEnqueuePost();
 
+  const hasLargeText = useHasLargeText();
   const submitForm = handleSubmit(({ caption, audience }) =>
     posting.mutate(
       { photo, payload: { caption, ...audience, workout: upload } },
@@ -98,13 +100,16 @@ export function ShareWorkoutScreen({
             }
           />
         )}
-        <View style={styles.content}>
+        <View style={[styles.content, !hasLargeText && styles.row]}>
           <WorkoutSnapField
             photo={photo}
             onAdd={openCamera}
             onRemove={finishDraft}
           />
-          <CaptionInput control={control} style={styles.caption} />
+          <CaptionInput
+            control={control}
+            style={!hasLargeText && styles.caption}
+          />
         </View>
         <CaptionChipsField
           control={control}
@@ -121,6 +126,7 @@ export function ShareWorkoutScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', gap: SPACING.md },
+  content: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
   caption: { flex: 1 },
 });

@@ -43,7 +43,7 @@ export function WorkoutDetailScreen({
           <PillButton
             title="Share"
             icon={Share}
-            variant="secondary"
+            variant={points ? 'secondary' : 'primary'}
             onPress={() => navigation.navigate('ShareWorkout', { workout })}
             style={styles.action}
           />

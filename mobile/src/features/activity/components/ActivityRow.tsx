@@ -10,6 +10,7 @@ import { UserAvatar } from '../../../components/UserAvatar';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
+import { isolateName } from '../../../utils/formatNames';
 import { formatRelativeTime } from '../../../utils/formatTime';
 import { SnapImage } from '../../media/components/SnapImage';
 import { describeAction, getQuotedText } from '../lib/describeNotification';
@@ -40,7 +41,9 @@ export function ActivityRow({ notification }: { notification: Notification }) {
         <UserAvatar user={actor} />
         <View style={styles.text}>
           <ThemedText align="left">
-            <ThemedText variant="strong">{actor.displayName}</ThemedText>{' '}
+            <ThemedText variant="strong">
+              {isolateName(actor.displayName)}
+            </ThemedText>{' '}
             {action}
           </ThemedText>
           {quotedText ? (

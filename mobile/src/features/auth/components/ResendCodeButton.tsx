@@ -45,7 +45,7 @@ export function ResendCodeButton({ address }: { address: AddressInput }) {
           ? `Send a new code in ${remainingSeconds} s`
           : 'Send a new code'
       }
-      isDisabled={isWaiting}
+      isReadOnly={isWaiting}
       isBusy={codeRequest.isPending}
       onPress={resendCode}
     />

@@ -13,7 +13,8 @@ const RESERVED_HEIGHT = 550;
 
 export function WelcomePrints() {
   const window = useWindowDimensions();
-  const height = Math.min(Math.max(window.height - RESERVED_HEIGHT, 110), 320);
+  const freeHeight = window.height - RESERVED_HEIGHT * window.fontScale;
+  const height = Math.min(Math.max(freeHeight, 110), 320);
   const width = height * 0.75;
   const sideSize = { width: width * 0.8, height: height * 0.8 };
 

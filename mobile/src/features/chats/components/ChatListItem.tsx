@@ -10,6 +10,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useStyles } from '../../../theme/useStyles';
 import { formatPreviewTime } from '../../messages/lib/messageTime';
 import {
@@ -37,6 +38,7 @@ export const ChatListItem = memo(function ChatListItem({
   const preview = pendingMessage
     ? getPendingPreview(pendingMessage)
     : getChatPreview(chat, userId);
+  const lineCount = useHasLargeText() ? 2 : 1;
   const labelParts = [
     title,
     isUnread && 'unread',
@@ -59,7 +61,7 @@ export const ChatListItem = memo(function ChatListItem({
             <ThemedText
               variant="strong"
               align="left"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               style={styles.title}
             >
               {title}
@@ -89,7 +91,7 @@ export const ChatListItem = memo(function ChatListItem({
             variant="label"
             align="left"
             color={isUnread ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={[styles.fill, !isUnread && styles.readPreview]}
           >
             {preview.text}

@@ -60,8 +60,8 @@ export function useCommentMenu(
     showMenu({
       title: `Comment by ${comment.user.displayName}`,
       actions: [
-        createReportAction({ kind: 'comment', id: comment.id }),
         ...(postAuthorId === userId ? [deleteAction] : []),
+        createReportAction({ kind: 'comment', id: comment.id }),
         createBlockAction(comment.user),
       ],
     });

@@ -5,24 +5,26 @@ import { InlineError } from '../../../components/InlineError';
 import { PillButton } from '../../../components/PillButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useDevice } from '../../../context/DeviceContext';
 import { UserListItem } from '../../friends/components/UserListItem';
 import { useBlockedUsers } from '../../settings/hooks/useBlockedUsers';
 import { useContactSearch } from '../hooks/useContactSearch';
 
+const DENIAL_TEXT =
+  "Sameroll can't see your contacts. Allow access in Settings to find people you know.";
+
 export function ContactSuggestions() {
   const { systemSettings } = useDevice();
   const search = useContactSearch();
   const blockedUsers = useBlockedUsers().data ?? [];
+  useAnnouncement(search.data === 'denied' ? DENIAL_TEXT : null);
 
   function renderResult() {
     if (search.data === 'denied') {
       return (
         <SurfaceCard>
-          <ThemedText role="alert">
-            Sameroll can't see your contacts. Allow access in Settings to find
-            people you know.
-          </ThemedText>
+          <ThemedText role="alert">{DENIAL_TEXT}</ThemedText>
           <PillButton
             variant="secondary"
             title="Open Settings"

@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Friend } from '@sameroll/contracts/friends';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { InlineError } from '../../../components/InlineError';
 import { ModalSheet } from '../../../components/ModalSheet';
@@ -48,6 +49,7 @@ export function FriendPickerSheet({
   const [searchText, setSearchText] = useState('');
   const candidates =
     friends.data?.filter(friend => !excludedIds.includes(friend.id)) ?? [];
+  const isSearchable = candidates.length >= SEARCH_MIN_FRIEND_COUNT;
   const selectedIds = checkedIds.filter(id =>
     candidates.some(friend => friend.id === id),
   );
@@ -76,26 +78,42 @@ export function FriendPickerSheet({
     );
   }
 
-  return (
-    <ModalSheet isTall title={title} onClose={onClose}>
-      {candidates.length >= SEARCH_MIN_FRIEND_COUNT && (
-        <SheetSearchInput label="Search friends" onChangeText={setSearchText} />
-      )}
-      <BottomSheetFlatList<Friend>
-        data={filterUsers(candidates, searchText)}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={renderEmptyList()}
-        renderItem={({ item }: { item: Friend }) => (
-          <OptionRow
-            role={isSingleChoice ? 'radio' : 'checkbox'}
-            title={item.displayName}
-            subtitle={`@${item.username}`}
-            leading={<UserAvatar user={item} />}
-            isChecked={selectedIds.includes(item.id)}
-            onPress={() => toggleFriend(item.id)}
-          />
-        )}
+  function renderFriend(friend: Friend) {
+    return (
+      <OptionRow
+        key={friend.id}
+        role={isSingleChoice ? 'radio' : 'checkbox'}
+        title={friend.displayName}
+        subtitle={`@${friend.username}`}
+        leading={<UserAvatar user={friend} />}
+        isChecked={selectedIds.includes(friend.id)}
+        onPress={() => toggleFriend(friend.id)}
       />
+    );
+  }
+
+  return (
+    <ModalSheet isTall={isSearchable} title={title} onClose={onClose}>
+      {isSearchable ? (
+        <>
+          <SheetSearchInput
+            label="Search friends"
+            onChangeText={setSearchText}
+          />
+          <BottomSheetFlatList<Friend>
+            data={filterUsers(candidates, searchText)}
+            keyboardShouldPersistTaps="handled"
+            ListEmptyComponent={renderEmptyList()}
+            renderItem={({ item }: { item: Friend }) => renderFriend(item)}
+          />
+        </>
+      ) : (
+        <View>
+          {candidates.length > 0
+            ? candidates.map(renderFriend)
+            : renderEmptyList()}
+        </View>
+      )}
       <InlineError text={errorText} />
       <PillButton
         title={confirmTitle}

@@ -42,7 +42,12 @@ export function useFriendMenu(friend: UserSummary): () => void {
       title: friend.displayName,
       actions: [
         ...messageActions,
-        { title: 'Remove friend', icon: UserMinus, onPress: confirmRemoval },
+        {
+          title: 'Remove friend',
+          icon: UserMinus,
+          isDestructive: true,
+          onPress: confirmRemoval,
+        },
         createReportAction({ kind: 'user', id: friend.id }),
         createBlockAction(friend),
       ],

@@ -9,12 +9,14 @@ import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import type { LocalPhoto } from '../../../offline/pendingOperation';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { LocalImage } from '../../media/components/LocalImage';
 import { getDisplayAspectRatio } from '../../media/lib/aspectRatio';
 
 export function InstantSummary({ photo }: { photo: LocalPhoto }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <SurfaceCard style={styles.card}>
+    <SurfaceCard style={[styles.card, !hasLargeText && styles.row]}>
       <PrintFrame
         accessible
         role="img"
@@ -39,11 +41,11 @@ export function InstantSummary({ photo }: { photo: LocalPhoto }) {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
+  row: { flexDirection: 'row' },
   print: { width: '36%', transform: [{ rotate: '-2deg' }] },
-  texts: { flex: 1, gap: SPACING.xs },
+  texts: { flexShrink: 1, gap: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { PillButton } from '../../../components/PillButton';
 import { useSheets } from '../../../components/SheetProvider';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
 
 interface MessageCardFooterProps {
@@ -21,9 +22,14 @@ interface MessageCardFooterProps {
 export function MessageCardFooter({ text, endAction }: MessageCardFooterProps) {
   const { showConfirmation } = useSheets();
   const isLocked = useIsLocked();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.footer}>
-      <ThemedText variant="caption" color="textSecondary" style={styles.text}>
+      <ThemedText
+        variant="caption"
+        color="textSecondary"
+        style={hasLargeText ? styles.fullWidth : styles.text}
+      >
         {text}
       </ThemedText>
       {endAction.isAvailable && !isLocked && (
@@ -48,5 +54,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  fullWidth: { width: '100%' },
   button: { marginVertical: -6, paddingHorizontal: SPACING.xs },
 });

@@ -51,7 +51,7 @@ export function SendSnapButton({ chat }: { chat: Chat }) {
           title="Send a snap"
           actions={[
             {
-              title: 'Take a photo',
+              title: 'Take a snap',
               subtitle: instantRecipientId && 'As a snap or an Instant',
               icon: Camera,
               onPress: openCamera,

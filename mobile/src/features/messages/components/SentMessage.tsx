@@ -7,6 +7,7 @@ import { UserAvatar } from '../../../components/UserAvatar';
 import { useAccount } from '../../../context/AccountContext';
 import { useDisplayPreferences } from '../../../context/DeviceContext';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { MessageContent } from './MessageContent';
 
@@ -25,6 +26,7 @@ export function SentMessage({
 }: SentMessageProps) {
   const { isScreenReaderEnabled } = useDisplayPreferences();
   const openMenu = useMessageMenu(message);
+  const hasLargeText = useHasLargeText();
   const { kind, sender } = message;
   const isOwn = sender.id === useAccount().userId;
   const showsSender = isInGroup && !isOwn;
@@ -37,7 +39,14 @@ export function SentMessage({
   return (
     <View style={[styles.line, isOwn && styles.ownLine]}>
       {showsSender && <UserAvatar user={sender} size={30} />}
-      <View style={[styles.content, isCard && styles.card]}>
+      <View
+        style={[
+          styles.content,
+          isCard && styles.card,
+          hasLargeText && styles.wide,
+          hasLargeText && isCard && styles.wideCard,
+        ]}
+      >
         {showsSender && isFirstOfRun && !isCard && (
           <ThemedText
             aria-hidden
@@ -71,6 +80,8 @@ const styles = StyleSheet.create({
   ownLine: { justifyContent: 'flex-end' },
   content: { maxWidth: MESSAGE_MAX_WIDTH, flexShrink: 1, gap: 2 },
   card: { width: MESSAGE_MAX_WIDTH },
+  wide: { maxWidth: '100%' },
+  wideCard: { width: '100%' },
   bubble: { maxWidth: '100%', alignSelf: 'flex-start' },
   senderName: { paddingHorizontal: SPACING.md, fontWeight: '600' },
 });

@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import { OptionRow } from '../../../components/OptionRow';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { isolateName } from '../../../utils/formatNames';
 import { useOwnLimits } from '../../limits/hooks/useOwnLimits';
 import { useProfile } from '../../profile/hooks/useProfile';
 import { SettingsSection } from './SettingsSection';
@@ -20,7 +21,7 @@ function TeenRow() {
         icon: HeartHandshake,
         title: 'Link a parent',
         subtitle: pendingParent
-          ? `${pendingParent.displayName} is waiting for you to confirm`
+          ? `${isolateName(pendingParent.displayName)} is waiting for you to confirm`
           : 'They see your time, never your photos',
       };
   return (

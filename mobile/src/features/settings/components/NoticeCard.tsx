@@ -5,6 +5,7 @@ import { IconBadge } from '../../../components/IconBadge';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 
 export interface NoticeParagraph {
   icon: IconGlyph;
@@ -13,11 +14,12 @@ export interface NoticeParagraph {
 }
 
 export function NoticeCard({ paragraphs }: { paragraphs: NoticeParagraph[] }) {
+  const hasLargeText = useHasLargeText();
   return (
     <SurfaceCard style={styles.card}>
       {paragraphs.map(({ icon, title, text }) => (
         <View key={title} style={styles.paragraph}>
-          <IconBadge icon={icon} color="primary" />
+          {!hasLargeText && <IconBadge icon={icon} color="primary" />}
           <View style={styles.text}>
             <ThemedText role="heading" variant="strong">
               {title}

@@ -47,7 +47,8 @@ export function StreakBadge({
       <ThemedText
         variant={isPill ? 'label' : 'caption'}
         color={color}
-        maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
+        maxFontSizeMultiplier={variant === 'caption' ? 1.1 : 1.5}
         style={styles.count}
       >
         {variant === 'caption' ? formatStreak(count) : count}

@@ -20,6 +20,11 @@ export function StatisticsRow({ statistics }: { statistics: Statistic[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.sm,
+    columnGap: SPACING.md,
+  },
   statistic: { flexGrow: 1 },
 });

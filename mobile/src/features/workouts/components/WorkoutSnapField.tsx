@@ -74,6 +74,7 @@ const buildStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     field: {
       width: 108,
+      minHeight: 136,
       overflow: 'hidden',
       padding: SPACING.xs,
       borderRadius: RADIUS.card,
