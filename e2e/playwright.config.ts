@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'browser',
   webServer: {
     command: 'node --import tsx browser/servePreview.ts',
+    // On a CPU, the film filter needs 3 s for each photo at the default width.
+    env: { SEED_PHOTO_WIDTH: '240' },
     // Playwright stores the named group in PREVIEW_URL.
     wait: { stdout: /Preview: (?<preview_url>\S+)/ },
     timeout: 300_000,

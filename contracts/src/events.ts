@@ -3,6 +3,8 @@ import type { Message } from './messages';
 /** Events that carry ids only, and reach the recipients' sockets as they were published. */
 export type ChangeEvent =
   | { type: 'friends.changed'; payload: Record<string, never> }
+  | { type: 'friendRequests.changed'; payload: Record<string, never> }
+  | { type: 'bestFriends.changed'; payload: Record<string, never> }
   | { type: 'limits.changed'; payload: Record<string, never> }
   | { type: 'streaks.changed'; payload: Record<string, never> }
   | { type: 'post.changed'; payload: { postId: string } }

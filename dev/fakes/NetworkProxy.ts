@@ -25,6 +25,8 @@ interface FaultRule {
 export class NetworkProxy {
   /** `METHOD /path` of each HTTP request that arrived while connected, oldest first. */
   readonly requests: string[] = [];
+  /** The path and the query of the same requests. */
+  readonly requestUrls: string[] = [];
   private isConnected = true;
   private readonly openStreams = new Set<Duplex | ServerResponse>();
   private readonly rules = new Set<FaultRule>();
@@ -78,6 +80,7 @@ export class NetworkProxy {
     }
     const route = `${request.method} ${request.url?.split('?')[0]}`;
     this.requests.push(route);
+    this.requestUrls.push(request.url ?? '');
     const fault = this.takeFault(route);
     if (fault?.type === 'fail') {
       const body = JSON.stringify({

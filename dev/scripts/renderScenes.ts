@@ -6,7 +6,7 @@ import path from 'node:path';
 import { loadSkiaInNode } from '../scenes/loadSkiaInNode';
 import { SCENE_NAMES } from '../scenes/sceneCatalog';
 
-const PHOTO_WIDTH = 720;
+const PHOTO_WIDTH = Number(process.env.SEED_PHOTO_WIDTH ?? 720);
 
 const [outputDirectory = '.', ...requestedNames] = process.argv.slice(2);
 const renderer = await loadSkiaInNode();

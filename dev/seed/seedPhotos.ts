@@ -10,7 +10,12 @@ import { SCENE_NAMES, type SceneName } from '../scenes/sceneCatalog';
 
 const MAX_PROCESS_COUNT = 4;
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const CACHE_DIRECTORY = path.join(DEV_DIRECTORY, '.data/seed-photos');
+// renderScenes.ts reads SEED_PHOTO_WIDTH, so each value has a cache of its own.
+const CACHE_DIRECTORY = path.join(
+  DEV_DIRECTORY,
+  '.data/seed-photos',
+  process.env.SEED_PHOTO_WIDTH ?? '',
+);
 
 /** Returns every scene as a JPEG with the film look. Only scenes missing from the cache are rendered. */
 export async function createSeedPhotos(): Promise<Map<SceneName, Buffer>> {

@@ -9,6 +9,7 @@ import { pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { createTestUser } from '../../dev/testing/testUser';
+import { DevelopingProgress } from '../../mobile/src/features/camera/components/DevelopingProgress';
 
 const backend = setUpTestBackend();
 
@@ -37,6 +38,18 @@ test('disables Post and Send as Instant until the photo has developed', async ()
   expect(
     screen.getByRole('button', { name: 'Send as Instant' }),
   ).toBeDisabled();
+});
+
+test('starts the filter at capture, before the countdown ends', async () => {
+  const device = await startDeveloping(stallFirstCompression);
+
+  await waitFor(() =>
+    expect(device.imageCompressor.compressImage).toHaveBeenCalled(),
+  );
+
+  expect(
+    screen.UNSAFE_getByType(DevelopingProgress).props.remainingSeconds,
+  ).toBeGreaterThan(0);
 });
 
 test('announces the developed photo to the screen reader', async () => {

@@ -23,7 +23,7 @@ async function createFamilyWithDirectChat() {
 }
 
 function waitForRemoval(text) {
-  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 test('removes "From contacts" when contact search is turned off', async () => {

@@ -180,7 +180,7 @@ test("closes a thread's snap menu when a lock starts", async () => {
 
   await screen.findByText(REPLY_NOTICE);
   await waitFor(() =>
-    expect(screen.queryByText('From your Journal')).toBeNull(),
+    expect(screen.queryByText('From your Journal')).not.toBeOnTheScreen(),
   );
 });
 

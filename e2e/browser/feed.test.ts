@@ -27,6 +27,29 @@ test('downloads photos before their cards are mounted', async ({ page }) => {
     .toBeGreaterThan(0);
 });
 
+for (const tabName of ['Feed', 'Journal', 'Albums']) {
+  test(`moves nothing in the ${tabName} tab when its photos arrive`, async ({
+    page,
+  }) => {
+    const pausedRoutes = [];
+    await page.route(/\/media\/.*size=/, route => pausedRoutes.push(route));
+    const phone = await openPhone(page, 'rosa');
+    await phone.pressTab(tabName);
+    await expect.poll(() => pausedRoutes.length).toBeGreaterThan(0);
+    const button = phone.app
+      .getByRole('button', { name: /^(Photo by|Snap from)|snaps/ })
+      .first();
+    // Hovering waits until the element has stopped moving.
+    await button.hover();
+    const expectedBox = await button.boundingBox();
+
+    await Promise.all(pausedRoutes.map(route => route.continue()));
+    await button.locator('img[src^="blob:"]').first().waitFor();
+
+    expect(await button.boundingBox()).toEqual(expectedBox);
+  });
+}
+
 test('scrolls to the top when the Feed tab is pressed again', async ({
   page,
 }) => {

@@ -1,24 +1,16 @@
 import type { Chat, CreateChatInput } from '@sameroll/contracts/chats';
-import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 import type { HttpClient } from './httpClient';
 import { createListQuery } from './pages';
+import { shareItemsById } from './shareItemsById';
 
 export const CHATS_QUERY_KEY = ['chats'];
-
-/** Matches by id rather than by index, so that a chat that only moved keeps its identity. */
-function shareUnchangedChats(oldData: unknown, newData: unknown): Chat[] {
-  const oldChats = (oldData ?? []) as Chat[];
-  const oldChatById = new Map(oldChats.map(chat => [chat.id, chat]));
-  return (newData as Chat[]).map(chat =>
-    replaceEqualDeep(oldChatById.get(chat.id), chat),
-  );
-}
 
 export function createChatsQuery(http: HttpClient) {
   return queryOptions({
     ...createListQuery<Chat>(http, CHATS_QUERY_KEY, '/chats'),
-    structuralSharing: shareUnchangedChats,
+    structuralSharing: shareItemsById,
   });
 }
 

@@ -13,6 +13,7 @@ import { createListQuery } from './pages';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 
 export const FRIENDS_QUERY_KEY = ['friends'];
+export const FRIEND_REQUESTS_QUERY_KEY = ['friendRequests'];
 
 export function createFriendsQuery(http: HttpClient) {
   return {
@@ -24,7 +25,7 @@ export function createFriendsQuery(http: HttpClient) {
 export function createFriendRequestsQuery(http: HttpClient) {
   return createListQuery<FriendRequest>(
     http,
-    ['friendRequests'],
+    FRIEND_REQUESTS_QUERY_KEY,
     '/friend-requests',
   );
 }

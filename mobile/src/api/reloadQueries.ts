@@ -19,3 +19,11 @@ export async function reloadQueries(
     }),
   );
 }
+
+/** For a gap in the socket events, or a change of access that can affect any list. */
+export function reloadServerQueries(queryClient: QueryClient): Promise<void> {
+  return reloadQueries(queryClient, {
+    // A query that runs without a network reads the device, such as its health store.
+    predicate: query => query.options.networkMode !== 'always',
+  });
+}

@@ -3,7 +3,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { createNotificationsQuery } from '../../../api/notifications';
+import { keepFirstPages } from '../../../api/keepFirstPages';
 import { flattenPages } from '../../../api/pages';
+import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
 
@@ -16,6 +18,7 @@ export function useNotifications(options?: { refetchOnMount: 'always' }) {
     ...options,
     enabled: !useIsLocked(),
     select: flattenPages,
+    structuralSharing: shareItemsById,
   });
 }
 
@@ -26,7 +29,7 @@ export function useNotificationHistory() {
     () => () => {
       queryClient.setQueryData(
         createNotificationsQuery(http).queryKey,
-        data => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+        data => data && keepFirstPages(data, 1),
       );
     },
     [http, queryClient],

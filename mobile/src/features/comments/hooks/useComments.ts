@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { createCommentsQuery } from '../../../api/comments';
 import { flattenPages } from '../../../api/pages';
+import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';
 
 export type CommentsQuery = ReturnType<typeof useComments>;
@@ -12,6 +13,7 @@ export function useComments(postId: string) {
   return useInfiniteQuery({
     ...createCommentsQuery(http, postId),
     select: flattenPages,
+    structuralSharing: shareItemsById,
     staleTime: 0,
   });
 }

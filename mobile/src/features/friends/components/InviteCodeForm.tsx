@@ -11,13 +11,13 @@ import { sendFriendRequest } from '../../../api/friends';
 import { FormInput } from '../../../components/FormInput';
 import { PillButton } from '../../../components/PillButton';
 import { useShowToast } from '../../../components/ToastProvider';
-import { useRelationshipMutation } from '../hooks/useRelationshipMutation';
+import { useFriendRequestMutation } from '../hooks/useFriendRequestMutation';
 
 const formSchema = z.object({ inviteCode: inviteCodeSchema });
 
 export function InviteCodeForm() {
   const showToast = useShowToast();
-  const request = useRelationshipMutation(sendFriendRequest, {
+  const request = useFriendRequestMutation(sendFriendRequest, {
     hasInlineError: true,
   });
   const { control, handleSubmit, reset } = useForm({

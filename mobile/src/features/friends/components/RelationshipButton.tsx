@@ -7,6 +7,7 @@ import {
 } from '../../../api/friends';
 import { PillButton } from '../../../components/PillButton';
 import { ThemedText } from '../../../components/ThemedText';
+import { useFriendRequestMutation } from '../hooks/useFriendRequestMutation';
 import { useRelationshipMutation } from '../hooks/useRelationshipMutation';
 
 export type Relationship = 'none' | 'incoming' | 'outgoing' | 'friend';
@@ -19,9 +20,9 @@ export function RelationshipButton({
   user: UserSummary;
   relationship: Relationship;
 }) {
-  const request = useRelationshipMutation(sendFriendRequest);
+  const request = useFriendRequestMutation(sendFriendRequest);
   const acceptance = useRelationshipMutation(acceptFriendRequest);
-  const cancellation = useRelationshipMutation(deleteFriendRequest);
+  const cancellation = useFriendRequestMutation(deleteFriendRequest);
 
   switch (relationship) {
     case 'none':

@@ -12,7 +12,7 @@ import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from '../hooks/useBlockAction';
 import { useFriendRequests } from '../hooks/useFriendRequests';
 import { useFriends } from '../hooks/useFriends';
-import { useRelationshipMutation } from '../hooks/useRelationshipMutation';
+import { useFriendRequestMutation } from '../hooks/useFriendRequestMutation';
 import { type Relationship, RelationshipButton } from './RelationshipButton';
 
 function useRelationship(userId: string): Relationship {
@@ -33,7 +33,7 @@ export function UserListItem({
 }) {
   const { showMenu } = useSheets();
   const relationship = useRelationship(user.id);
-  const declining = useRelationshipMutation(deleteFriendRequest);
+  const declining = useFriendRequestMutation(deleteFriendRequest);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
 

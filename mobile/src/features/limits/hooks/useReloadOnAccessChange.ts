@@ -1,6 +1,7 @@
 import type { Feature } from '@sameroll/contracts/limits';
 import { useEffect, useRef } from 'react';
 
+import { reloadServerQueries } from '../../../api/reloadQueries';
 import { useAccount } from '../../../context/AccountContext';
 
 /** After a lock ends or a toggle changes, loads and sends what the server had refused or hidden. */
@@ -9,14 +10,18 @@ export function useReloadOnAccessChange(
   disabled: Feature[],
 ): void {
   const { queryClient, queue } = useAccount();
-  const accessKey = JSON.stringify({ isLocked, disabled });
-  const previousAccessKey = useRef(accessKey);
+  const disabledKey = disabled.join();
+  const previousAccess = useRef({ isLocked, disabledKey });
 
   useEffect(() => {
-    if (accessKey !== previousAccessKey.current && !isLocked) {
-      queue.resumeSending();
-      void queryClient.invalidateQueries();
+    const hasLockEnded = previousAccess.current.isLocked && !isLocked;
+    if (hasLockEnded || disabledKey !== previousAccess.current.disabledKey) {
+      // A toggle also changes the chats that stay readable during a lock.
+      void reloadServerQueries(queryClient);
+      if (!isLocked) {
+        queue.resumeSending();
+      }
     }
-    previousAccessKey.current = accessKey;
-  }, [accessKey, isLocked, queryClient, queue]);
+    previousAccess.current = { isLocked, disabledKey };
+  }, [disabledKey, isLocked, queryClient, queue]);
 }

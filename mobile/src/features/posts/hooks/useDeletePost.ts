@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { removeCachedPost } from '../../../api/postCache';
 import { deletePost } from '../../../api/posts';
+import { reloadServerQueries } from '../../../api/reloadQueries';
 import { useAccount } from '../../../context/AccountContext';
 import type { PendingOperation } from '../../../offline/pendingOperation';
 
@@ -26,7 +27,7 @@ export function useDeletePost() {
     onSuccess(_result, { id }) {
       removeCachedPost(queryClient, id);
       // The snap has also left every album and chat.
-      void queryClient.invalidateQueries();
+      void reloadServerQueries(queryClient);
     },
   });
 }

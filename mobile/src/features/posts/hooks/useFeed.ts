@@ -3,14 +3,17 @@ import { FEED_PAGE_SIZE } from '@sameroll/contracts/posts';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
+import { keepFirstPages } from '../../../api/keepFirstPages';
 import { flattenPages } from '../../../api/pages';
 import { createFeedQuery } from '../../../api/posts';
+import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';
 import { useIsForeground } from '../../../context/DeviceContext';
 import { useIsOnline } from '../../../context/useIsOnline';
 import type { Account } from '../../../context/openAccount';
 
 const PREFETCHED_PHOTO_COUNT = 3;
+const SPARE_PAGE_MAX_COUNT = 4;
 
 /** Replaces all loaded pages with a new first page. A plain refetch would request each of them again. */
 function reloadFirstPage(
@@ -24,6 +27,22 @@ function reloadFirstPage(
   });
 }
 
+/** Drops the pages far below lastVisibleIndex, since a reload after a reconnect requests every loaded page. */
+function dropDistantPages(
+  { http, queryClient }: Account,
+  lastVisibleIndex: number,
+): void {
+  const { queryKey } = createFeedQuery(http);
+  const state = queryClient.getQueryState(queryKey);
+  const pageCount =
+    Math.floor(lastVisibleIndex / FEED_PAGE_SIZE) + 1 + SPARE_PAGE_MAX_COUNT;
+  if (state?.data && state.data.pages.length > pageCount) {
+    queryClient.setQueryData(queryKey, keepFirstPages(state.data, pageCount), {
+      updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt,
+    });
+  }
+}
+
 export function useFeed() {
   const account = useAccount();
   const isForeground = useIsForeground();
@@ -33,6 +52,7 @@ export function useFeed() {
     useInfiniteQuery({
       ...createFeedQuery(account.http),
       select: flattenPages,
+      structuralSharing: shareItemsById,
       refetchOnMount: false,
       refetchOnReconnect: false,
       refetchOnWindowFocus: false,
@@ -50,6 +70,7 @@ export function useFeed() {
 
   function reportLastVisibleIndex(index: number) {
     lastVisibleIndexRef.current = index;
+    dropDistantPages(account, index);
     const nextPosts = data?.slice(
       index + 1,
       index + 1 + PREFETCHED_PHOTO_COUNT,

@@ -2,8 +2,9 @@ import {
   RealtimeClient,
   type RealtimeDevice,
 } from '../../../api/RealtimeClient';
+import { reloadServerQueries } from '../../../api/reloadQueries';
 import type { Account } from '../../../context/openAccount';
-import { applySocketEvent, reloadServerState } from './cacheUpdates';
+import { applySocketEvent } from './cacheUpdates';
 
 /** Keeps the account's query cache in step with the server, until the result is called. */
 export function startRealtimeUpdates(
@@ -14,7 +15,7 @@ export function startRealtimeUpdates(
     device,
     apiUrl: account.apiUrl,
     headers: account.authorizationHeaders,
-    onOpen: () => void reloadServerState(account),
+    onOpen: () => void reloadServerQueries(account.queryClient),
     onEvent: event => void applySocketEvent(account, event),
     // If the token was revoked, this request's 401 ends the session.
     onClose: () => void account.http.get('/profile').catch(() => undefined),
