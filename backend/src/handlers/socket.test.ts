@@ -104,7 +104,7 @@ test('delivers an event to a socket on another server', async () => {
 
   await sender.post('/friend-requests', { userId: recipient.id });
 
-  expect(await socket.drainEvents('friends.changed')).toHaveLength(1);
+  expect(await socket.drainEvents('friendRequests.changed')).toHaveLength(1);
 });
 
 test('closes only the socket of the session that signs out', async () => {

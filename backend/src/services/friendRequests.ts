@@ -7,6 +7,7 @@ import type {
 import type { UserSummary } from '@sameroll/contracts/users';
 
 import type { Database, Transaction } from '../db/database';
+import { publishEvent } from '../realtime/publishEvent';
 import { runTransaction } from '../db/transaction';
 import {
   deleteFriendRequest,
@@ -25,6 +26,16 @@ import type { Dependencies } from './dependencies';
 import { assertOtherUser, publishFriendsChanged } from './friendships';
 import { createNotifications } from './notifications';
 import { consumeSharedLimit } from './rateLimits';
+
+function publishRequestsChanged(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<void> {
+  return publishEvent(transaction, userIds, {
+    type: 'friendRequests.changed',
+    payload: {},
+  });
+}
 
 async function resolveRecipientId(
   db: Database,
@@ -106,7 +117,7 @@ export async function sendFriendRequest(
         recipientIds: [otherId],
         createdAt,
       });
-      await publishFriendsChanged(transaction, [userId, otherId]);
+      await publishRequestsChanged(transaction, [userId, otherId]);
     }
     return { user, status: 'pending' };
   });
@@ -143,7 +154,7 @@ export function removeFriendRequest(
     await lockUserPair(transaction, userId, otherId);
     await deleteFriendRequest(transaction, otherId, userId);
     const isCancelled = await deleteFriendRequest(transaction, userId, otherId);
-    await publishFriendsChanged(
+    await publishRequestsChanged(
       transaction,
       isCancelled ? [userId, otherId] : [userId],
     );

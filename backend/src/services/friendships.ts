@@ -69,7 +69,10 @@ export async function setBestFriend(
     throw createNotFriendsError(friendId);
   }
   // The list is private, so friendId gets no event.
-  await publishFriendsChanged(db, [userId]);
+  await publishEvent(db, [userId], {
+    type: 'bestFriends.changed',
+    payload: {},
+  });
 }
 
 /** Ends the friendship and all that depends on it. The caller holds lockUserPair. */

@@ -5,6 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
+import { keepFirstPages } from '../api/keepFirstPages';
 import type { AccountStorage } from './AccountStorage';
 
 const PERSISTED_PAGE_COUNT = 5;
@@ -15,10 +16,7 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 
 function truncatePages(data: unknown): unknown {
   return isInfiniteData(data)
-    ? {
-        pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, PERSISTED_PAGE_COUNT),
-      }
+    ? keepFirstPages(data, PERSISTED_PAGE_COUNT)
     : data;
 }
 

@@ -2,6 +2,7 @@ import { type MutationMeta, useMutation } from '@tanstack/react-query';
 
 import type { HttpClient } from '../../../api/httpClient';
 import { removeCachedUserContent } from '../../../api/postCache';
+import { reloadServerQueries } from '../../../api/reloadQueries';
 import { useAccount } from '../../../context/AccountContext';
 
 /** For a request that changes who is a friend or blocked. That can change any list, so every query reloads. */
@@ -14,7 +15,7 @@ export function useRelationshipMutation<Input, Result>(
     meta,
     mutationFn: (input: Input) => sendRequest(http, input),
     onSettled() {
-      void queryClient.invalidateQueries();
+      void reloadServerQueries(queryClient);
     },
   });
 }
