@@ -44,7 +44,7 @@ services:
     ports:
       - '443:443'
     volumes:
-      - ./infrastructure/nginx/sameroll.conf:/etc/nginx/conf.d/default.conf:ro
+      - ./infrastructure/nginx/nginx.conf:/etc/nginx/nginx.conf:ro
       - ${TLS_DIRECTORY:?}:/etc/nginx/tls:ro
     depends_on:
       backend:
