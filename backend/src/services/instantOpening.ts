@@ -4,6 +4,7 @@ import { INSTANT_OPENING_TIMEOUT_SECONDS } from '@sameroll/contracts/instants';
 import type { Database, Transaction } from '../db/database';
 import { runTransaction } from '../db/transaction';
 import { publishEvent } from '../realtime/publishEvent';
+import { filterFeatureEnabledIds } from '../repository/disabledFeatures';
 import {
   findInstants,
   findReceivedInstant,
@@ -64,6 +65,20 @@ function canRepeatOpening(
   );
 }
 
+/** Skips a sender whose parent has turned Instants off. */
+async function publishToSender(
+  transaction: Transaction,
+  senderId: string,
+  type: 'instant.opened' | 'instant.screenshot',
+  instantId: string,
+): Promise<void> {
+  await publishEvent(
+    transaction,
+    await filterFeatureEnabledIds(transaction, [senderId], 'instants'),
+    { type, payload: { instantId } },
+  );
+}
+
 async function startOpening(
   transaction: Transaction,
   { id: instantId, senderId }: InstantRow,
@@ -78,10 +93,7 @@ async function startOpening(
     COMPLETION_DELAY_SECONDS,
   );
   await reviseMessage(transaction, instantId);
-  await publishEvent(transaction, [senderId], {
-    type: 'instant.opened',
-    payload: { instantId },
-  });
+  await publishToSender(transaction, senderId, 'instant.opened', instantId);
 }
 
 /** Resolves the JPEG bytes. */
@@ -174,10 +186,12 @@ export function reportScreenshot(
     }
     await markInstantScreenshotted(transaction, instantId, currentTime);
     await reviseMessage(transaction, instantId);
-    await publishEvent(transaction, [instant.senderId], {
-      type: 'instant.screenshot',
-      payload: { instantId },
-    });
+    await publishToSender(
+      transaction,
+      instant.senderId,
+      'instant.screenshot',
+      instantId,
+    );
     await createNotifications(transaction, {
       kind: 'instant_screenshot',
       actorId: userId,
