@@ -9,7 +9,7 @@ import { expect } from 'vitest';
 import { isVisible, type Outcome, type OutcomeById } from './accessRules';
 import type { Coverage } from './Coverage';
 import { findHiddenIds } from './hiddenIds';
-import type { ExpectedEvent, StepContext } from './StepContext';
+import type { StepContext } from './StepContext';
 
 type TestSocket = Awaited<ReturnType<typeof openTestSocket>>;
 
@@ -46,13 +46,10 @@ export class SocketVerifier {
     this.viewers.forEach(({ socket }) => socket.webSocket.terminate());
   }
 
-  async verifyEvents(
-    context: StepContext,
-    expectedEvent: ExpectedEvent | void,
-    coverage: Coverage,
-  ): Promise<void> {
-    const { userIds, deletedUserIds } = context.state;
-    const markerId = await publishMarker(context.backend, userIds);
+  async verifyEvents(context: StepContext, coverage: Coverage): Promise<void> {
+    const { backend, state, expectedEvent } = context;
+    const { userIds, deletedUserIds } = state;
+    const markerId = await publishMarker(backend, userIds);
     for (const viewer of this.viewers.filter(
       ({ id }) => !deletedUserIds.has(id),
     )) {

@@ -9,19 +9,21 @@ import { AccessRules, isVisible, type Outcome } from './accessRules';
 import type { ModelState } from './modelState';
 
 /** An event that names subjectId must reach exactly the users for whom getOutcome is visible. */
-export interface ExpectedEvent {
+interface ExpectedEvent {
   subjectId: string;
   getOutcome: (rules: AccessRules) => Outcome;
 }
 
 /** Sends requests to the backend, and updates the model if the model allows them. */
-export type Operation = (context: StepContext) => Promise<ExpectedEvent | void>;
+export type Operation = (context: StepContext) => Promise<void>;
 
 /** Thrown when the state holds nothing that an operation or a read applies to. */
 export class NoCandidateError extends Error {}
 
 /** The system under test, the model, and the generated integers that decide one step's choices. */
 export class StepContext {
+  /** Set by an operation that must cause an event. */
+  expectedEvent?: ExpectedEvent;
   private choiceIndex = 0;
 
   constructor(

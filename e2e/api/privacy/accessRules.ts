@@ -48,9 +48,13 @@ export class AccessRules {
 
   checkFeature(feature: Feature | null): Outcome {
     const disabled = this.state.disabledFeatures.get(this.viewerId) ?? [];
-    return feature && disabled.includes(feature)
-      ? 'hidden: feature disabled'
-      : 'visible: feature enabled';
+    if (!feature || !disabled.includes(feature)) {
+      return 'visible: feature enabled';
+    }
+    // Instants are the one feature that hides part of a visible chat, so they are counted apart.
+    return feature === 'instants'
+      ? 'hidden: Instants disabled'
+      : 'hidden: feature disabled';
   }
 
   filterVisibleUserIds(userIds: string[]): string[] {

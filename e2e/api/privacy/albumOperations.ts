@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { isVisible } from './accessRules';
 import { type ModelAlbum, type ModelState, removeMember } from './modelState';
-import {
-  type ExpectedEvent,
-  type StepContext,
-  verifyWrite,
-} from './StepContext';
+import { type StepContext, verifyWrite } from './StepContext';
 
 export function endAlbumMembership(
   state: ModelState,
@@ -58,9 +54,7 @@ export async function removeAlbumMember(context: StepContext) {
   }
 }
 
-export async function addAlbumSnap(
-  context: StepContext,
-): Promise<ExpectedEvent | void> {
+export async function addAlbumSnap(context: StepContext) {
   const album = context.pickItem(context.state.albums);
   const author = context.pickUser(album.memberIds);
   const post = context.pickItem(
@@ -76,7 +70,7 @@ export async function addAlbumSnap(
   const request = user.put(`/albums/${album.id}/snaps/${post.snapId}`);
   if (await verifyWrite(request, isAllowed)) {
     album.posts.add(post);
-    return {
+    context.expectedEvent = {
       subjectId: album.id,
       getOutcome: rules => rules.checkAlbumSnap(album, post),
     };

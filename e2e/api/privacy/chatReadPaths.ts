@@ -14,6 +14,7 @@ const HIDDEN_MESSAGE_OUTCOMES: Outcome[] = [
   'hidden: not a member',
   'hidden: sent before joining',
   'hidden: feature disabled',
+  'hidden: Instants disabled',
   ...HIDDEN_USER_OUTCOMES,
 ];
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { isVisible } from './accessRules';
-import { type ModelChat, removeMember } from './modelState';
+import { findDirectChat, type ModelChat, removeMember } from './modelState';
 import { type StepContext, verifyWrite } from './StepContext';
 
 export function endGroupMembership(
@@ -40,11 +40,7 @@ export async function createChat(context: StepContext) {
   const [user, other] = context.pickUserPair();
   const { chats, friendships } = context.state;
   const memberIds = [user.id, other.id];
-  const hasDirectChat = chats.some(
-    chat =>
-      chat.kind === 'dm' && memberIds.every(id => chat.memberIds.includes(id)),
-  );
-  const kind = hasDirectChat
+  const kind = findDirectChat(context.state, memberIds)
     ? 'group'
     : context.pickItem(['group', 'dm'] as const);
   const id = randomUUID();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Message } from '@sameroll/contracts/messages';
 import {
   replaceDrawnPost,
   requestGuessGame,
@@ -10,12 +11,12 @@ import { expect } from 'vitest';
 
 import { isVisible } from './accessRules';
 import { pickGroupAction } from './groupOperations';
-import type { ModelChat, ModelMessage, ModelState } from './modelState';
 import {
-  type ExpectedEvent,
-  type StepContext,
-  verifyWrite,
-} from './StepContext';
+  findDirectChat,
+  type ModelChat,
+  type ModelMessage,
+} from './modelState';
+import { type StepContext, verifyWrite } from './StepContext';
 
 function canSendMessage(
   context: StepContext,
@@ -31,13 +32,13 @@ function canSendMessage(
 }
 
 function appendMessage(
-  state: ModelState,
+  context: StepContext,
   fields: Omit<ModelMessage, 'recipientIds' | 'isDeleted'>,
-): ExpectedEvent {
+): void {
   const recipientIds = new Set(fields.chat.memberIds);
   const message = { ...fields, recipientIds, isDeleted: false };
-  state.messages.push(message);
-  return {
+  context.state.messages.push(message);
+  context.expectedEvent = {
     subjectId: message.id,
     getOutcome: rules => rules.checkMessage(message),
   };
@@ -50,9 +51,9 @@ export async function sendText(context: StepContext) {
   const id = randomUUID();
   const input = { id, kind: 'text', body: { text: id } };
   const request = user.post(`/chats/${chat.id}/messages`, input);
-  return (await verifyWrite(request, canSendMessage(context, chat, user.id)))
-    ? appendMessage(state, { id, chat, senderId: user.id })
-    : undefined;
+  if (await verifyWrite(request, canSendMessage(context, chat, user.id))) {
+    appendMessage(context, { id, chat, senderId: user.id });
+  }
 }
 
 export async function sendSnap(context: StepContext) {
@@ -69,41 +70,39 @@ export async function sendSnap(context: StepContext) {
   const id = randomUUID();
   const input = { id, kind: 'snap', body: { snapId: sharedPost.snapId } };
   const request = user.post(`/chats/${chat.id}/messages`, input);
-  return (await verifyWrite(request, isAllowed))
-    ? appendMessage(state, { id, chat, senderId: user.id, sharedPost })
-    : undefined;
+  if (await verifyWrite(request, isAllowed)) {
+    appendMessage(context, { id, chat, senderId: user.id, sharedPost });
+  }
 }
 
 /** Always to the teen, whose toggle is all that sets an Instant's visibility apart from a text's. */
 export async function sendInstant(context: StepContext) {
-  const { state, family } = context;
-  const { chat, user } = context.pickItem(
-    state.chats
-      .filter(
-        ({ kind, memberIds }) =>
-          kind === 'dm' && memberIds.includes(family.teen.id),
-      )
-      .flatMap(item =>
-        context
-          .listActiveUsers()
-          .filter(
-            ({ id }) => id !== family.teen.id && item.memberIds.includes(id),
-          )
-          .map(sender => ({ chat: item, user: sender })),
-      ),
-  );
+  const {
+    state,
+    family: { teen },
+  } = context;
+  const user = context.pickOtherUser(teen);
   const isAllowed =
-    canSendMessage(context, chat, user.id) &&
-    context.hasFeature(family.teen.id, 'instants');
-  const input = await prepareInstantInput(user, family.teen);
-  return (await verifyWrite(user.post('/instants', input), isAllowed))
-    ? appendMessage(state, {
-        id: input.id,
-        chat,
-        senderId: user.id,
-        isInstant: true,
-      })
-    : undefined;
+    state.friendships.has(user.id, teen.id) &&
+    context.hasFeature(teen.id, 'dms') &&
+    context.hasFeature(teen.id, 'instants');
+  const input = await prepareInstantInput(user, teen);
+  const request = user.post<Message>('/instants', input);
+  if (!(await verifyWrite(request, isAllowed))) {
+    return;
+  }
+  const memberIds = [user.id, teen.id];
+  let chat = findDirectChat(state, memberIds);
+  if (!chat) {
+    chat = { id: (await request).body.chatId, kind: 'dm', memberIds };
+    state.chats.push(chat);
+  }
+  appendMessage(context, {
+    id: input.id,
+    chat,
+    senderId: user.id,
+    isInstant: true,
+  });
 }
 
 export async function deleteMessage(context: StepContext) {
@@ -121,12 +120,10 @@ export async function createPoll(context: StepContext) {
   const { group: chat, user, hasAccess } = pickGroupAction(context);
   const id = randomUUID();
   const poll = { id, chat, senderId: user.id, voterIds: new Set<string>() };
-  return (await verifyWrite(
-    requestPoll(user, chat.id, { id, question: id }),
-    hasAccess,
-  ))
-    ? appendMessage(context.state, poll)
-    : undefined;
+  const request = requestPoll(user, chat.id, { id, question: id });
+  if (await verifyWrite(request, hasAccess)) {
+    appendMessage(context, poll);
+  }
 }
 
 export async function castVote(context: StepContext) {
@@ -161,7 +158,7 @@ export async function startGuessGame(context: StepContext) {
   const id = randomUUID();
   const request = requestGuessGame(user, chat.id, id);
   if (!(await verifyWrite(request, hasAccess && authorCount >= 2))) {
-    return undefined;
+    return;
   }
 
   // No response names the drawn post, and the backend's draw is not seeded: check it, then replace it.
@@ -173,7 +170,7 @@ export async function startGuessGame(context: StepContext) {
   const drawnPost = context.pickItem(eligiblePosts);
   await replaceDrawnPost(backend, id, drawnPost.id);
 
-  return appendMessage(state, {
+  appendMessage(context, {
     id,
     chat,
     senderId: user.id,

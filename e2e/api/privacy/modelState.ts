@@ -116,3 +116,13 @@ export function removeMember(
     ];
   }
 }
+
+export function findDirectChat(
+  { chats }: ModelState,
+  memberIds: string[],
+): ModelChat | undefined {
+  return chats.find(
+    chat =>
+      chat.kind === 'dm' && memberIds.every(id => chat.memberIds.includes(id)),
+  );
+}

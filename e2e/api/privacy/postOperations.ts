@@ -8,11 +8,7 @@ import { createWorkoutInput } from '@sameroll/dev/testing/testWorkouts';
 
 import { isVisible } from './accessRules';
 import type { ModelPost, ModelState } from './modelState';
-import {
-  type ExpectedEvent,
-  type StepContext,
-  verifyWrite,
-} from './StepContext';
+import { type StepContext, verifyWrite } from './StepContext';
 
 /** audienceIds is sent with every visibility, and can name users who are not friends. */
 function pickAudience(context: StepContext): Audience {
@@ -110,16 +106,14 @@ export async function addBoost(context: StepContext) {
   }
 }
 
-export async function addComment(
-  context: StepContext,
-): Promise<ExpectedEvent | void> {
+export async function addComment(context: StepContext) {
   const { post, user, isAllowed } = pickReaction(context);
   const id = randomUUID();
   const request = user.post(`/posts/${post.id}/comments`, { id, body: id });
   if (await verifyWrite(request, isAllowed)) {
     const comment = { id, userId: user.id, post, isDeleted: false };
     context.state.comments.push(comment);
-    return {
+    context.expectedEvent = {
       subjectId: post.id,
       getOutcome: rules => rules.checkComment(comment),
     };

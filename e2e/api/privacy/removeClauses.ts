@@ -47,8 +47,10 @@ async function runWithoutClause({
   return testCase?.result().errors?.[0]?.cause?.message;
 }
 
+const [sourceFilter = ''] = process.argv.slice(2);
+const clauses = CLAUSES.filter(({ source }) => source.includes(sourceFilter));
 let detectedCount = 0;
-for (const clause of CLAUSES) {
+for (const clause of clauses) {
   const difference = await runWithoutClause(clause);
   // A 500 would show that the replacement broke the SQL, not that the test noticed the missing clause.
   const isDetected =
@@ -59,5 +61,5 @@ for (const clause of CLAUSES) {
   );
 }
 await vitest.close();
-console.log(`${detectedCount} of ${CLAUSES.length} removed clauses detected`);
-process.exitCode = detectedCount === CLAUSES.length ? 0 : 1;
+console.log(`${detectedCount} of ${clauses.length} removed clauses detected`);
+process.exitCode = detectedCount === clauses.length ? 0 : 1;

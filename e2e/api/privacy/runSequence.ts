@@ -18,16 +18,15 @@ async function runOperation(
   context: StepContext,
   operation: Operation,
   coverage: Coverage,
-): ReturnType<Operation> {
+): Promise<void> {
   try {
-    const expectedEvent = await operation(context);
+    await operation(context);
     coverage.incrementCount('operations', operation.name);
-    return expectedEvent;
   } catch (error) {
     if (!(error instanceof NoCandidateError)) {
       throw error;
     }
-    return runOperation(context, addFriend, coverage);
+    await runOperation(context, addFriend, coverage);
   }
 }
 
@@ -50,8 +49,8 @@ export async function runSequence(
       // Distinct times make the order of posts and of members predictable.
       backend.clock.advanceTime({ seconds: 1 });
       const context = new StepContext(backend, state, family, users, choices);
-      const expectedEvent = await runOperation(context, operation, coverage);
-      await sockets.verifyEvents(context, expectedEvent, coverage);
+      await runOperation(context, operation, coverage);
+      await sockets.verifyEvents(context, coverage);
       for (let readIndex = 0; readIndex < READS_PER_OPERATION; readIndex++) {
         await verifyRead(context, coverage);
       }
