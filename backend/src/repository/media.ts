@@ -25,11 +25,16 @@ const FIND_VISIBLE_MEDIA = {
       and (media.owner_id = :viewerId or ${buildSnapVisibleSql('snaps', ':viewerId')})`,
 };
 
-const IS_UNREFERENCED_SQL = `
-  not exists (select from instants where instants.media_key = media.key)
-  and not exists (select from posts where posts.snap_id = snaps.id)
-  and not exists (select from album_snaps where album_snaps.snap_id = snaps.id)
-  and not exists (select from messages where messages.snap_id = snaps.id)`;
+// Each half merges indexes that are in the same order. A join of media and snaps would read both tables at random.
+const UNREFERENCED_KEYS_SQL = `
+  select key from media
+  where not exists (select from snaps where snaps.media_key = media.key)
+    and not exists (select from instants where instants.media_key = media.key)
+  union all
+  select media_key from snaps
+  where not exists (select from posts where posts.snap_id = snaps.id)
+    and not exists (select from album_snaps where album_snaps.snap_id = snaps.id)
+    and not exists (select from messages where messages.snap_id = snaps.id)`;
 
 export async function insertMedia(
   db: Database,
@@ -78,8 +83,8 @@ export async function lockUnreferencedMedia(
   createdBefore: Date,
 ): Promise<string[]> {
   const selectSql = `
-    select media.key from media left join snaps on snaps.media_key = media.key
-    where media.created_at < :createdBefore and ${IS_UNREFERENCED_SQL}`;
+    select key from (${UNREFERENCED_KEYS_SQL}) unreferenced join media using (key)
+    where media.created_at < :createdBefore`;
   const candidates = await queryRows<{ key: string }>(
     transaction,
     `${selectSql} for update of media skip locked`,
@@ -93,7 +98,7 @@ export async function lockUnreferencedMedia(
   // The second read sees references that were committed while the locks were being acquired.
   const rows = await queryRows<{ key: string }>(
     transaction,
-    `${selectSql} and media.key = any(:mediaKeys)`,
+    `${selectSql} and unreferenced.key = any(:mediaKeys)`,
     { createdBefore, mediaKeys },
   );
   return rows.map(row => row.key);

@@ -8,11 +8,6 @@ import sharp, { type OutputInfo, type Sharp } from 'sharp';
 
 import { ServiceError } from '../utils/serviceError';
 
-export interface DecodedImage {
-  data: Buffer;
-  info: OutputInfo;
-}
-
 // Resizing buffers whole rows, so its memory grows with the width whatever the pixel count.
 const UPLOAD_MAX_EDGE_PIXELS = 32_768;
 
@@ -66,17 +61,17 @@ export async function readPixelCount(filePath: string): Promise<number> {
   return width * height;
 }
 
-/** Returns upright, opaque sRGB pixels that fit FULL_SIZE_MAX_EDGE_PIXELS, without metadata. Call readPixelCount first. */
-export function decodeImage(filePath: string): Promise<DecodedImage> {
+/** The upright, opaque sRGB image, without metadata. Call readPixelCount first. */
+export function openNormalizedImage(filePath: string): Sharp {
   return openImage(filePath)
     .autoOrient()
-    .resize(FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwDecodingError);
+    .toColourspace('srgb');
+}
+
+/** sharp decodes nothing before this call, so a corrupt upload fails here. */
+export function runPipeline(
+  image: Sharp,
+): Promise<{ data: Buffer; info: OutputInfo }> {
+  return image.toBuffer({ resolveWithObject: true }).catch(throwDecodingError);
 }

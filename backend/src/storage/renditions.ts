@@ -6,9 +6,9 @@ import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import {
-  type DecodedImage,
-  decodeImage,
+  openNormalizedImage,
   readPixelCount,
+  runPipeline,
 } from './imageDecoding';
 import type { RenditionName } from './mediaStore';
 
@@ -25,6 +25,7 @@ interface ProcessedImage {
   renditions: { name: RenditionName; bytes: Buffer }[];
 }
 
+/** Largest first. */
 const RENDITION_SETTINGS: Record<MediaPurpose, RenditionSettings[]> = {
   snap: [
     { name: 'full', quality: 86 },
@@ -40,52 +41,65 @@ const SMALL_IMAGE_MAX_PIXEL_COUNT = FULL_SIZE_MAX_EDGE_PIXELS ** 2;
 const limitSmallImages = pLimit(2);
 const limitLargeImages = pLimit(1);
 
-function loadPixels({
-  data,
-  info: { width, height, channels },
-}: DecodedImage): Sharp {
-  return sharp(data, { raw: { width, height, channels } });
+function shrinkImage(
+  image: Sharp,
+  maxWidth = FULL_SIZE_MAX_EDGE_PIXELS,
+): Sharp {
+  return image.resize(maxWidth, FULL_SIZE_MAX_EDGE_PIXELS, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
 }
 
 async function encodeRendition(
-  image: DecodedImage,
+  image: Sharp,
   { name, maxWidth, quality }: RenditionSettings,
 ) {
-  const bytes = await loadPixels(image)
-    .resize({ width: maxWidth, withoutEnlargement: true })
+  const { data, info } = await runPipeline(
     // Optimized Huffman tables save 4% of the bytes and double the time of encoding.
-    .jpeg({ quality, optimiseCoding: false })
-    .toBuffer();
-  return { name, bytes };
+    shrinkImage(image, maxWidth).jpeg({ quality, optimiseCoding: false }),
+  );
+  return { name, bytes: data, width: info.width, height: info.height };
 }
 
-async function calculatePlaceholderColor(image: DecodedImage): Promise<string> {
-  const pixel = await loadPixels(image)
-    .resize(1, 1, { fit: 'fill' })
-    .raw()
-    .toBuffer();
+async function calculatePlaceholderColor(image: Sharp): Promise<string> {
+  const pixel = await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return `#${pixel.toString('hex')}`;
 }
 
 async function processImage(
-  filePath: string,
+  openSource: () => Sharp,
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
-  const image = await decodeImage(filePath);
-  const [renditions, placeholderColor] = await Promise.all([
-    Promise.all(
-      RENDITION_SETTINGS[purpose].map(settings =>
-        encodeRendition(image, settings),
-      ),
+  const renditions = await Promise.all(
+    RENDITION_SETTINGS[purpose].map(settings =>
+      encodeRendition(openSource(), settings),
     ),
-    calculatePlaceholderColor(image),
-  ]);
+  );
+  const smallestImage = sharp(renditions.at(-1)?.bytes);
   return {
-    width: image.info.width,
-    height: image.info.height,
-    placeholderColor,
+    width: Math.max(...renditions.map(({ width }) => width)),
+    height: Math.max(...renditions.map(({ height }) => height)),
+    placeholderColor: await calculatePlaceholderColor(smallestImage),
     renditions,
   };
+}
+
+/** Streams the file into each rendition. A shared buffer of pixels would stay in memory until garbage collection. */
+function processSmallImage(filePath: string, purpose: MediaPurpose) {
+  return processImage(() => openNormalizedImage(filePath), purpose);
+}
+
+/** Decodes the file once for all renditions. */
+async function processLargeImage(filePath: string, purpose: MediaPurpose) {
+  const { data, info } = await runPipeline(
+    shrinkImage(openNormalizedImage(filePath)).raw(),
+  );
+  const { width, height, channels } = info;
+  return processImage(
+    () => sharp(data, { raw: { width, height, channels } }),
+    purpose,
+  );
 }
 
 export async function createRenditions(
@@ -93,9 +107,7 @@ export async function createRenditions(
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
   const pixelCount = await limitSmallImages(readPixelCount, filePath);
-  const limitConcurrency =
-    pixelCount > SMALL_IMAGE_MAX_PIXEL_COUNT
-      ? limitLargeImages
-      : limitSmallImages;
-  return limitConcurrency(processImage, filePath, purpose);
+  return pixelCount > SMALL_IMAGE_MAX_PIXEL_COUNT
+    ? limitLargeImages(processLargeImage, filePath, purpose)
+    : limitSmallImages(processSmallImage, filePath, purpose);
 }
