@@ -21,8 +21,6 @@ export class FakeHealthStore implements HealthStore {
   isAvailable = true;
   /** True simulates HealthKit, where a denial looks like access to an empty store. */
   hidesDenial = false;
-  /** What the user chooses in the route consent prompt. */
-  grantsRouteConsent = true;
   pageSize = 20;
   openSettingsCount = 0;
   private readonly records = new Map<string, WorkoutRecord>();
@@ -78,7 +76,7 @@ export class FakeHealthStore implements HealthStore {
 
   requestRoute = async (sourceId: string) => {
     const record = this.records.get(sourceId);
-    if (record && this.grantsRouteConsent) {
+    if (record) {
       this.addWorkout({ ...record, requiresConsent: false });
     }
     return this.readRoute(sourceId);

@@ -3,7 +3,6 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBackButton } from './FakeBackButton';
 import { FakeCamera } from './FakeCamera';
 import { FakeContactStore } from './FakeContactStore';
-import { FakeHaptics } from './FakeHaptics';
 import { FakeHealthStore } from './FakeHealthStore';
 import { FakeImageCompressor } from './FakeImageCompressor';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
@@ -22,7 +21,7 @@ export function createPortableFakes(fileStore: FileStore) {
     backButton: new FakeBackButton(),
     camera: new FakeCamera(fileStore, () => createSolidJpeg('#808080')),
     contactStore: new FakeContactStore(),
-    haptics: new FakeHaptics(),
+    haptics: { playFeedback: () => {} },
     healthStore: new FakeHealthStore(),
     imageCompressor: new FakeImageCompressor(fileStore),
     networkMonitor: new FakeNetworkMonitor(),

@@ -2,12 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import moment from 'moment-timezone';
 
-import {
-  fetchChat,
-  openDirectChat,
-  sendSnap,
-  sendText,
-} from '../testing/testChats';
+import { fetchChat, openDm, sendSnap, sendText } from '../testing/testChats';
 import { requireSuccess } from '../testing/testClient';
 import type { SeedContext } from './seedContext';
 import type { SeedUserKey } from './seedUsers';
@@ -23,7 +18,7 @@ type SeedMessage = [
   text: string | typeof NEWEST_SNAP,
 ];
 
-const DIRECT_CHATS: [friend: SeedUserKey, messages: SeedMessage[]][] = [
+const DMS: [friend: SeedUserKey, messages: SeedMessage[]][] = [
   [
     'kenji',
     [
@@ -130,8 +125,8 @@ async function sendMessages(
 
 export async function seedChats(context: SeedContext): Promise<void> {
   const { users } = context;
-  for (const [friendKey, messages] of DIRECT_CHATS) {
-    const chat = await openDirectChat(users.rosa, users[friendKey]);
+  for (const [friendKey, messages] of DMS) {
+    const chat = await openDm(users.rosa, users[friendKey]);
     await sendMessages(context, chat.id, messages);
   }
   for (const { id, name, invitees, messages } of GROUPS) {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { openDirectChat, sendText } from '../testing/testChats';
+import { openDm, sendText } from '../testing/testChats';
 import { requireSuccess } from '../testing/testClient';
 import { linkParent, reportUsage, setLimits } from '../testing/testParents';
 import type { SeedContext } from './seedContext';
@@ -11,7 +11,7 @@ const MINUTES_BY_DAYS_AGO = [52, 90, 78, 68, 35, 61, 44];
 /** Gives Sam a chat to read during a lock. */
 async function seedTeenChat({ backend, users }: SeedContext): Promise<void> {
   backend.clock.setTime(moment().subtract(5, 'days').hour(17).toDate());
-  const chat = await openDirectChat(users.sam, users.rosa);
+  const chat = await openDm(users.sam, users.rosa);
   await sendText(users.sam, chat.id, 'Can I borrow your old camera?');
   backend.clock.advanceTime({ minutes: 4 });
   const { sequenceNumber } = await sendText(

@@ -2,12 +2,7 @@ import { hashPhoneNumber } from '@sameroll/contracts/phone';
 
 import { addTestSnap, createTestAlbum } from './testAlbums';
 import type { InjectableBackend } from './testBackend';
-import {
-  createTestGroup,
-  openDirectChat,
-  sendSnap,
-  sendText,
-} from './testChats';
+import { createTestGroup, openDm, sendSnap, sendText } from './testChats';
 import { requireSuccess } from './testClient';
 import {
   requestGuess,
@@ -60,7 +55,7 @@ async function interactWithFriend(actor: TestUser, friend: TestUser) {
   const album = await createTestAlbum(actor, [friend]);
   const snap = await addTestSnap(actor, album.id);
   const group = await createTestGroup(actor, [friend]);
-  for (const chat of [await openDirectChat(actor, friend), group]) {
+  for (const chat of [await openDm(actor, friend), group]) {
     await sendText(actor, chat.id, text);
     await sendSnap(actor, chat.id, snap.id);
   }

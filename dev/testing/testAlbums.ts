@@ -30,16 +30,6 @@ export async function setUpAlbum(backend: InjectableBackend) {
   return { owner, member, album, albumUrl: `/albums/${album.id}` };
 }
 
-export function createTestFriends(
-  backend: InjectableBackend,
-  user: TestUser,
-  friendCount: number,
-): Promise<TestUser[]> {
-  return Promise.all(
-    Array.from({ length: friendCount }, () => createTestFriend(backend, user)),
-  );
-}
-
 /** Uploads a snap that is in no post, and adds it to the album. */
 export async function addTestSnap(
   user: TestClient,

@@ -9,12 +9,10 @@ import type {
 
 import type { InjectableBackend } from './testBackend';
 import { requireSuccess, type TestClient } from './testClient';
+import { createTestFamily } from './testParents';
 import { createTestFriend, createTestUser, type TestUser } from './testUser';
 
-export function openDirectChat(
-  user: TestClient,
-  friend: TestUser,
-): Promise<Chat> {
+export function openDm(user: TestClient, friend: TestUser): Promise<Chat> {
   return requireSuccess(
     user.post<Chat>('/chats', {
       id: randomUUID(),
@@ -40,10 +38,20 @@ export function createTestGroup(
 }
 
 /** Two new friends, Rosa and Maya, and their DM. */
-export async function setUpDirectChat(backend: InjectableBackend) {
+export async function setUpDm(backend: InjectableBackend) {
   const user = await createTestUser(backend, { displayName: 'Rosa' });
   const friend = await createTestFriend(backend, user, { displayName: 'Maya' });
-  return { user, friend, chat: await openDirectChat(user, friend) };
+  return { user, friend, chat: await openDm(user, friend) };
+}
+
+/** The family of createTestFamily, and a DM in which the teen's friend Maya has written "Hello". */
+export async function setUpTeenDm(backend: InjectableBackend) {
+  const family = await createTestFamily(backend);
+  const { teen } = family;
+  const friend = await createTestFriend(backend, teen, { displayName: 'Maya' });
+  const chat = await openDm(friend, teen);
+  await sendText(friend, chat.id, 'Hello');
+  return { family, teen, friend, chat };
 }
 
 /** Rosa's new group with her friends Maya and Theo, who are not friends of each other. */

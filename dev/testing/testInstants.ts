@@ -4,7 +4,7 @@ import type { Instant } from '@sameroll/contracts/instants';
 import type { MessageOfKind } from '@sameroll/contracts/messages';
 
 import type { InjectableBackend } from './testBackend';
-import { fetchMessages, setUpDirectChat } from './testChats';
+import { fetchMessages, setUpDm } from './testChats';
 import { requireSuccess, type TestClient } from './testClient';
 import { uploadTestImage } from './testMedia';
 import type { TestUser } from './testUser';
@@ -54,7 +54,7 @@ export async function viewInstant(
 
 /** An unopened Instant from Rosa to her friend Maya. */
 export async function setUpInstant(backend: InjectableBackend) {
-  const { user: sender, friend: recipient } = await setUpDirectChat(backend);
+  const { user: sender, friend: recipient } = await setUpDm(backend);
   return {
     sender,
     recipient,

@@ -3,17 +3,13 @@ import type { Streak } from '@sameroll/contracts/streaks';
 import moment from 'moment-timezone';
 
 import type { InjectableBackend } from './testBackend';
-import { sendText, setUpDirectChat } from './testChats';
+import { sendText, setUpDm } from './testChats';
 import { requireSuccess } from './testClient';
 import type { TestUser } from './testUser';
 
-type DirectChat = Awaited<ReturnType<typeof setUpDirectChat>>;
+type Dm = Awaited<ReturnType<typeof setUpDm>>;
 
-export async function exchangeTexts({
-  user,
-  friend,
-  chat,
-}: DirectChat): Promise<void> {
+export async function exchangeTexts({ user, friend, chat }: Dm): Promise<void> {
   await sendText(user, chat.id);
   await sendText(friend, chat.id);
 }
@@ -23,16 +19,16 @@ export async function setUpStreak(
   backend: InjectableBackend,
   dayCount: number,
   lastTime: Date | string = new Date(),
-): Promise<DirectChat> {
+): Promise<Dm> {
   backend.clock.setTime(
     moment.utc(lastTime).subtract(dayCount, 'days').toDate(),
   );
-  const directChat = await setUpDirectChat(backend);
+  const dm = await setUpDm(backend);
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     backend.clock.advanceTime({ days: 1 });
-    await exchangeTexts(directChat);
+    await exchangeTexts(dm);
   }
-  return directChat;
+  return dm;
 }
 
 export async function fetchStreakCount(

@@ -80,3 +80,13 @@ export async function createFriendPair(
   const user = await createTestUser(backend);
   return [user, await createTestFriend(backend, user)];
 }
+
+export function createTestFriends(
+  backend: InjectableBackend,
+  user: TestUser,
+  friendCount: number,
+): Promise<TestUser[]> {
+  return Promise.all(
+    Array.from({ length: friendCount }, () => createTestFriend(backend, user)),
+  );
+}

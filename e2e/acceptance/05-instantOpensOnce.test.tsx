@@ -10,13 +10,13 @@ import {
 import { pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
-import { fetchMessages, setUpDirectChat } from '../../dev/testing/testChats';
+import { fetchMessages, setUpDm } from '../../dev/testing/testChats';
 import { requestOpen } from '../../dev/testing/testInstants';
 
 const backend = setUpTestBackend();
 
 test('acceptance 5: an Instant opens once, and its sender sees "Opened"', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const sender = await renderApp(backend, user);
   await takePhoto();
   await pressButton('Send as Instant');

@@ -7,12 +7,13 @@ import {
 } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
-import {
-  createTestAlbum,
-  createTestFriends,
-} from '../../dev/testing/testAlbums';
+import { createTestAlbum } from '../../dev/testing/testAlbums';
 import { listIds } from '../../dev/testing/testClient';
-import { createTestFriend, createTestUser } from '../../dev/testing/testUser';
+import {
+  createTestFriend,
+  createTestFriends,
+  createTestUser,
+} from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
 

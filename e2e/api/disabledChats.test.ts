@@ -1,7 +1,7 @@
 import {
   buildTextInput,
   createTestGroup,
-  openDirectChat,
+  openDm,
   sendSnap,
   sendText,
 } from '@sameroll/dev/testing/testChats';
@@ -21,7 +21,7 @@ async function setUpChatsWithout(feature) {
   const family = await createTestFamily(backend);
   const { teen } = family;
   const friend = await createTestFriend(backend, teen);
-  const dm = await openDirectChat(friend, teen);
+  const dm = await openDm(friend, teen);
   const group = await createTestGroup(friend, [teen]);
   await setLimits(family, { disabled: [feature] });
   return { teen, friend, dm, group };

@@ -1,34 +1,26 @@
 import {
   fetchMessages,
-  openDirectChat,
   sendSnap,
   sendText,
+  setUpTeenDm,
 } from '@sameroll/dev/testing/testChats';
 import {
   requestOpen,
   sendTestInstant,
 } from '@sameroll/dev/testing/testInstants';
-import { createTestFamily, lockTeen } from '@sameroll/dev/testing/testParents';
+import { lockTeen } from '@sameroll/dev/testing/testParents';
 import {
   createTestPost,
   createTestSnap,
 } from '@sameroll/dev/testing/testPosts';
 import { openTestSocket } from '@sameroll/dev/testing/testSocket';
-import { createTestFriend } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
 
 const backend = await setUpTestBackend();
 
-async function setUpTeenChat() {
-  const family = await createTestFamily(backend);
-  const friend = await createTestFriend(backend, family.teen);
-  const chat = await openDirectChat(friend, family.teen);
-  return { family, teen: family.teen, friend, chat };
-}
-
 async function setUpLockedChat() {
-  const context = await setUpTeenChat();
+  const context = await setUpTeenDm(backend);
   await lockTeen(backend, context.family);
   return context;
 }
@@ -71,7 +63,7 @@ test('refuses a locked teen an image from their feed', async () => {
 });
 
 test('refuses a locked teen an image from their own Journal', async () => {
-  const { family, teen } = await setUpTeenChat();
+  const { family, teen } = await setUpTeenDm(backend);
   const { snap } = await createTestPost(teen);
 
   await lockTeen(backend, family);
@@ -92,7 +84,7 @@ test('keeps an Instant that a locked teen tried to open', async () => {
 test.each(['acknowledge', 'screenshot'])(
   'accepts %s for an Instant that was opened before the lock',
   async action => {
-    const { family, teen, friend } = await setUpTeenChat();
+    const { family, teen, friend } = await setUpTeenDm(backend);
     const instant = await sendTestInstant(friend, teen);
     await requestOpen(teen, instant.id);
     await lockTeen(backend, family);

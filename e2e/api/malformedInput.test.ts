@@ -67,7 +67,7 @@ async function listFailures(route, requests) {
 }
 
 test.each(routes.filter(({ url }) => url.includes(':')))(
-  'answers 4xx for each malformed parameter of $name',
+  'returns 4xx for each malformed parameter of $name',
   async route => {
     const sample = buildSampleRequest(route, fixture);
 
@@ -86,7 +86,7 @@ test.each(routes.filter(({ url }) => url.includes(':')))(
 );
 
 test.each(routes.filter(({ schema }) => schema.querystring))(
-  'answers no 5xx for any value in the query of $name',
+  'returns no 5xx for any value in the query of $name',
   async route => {
     const sample = buildSampleRequest(route, fixture);
     const requests = Object.keys(route.schema.querystring.shape).flatMap(name =>
@@ -101,7 +101,7 @@ test.each(routes.filter(({ schema }) => schema.querystring))(
 );
 
 test.each(bodyRoutes)(
-  'answers no 5xx for any value in the body of $name',
+  'returns no 5xx for any value in the body of $name',
   async route => {
     const requests = MALFORMED_JSON_VALUES.flatMap(value => {
       const sample = buildSampleRequest(route, fixture);
@@ -120,7 +120,7 @@ test.each(bodyRoutes)(
 );
 
 test.each(bodyRoutes)(
-  'answers 4xx for each unreadable body at $name',
+  'returns 4xx for each unreadable body at $name',
   async route => {
     const { params } = buildSampleRequest(route, fixture);
 

@@ -108,14 +108,14 @@ describe.each([
   ['an unknown token', createTestClient(backend.server, 'unknown')],
   ['a revoked token', signedOutTeen],
 ])('with %s', (_description, client) => {
-  test.each(privateRoutes)('answers 401 at $name', async route => {
+  test.each(privateRoutes)('returns 401 at $name', async route => {
     expect((await callRoute(client, route)).status).toBe(401);
   });
 });
 
 describe.each(Object.entries(outsiders))('as %s', (_description, outsider) => {
   test.each(contentRoutes)(
-    'answers the same 404 for content as for an unknown id at $name',
+    'returns the same 404 for content as for an unknown id at $name',
     async route => {
       const unknownResponse = await callRoute(outsider, route, unknownIds);
 

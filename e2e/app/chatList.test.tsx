@@ -16,7 +16,7 @@ import {
   createTestGroup,
   fetchChat,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '../../dev/testing/testChats';
 import { createTestFamily } from '../../dev/testing/testParents';
@@ -25,7 +25,7 @@ import { createTestFriend, createTestUser } from '../../dev/testing/testUser';
 const backend = setUpTestBackend();
 
 test('does not list a DM without messages', async () => {
-  const { friend } = await setUpDirectChat(backend);
+  const { friend } = await setUpDm(backend);
   await renderApp(backend, friend);
 
   await pressTab('Chats');
@@ -49,7 +49,7 @@ test('previews an incoming message as unread', async () => {
 });
 
 test('marks a chat read when its thread opens', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(friend, chat.id, 'Hello');
   await renderApp(backend, user);
 
@@ -65,7 +65,7 @@ test('marks a chat read when its thread opens', async () => {
 });
 
 test('clears the unread state when another device reads the chat', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { sequenceNumber } = await sendText(friend, chat.id, 'Hello');
   await renderApp(backend, user);
   await pressTab(/^Chats/);
@@ -79,7 +79,7 @@ test('clears the unread state when another device reads the chat', async () => {
 });
 
 test('lists only groups under the Groups filter', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(user, chat.id);
   await createTestGroup(user, [friend]);
   await renderApp(backend, user);

@@ -7,7 +7,7 @@ import { scrollToRow } from '../../dev/testing/app/interactions';
 import { renderFeed } from '../../dev/testing/app/postDetailSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
-import { setUpDirectChat } from '../../dev/testing/testChats';
+import { setUpDm } from '../../dev/testing/testChats';
 import {
   insertTestMessages,
   insertTestPosts,
@@ -74,7 +74,7 @@ test('keeps five pages of the feed after a scroll back to the top', async () => 
 });
 
 test('keeps the mounted rows and the stored bytes bounded through 10,000 messages', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await insertTestMessages(
     backend,
     { chatId: chat.id, senderId: friend.id },

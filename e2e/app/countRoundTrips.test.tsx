@@ -5,7 +5,7 @@ import { openSettings } from '../../dev/testing/app/settingsSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { createSignedInDevice, launchApp } from '../../dev/testing/renderApp';
 import { addTestSnap, createTestAlbum } from '../../dev/testing/testAlbums';
-import { sendText, setUpDirectChat } from '../../dev/testing/testChats';
+import { sendText, setUpDm } from '../../dev/testing/testChats';
 import { createTestFamily } from '../../dev/testing/testParents';
 import { createTestPost } from '../../dev/testing/testPosts';
 import { createTestComment } from '../../dev/testing/testReactions';
@@ -15,7 +15,7 @@ const backend = setUpTestBackend();
 let user;
 
 beforeAll(async () => {
-  const { friend, chat, ...context } = await setUpDirectChat(backend);
+  const { friend, chat, ...context } = await setUpDm(backend);
   user = context.user;
   await sendText(friend, chat.id, 'Hello');
   await createTestPost(user);

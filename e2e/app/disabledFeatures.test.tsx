@@ -6,21 +6,11 @@ import { openFriendsTab } from '../../dev/testing/app/friendSteps';
 import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
-import { openDirectChat, sendText } from '../../dev/testing/testChats';
+import { setUpTeenDm } from '../../dev/testing/testChats';
 import { createTestFamily, setLimits } from '../../dev/testing/testParents';
-import { createTestFriend, createTestUser } from '../../dev/testing/testUser';
+import { createTestUser } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
-
-async function createFamilyWithDirectChat() {
-  const family = await createTestFamily(backend);
-  const friend = await createTestFriend(backend, family.teen, {
-    displayName: 'Maya',
-  });
-  const chat = await openDirectChat(friend, family.teen);
-  await sendText(friend, chat.id, 'Still up?');
-  return { family, friend };
-}
 
 function waitForRemoval(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
@@ -38,18 +28,18 @@ test('removes "From contacts" when contact search is turned off', async () => {
 });
 
 test('hides an open DM when direct messages are turned off', async () => {
-  const { family } = await createFamilyWithDirectChat();
+  const { family } = await setUpTeenDm(backend);
   await renderApp(backend, family.teen);
   await openThread('Maya');
-  await screen.findByText(/Still up\?/);
+  await screen.findByText(/Hello\?/);
 
   await setLimits(family, { disabled: ['dms'] });
 
-  await waitForRemoval(/Still up\?/);
+  await waitForRemoval(/Hello\?/);
 });
 
 test('leaves Send Instant and keeps the photo when Instants are turned off', async () => {
-  const { family } = await createFamilyWithDirectChat();
+  const { family } = await setUpTeenDm(backend);
   await renderApp(backend, family.teen);
   await takePhoto();
   await pressButton('Send as Instant');
@@ -61,7 +51,7 @@ test('leaves Send Instant and keeps the photo when Instants are turned off', asy
 });
 
 test("tells a sender only that the message can't be sent", async () => {
-  const { family, friend } = await createFamilyWithDirectChat();
+  const { family, friend } = await setUpTeenDm(backend);
   await setLimits(family, { disabled: ['dms'] });
   await renderApp(backend, friend);
   await openThread('Sam');

@@ -12,7 +12,7 @@ import { renderApp } from '../../dev/testing/renderApp';
 import {
   fetchChat,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '../../dev/testing/testChats';
 import { createTestFriend } from '../../dev/testing/testUser';
@@ -35,7 +35,7 @@ async function fillNewGroup(name) {
 }
 
 test('creates a group and opens its thread', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   await renderApp(backend, user);
   await fillNewGroup('Film club');
 
@@ -48,7 +48,7 @@ test('creates a group and opens its thread', async () => {
 });
 
 test('keeps the name when a group cannot be created offline', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const { device } = await renderApp(backend, user);
   await fillNewGroup('Film club');
   device.setOnline(false);

@@ -9,7 +9,7 @@ import {
 import { fillField, pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
-import { fetchMessages, setUpDirectChat } from '../../dev/testing/testChats';
+import { fetchMessages, setUpDm } from '../../dev/testing/testChats';
 import { listIds } from '../../dev/testing/testClient';
 import { runScheduledTask } from '../../dev/testing/testJobs';
 import { createTestFamily } from '../../dev/testing/testParents';
@@ -31,7 +31,7 @@ async function sendAndDropResponse(device) {
 }
 
 test("leaves no file on the sender's device", async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const device = await openSendInstant(user);
 
   await sendFirstInstantTo('Maya');
@@ -41,7 +41,7 @@ test("leaves no file on the sender's device", async () => {
 });
 
 test('shows the best-effort notice before the first upload', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const device = await openSendInstant(user);
 
   await sendInstantTo('Maya');
@@ -51,7 +51,7 @@ test('shows the best-effort notice before the first upload', async () => {
 });
 
 test('keeps the photo offline, and sends it without a second notice once online', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const device = await openSendInstant(user);
   await screen.findByText('Maya');
   device.setOnline(false);
@@ -65,7 +65,7 @@ test('keeps the photo offline, and sends it without a second notice once online'
 });
 
 test('sends one Instant when the user retries after a lost response', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendAndDropResponse(await openSendInstant(user));
 
   await pressButton('Send to Maya');
@@ -75,7 +75,7 @@ test('sends one Instant when the user retries after a lost response', async () =
 });
 
 test('does not send to a second friend after a lost response and a restart', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const otherFriend = await createTestFriend(backend, user, {
     displayName: 'Theo',
   });
@@ -91,7 +91,7 @@ test('does not send to a second friend after a lost response and a restart', asy
 });
 
 test('does not send a photo that is discarded during its upload', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const device = await openSendInstant(user);
   const resumeRequests = device.networkProxy.pauseRequests(/^PUT \/media/);
   await sendFirstInstantTo('Maya');
@@ -106,7 +106,7 @@ test('does not send a photo that is discarded during its upload', async () => {
 });
 
 test('uploads again when the server has deleted the unsent upload', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const device = await openSendInstant(user);
   const stopFailing = device.networkProxy.failRequests('POST /instants');
   await sendFirstInstantTo('Maya');
@@ -121,7 +121,7 @@ test('uploads again when the server has deleted the unsent upload', async () => 
 });
 
 test('shows a neutral error when the recipient has Instants turned off', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   const { teen } = await createTestFamily(backend, { disabled: ['instants'] });
   await createFriendship(user, teen);
   await openSendInstant(user);
@@ -134,7 +134,7 @@ test('shows a neutral error when the recipient has Instants turned off', async (
 });
 
 test('filters a long list of friends by name', async () => {
-  const { user } = await setUpDirectChat(backend);
+  const { user } = await setUpDm(backend);
   await Promise.all(
     Array.from({ length: 8 }, () => createTestFriend(backend, user)),
   );

@@ -9,11 +9,7 @@ import {
 } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
-import {
-  fetchMessages,
-  openDirectChat,
-  sendText,
-} from '../../dev/testing/testChats';
+import { fetchMessages, openDm, sendText } from '../../dev/testing/testChats';
 import {
   createTestFamily,
   lockTeen,
@@ -34,7 +30,7 @@ async function startTeenApp(limits = {}) {
   const family = await createTestFamily(backend, limits);
   const { teen } = family;
   const friend = await createTestFriend(backend, teen, { displayName: 'Maya' });
-  const chat = await openDirectChat(friend, teen);
+  const chat = await openDm(friend, teen);
   await sendText(friend, chat.id, 'Still up?');
   const { device } = await renderApp(backend, teen);
   await waitForStoredText(device, /minutesToday\W+1/);

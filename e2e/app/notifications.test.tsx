@@ -4,7 +4,7 @@ import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { closeApp, launchApp, renderApp } from '../../dev/testing/renderApp';
 import { createTestAlbum, setUpAlbum } from '../../dev/testing/testAlbums';
-import { sendText, setUpDirectChat } from '../../dev/testing/testChats';
+import { sendText, setUpDm } from '../../dev/testing/testChats';
 import {
   createTestFamily,
   lockTeen,
@@ -40,11 +40,7 @@ async function sendFriendRequest(recipient) {
 
 /** Maya's app, showing her DM with Rosa. */
 async function renderOpenChat() {
-  const {
-    user: sender,
-    friend: recipient,
-    chat,
-  } = await setUpDirectChat(backend);
+  const { user: sender, friend: recipient, chat } = await setUpDm(backend);
   await sendText(sender, chat.id, 'First');
   const { device } = await renderApp(backend, recipient);
   await waitForPushBodies(device, ['First']);

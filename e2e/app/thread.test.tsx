@@ -15,39 +15,24 @@ import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import {
   fetchMessages,
-  openDirectChat,
   sendSnap,
   sendText,
-  setUpDirectChat,
+  setUpDm,
+  setUpTeenDm,
 } from '../../dev/testing/testChats';
-import {
-  createTestFamily,
-  lockTeen,
-  setLimits,
-} from '../../dev/testing/testParents';
+import { lockTeen, setLimits } from '../../dev/testing/testParents';
 import { createTestPost, createTestSnap } from '../../dev/testing/testPosts';
-import { createTestFriend } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
 
 /** Rosa has the DM open, in which Maya has said hello. */
 async function setUpOpenThread() {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(friend, chat.id, 'Hello');
   const { device } = await renderApp(backend, user);
   await openThread('Maya');
   await findSentText('Maya', 'Hello');
   return { user, friend, chat, device };
-}
-
-async function setUpTeenChat() {
-  const family = await createTestFamily(backend);
-  const friend = await createTestFriend(backend, family.teen, {
-    displayName: 'Maya',
-  });
-  const chat = await openDirectChat(friend, family.teen);
-  await sendText(friend, chat.id, 'Hello');
-  return { family, friend };
 }
 
 test('shows a message as waiting offline, and sends it online', async () => {
@@ -110,7 +95,7 @@ test('explains why an overlong message cannot be sent', async () => {
 });
 
 test('sends a snap from the Journal', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { snap } = await createTestPost(user);
   await sendText(friend, chat.id);
   await renderApp(backend, user);
@@ -191,7 +176,7 @@ test('hides the open DM when the friend blocks the user', async () => {
 });
 
 test('lets a locked teen read but not reply', async () => {
-  const { family } = await setUpTeenChat();
+  const { family } = await setUpTeenDm(backend);
   await renderApp(backend, family.teen);
   await openThread('Maya');
 
@@ -203,7 +188,7 @@ test('lets a locked teen read but not reply', async () => {
 });
 
 test("shows a refusal when the recipient's DMs are turned off", async () => {
-  const { family, friend } = await setUpTeenChat();
+  const { family, friend } = await setUpTeenDm(backend);
   await setLimits(family, { disabled: ['dms'] });
   await renderApp(backend, friend);
   await openThread('Sam');

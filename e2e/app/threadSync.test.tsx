@@ -8,11 +8,7 @@ import { findSentText, openThread } from '../../dev/testing/app/chatSteps';
 import { fillField, pressButton } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
-import {
-  sendText,
-  setUpDirectChat,
-  setUpGroup,
-} from '../../dev/testing/testChats';
+import { sendText, setUpDm, setUpGroup } from '../../dev/testing/testChats';
 import { setUpInstant, viewInstant } from '../../dev/testing/testInstants';
 import { MessageList } from '../../mobile/src/features/messages/components/MessageList';
 import * as textBubbleModule from '../../mobile/src/features/messages/components/TextBubble';
@@ -97,7 +93,7 @@ test('drops the messages of a member who blocked the user while disconnected', a
 });
 
 test('offers a retry when the catch-up fails', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(friend, chat.id, 'Hello');
   const { device } = await renderApp(backend, user);
   await openThread('Maya');
@@ -112,7 +108,7 @@ test('offers a retry when the catch-up fails', async () => {
 });
 
 test('puts the older page before the loaded messages', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const oldestMessage = await sendText(friend, chat.id, 'Oldest');
   for (let number = 1; number <= MESSAGE_PAGE_SIZE; number += 1) {
     await sendText(friend, chat.id, `Text ${number}`);
@@ -142,7 +138,7 @@ test('renders only the new row for an incoming message', async () => {
 
 test('renders no row while typing', async () => {
   const takeRenderedTexts = trackRenderedTexts();
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(friend, chat.id, 'Hello');
   await renderApp(backend, user);
   await openThread('Maya');

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   addTestSnap,
   createTestAlbum,
-  createTestFriends,
   setUpAlbum,
 } from '@sameroll/dev/testing/testAlbums';
 import { listIds } from '@sameroll/dev/testing/testClient';
@@ -11,6 +10,7 @@ import { openTestSocket } from '@sameroll/dev/testing/testSocket';
 import {
   createFriendPair,
   createTestFriend,
+  createTestFriends,
   createTestUser,
 } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';

@@ -4,7 +4,7 @@ import { FEATURE_BY_CHAT_KIND } from '@sameroll/contracts/chats';
 import {
   buildTextInput,
   createTestGroup,
-  openDirectChat,
+  openDm,
   sendSnap,
   sendText,
 } from '@sameroll/dev/testing/testChats';
@@ -26,7 +26,7 @@ async function setUpTeenChats() {
   const family = await createTestFamily(backend);
   const friend = await createTestFriend(backend, family.teen);
   const chats = {
-    dm: await openDirectChat(friend, family.teen),
+    dm: await openDm(friend, family.teen),
     group: await createTestGroup(friend, [family.teen]),
   };
   return { family, teen: family.teen, friend, chats };

@@ -2,9 +2,9 @@ import {
   buildTextInput,
   fetchChat,
   fetchMessages,
-  openDirectChat,
+  openDm,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { listIds } from '@sameroll/dev/testing/testClient';
@@ -16,7 +16,7 @@ import { describe, expect, test } from 'vitest';
 const backend = await setUpTestBackend();
 
 test('keeps a DM readable after unfriending', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(user, chat.id);
 
   await user.delete(`/friends/${friend.id}`);
@@ -26,7 +26,7 @@ test('keeps a DM readable after unfriending', async () => {
 });
 
 test('refuses a message to a DM after unfriending', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await user.delete(`/friends/${friend.id}`);
 
   const response = await friend.post(
@@ -38,19 +38,19 @@ test('refuses a message to a DM after unfriending', async () => {
 });
 
 test('reopens the same DM when the pair become friends again', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await user.delete(`/friends/${friend.id}`);
 
   await createFriendship(user, friend);
 
-  expect(await openDirectChat(user, friend)).toMatchObject({
+  expect(await openDm(user, friend)).toMatchObject({
     id: chat.id,
     isReadOnly: false,
   });
 });
 
 test('leaves a DM read-only after unblocking', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await user.put(`/blocks/${friend.id}`);
 
   await user.delete(`/blocks/${friend.id}`);
@@ -75,7 +75,7 @@ describe.each(['blocker', 'blocked user'])('for the %s', viewerRole => {
   }
 
   test('hides the DM', async () => {
-    const { user, friend, chat } = await setUpDirectChat(backend);
+    const { user, friend, chat } = await setUpDm(backend);
     await sendText(user, chat.id);
 
     await createBlock(user, friend);
@@ -85,7 +85,7 @@ describe.each(['blocker', 'blocked user'])('for the %s', viewerRole => {
   });
 
   test('returns 404 to a message for the DM', async () => {
-    const { user, friend, chat } = await setUpDirectChat(backend);
+    const { user, friend, chat } = await setUpDm(backend);
     await createBlock(user, friend);
 
     const response = await user.post(

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import {
   createTestGroup,
   fetchChat,
-  openDirectChat,
+  openDm,
   sendText,
-  setUpDirectChat,
+  setUpDm,
 } from '@sameroll/dev/testing/testChats';
 import { listIds } from '@sameroll/dev/testing/testClient';
 import { openTestSocket } from '@sameroll/dev/testing/testSocket';
@@ -22,8 +22,8 @@ test('gives a pair one DM when both open it at once', async () => {
   const [user, friend] = await createFriendPair(backend);
 
   const [chat, friendChat] = await Promise.all([
-    openDirectChat(user, friend),
-    openDirectChat(friend, user),
+    openDm(user, friend),
+    openDm(friend, user),
   ]);
 
   expect(friendChat.id).toBe(chat.id);
@@ -47,7 +47,7 @@ test.each(['dm', 'group'])('refuses a %s with a non-friend', async kind => {
 test.each(['dm', 'group'])(
   "returns id_conflict for a %s with the id of other people's chat",
   async kind => {
-    const { chat } = await setUpDirectChat(backend);
+    const { chat } = await setUpDm(backend);
     const [user, friend] = await createFriendPair(backend);
 
     const response = await user.post('/chats', {
@@ -72,7 +72,7 @@ test.each([
 ] as const)(
   'answers a non-member with 404 on route %#',
   async (method, path, body) => {
-    const { chat } = await setUpDirectChat(backend);
+    const { chat } = await setUpDm(backend);
     const nonMember = await createTestUser(backend);
 
     const response = await nonMember[method](`/chats/${chat.id}${path}`, body);
@@ -82,7 +82,7 @@ test.each([
 );
 
 test('lists the chat with the newest message first', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const group = await createTestGroup(user, [friend]);
   backend.clock.advanceTime({ minutes: 1 });
 
@@ -92,7 +92,7 @@ test('lists the chat with the newest message first', async () => {
 });
 
 test('marks a chat unread for the recipient only', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
 
   await sendText(user, chat.id);
 
@@ -101,7 +101,7 @@ test('marks a chat unread for the recipient only', async () => {
 });
 
 test('clears the unread state when the marker reaches the last message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { sequenceNumber } = await sendText(user, chat.id);
 
   await friend.put(`/chats/${chat.id}/read-marker`, { sequenceNumber });
@@ -110,7 +110,7 @@ test('clears the unread state when the marker reaches the last message', async (
 });
 
 test('clears the unread state when the unread message is deleted', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { id } = await sendText(user, chat.id);
 
   await user.delete(`/messages/${id}`);
@@ -119,7 +119,7 @@ test('clears the unread state when the unread message is deleted', async () => {
 });
 
 test('does not move the read marker back', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(user, chat.id);
   await friend.put(`/chats/${chat.id}/read-marker`, { sequenceNumber: 1 });
 
@@ -129,7 +129,7 @@ test('does not move the read marker back', async () => {
 });
 
 test('does not let the read marker cover future messages', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await friend.put(`/chats/${chat.id}/read-marker`, { sequenceNumber: 99 });
 
   await sendText(user, chat.id);
@@ -138,7 +138,7 @@ test('does not let the read marker cover future messages', async () => {
 });
 
 test('tells the sender nothing when a message is read', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const socket = await openTestSocket(backend, user);
   const { sequenceNumber } = await sendText(user, chat.id);
   await socket.drainEvents();
@@ -149,7 +149,7 @@ test('tells the sender nothing when a message is read', async () => {
 });
 
 test('stores no notification for a member who has muted the chat', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await friend.put(`/chats/${chat.id}/mute`);
 
   const { id } = await sendText(user, chat.id);
@@ -160,7 +160,7 @@ test('stores no notification for a member who has muted the chat', async () => {
 });
 
 test('notifies a member again after unmuting', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await friend.put(`/chats/${chat.id}/mute`);
   await friend.delete(`/chats/${chat.id}/mute`);
 

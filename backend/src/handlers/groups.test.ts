@@ -6,7 +6,7 @@ import {
   fetchChat,
   fetchMessages,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { listIds } from '@sameroll/dev/testing/testClient';
@@ -61,7 +61,7 @@ test("does not let a member add another member's friend", async () => {
 });
 
 test('does not add a third member to a DM', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
   const invitee = await createTestFriend(backend, user);
 
   const response = await user.post(`/chats/${chat.id}/members`, {

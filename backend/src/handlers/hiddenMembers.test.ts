@@ -1,14 +1,11 @@
-import {
-  addTestSnap,
-  createTestAlbum,
-  createTestFriends,
-} from '@sameroll/dev/testing/testAlbums';
+import { addTestSnap, createTestAlbum } from '@sameroll/dev/testing/testAlbums';
 import { createTestGroup } from '@sameroll/dev/testing/testChats';
 import { createTestPost } from '@sameroll/dev/testing/testPosts';
 import { openTestSocket } from '@sameroll/dev/testing/testSocket';
 import {
   createFriendPair,
   createTestFriend,
+  createTestFriends,
   createTestUser,
 } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';

@@ -1,34 +1,24 @@
+import { setUpTeenDm } from '@sameroll/dev/testing/testChats';
 import {
   prepareInstantInput,
   requestOpen,
   sendTestInstant,
 } from '@sameroll/dev/testing/testInstants';
 import {
-  createTestFamily,
   lockTeen,
   setLimits,
   unlockTeen,
 } from '@sameroll/dev/testing/testParents';
-import { createTestFriend } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
 
 const backend = await setUpTestBackend();
 const FEATURES = ['instants', 'dms'] as const;
 
-async function setUpTeenWithFriend() {
-  const family = await createTestFamily(backend);
-  return {
-    family,
-    teen: family.teen,
-    friend: await createTestFriend(backend, family.teen),
-  };
-}
-
 test.each(FEATURES)(
   "refuses a teen's Instant when %s is disabled",
   async feature => {
-    const { family, teen, friend } = await setUpTeenWithFriend();
+    const { family, teen, friend } = await setUpTeenDm(backend);
     const input = await prepareInstantInput(teen, friend);
     await setLimits(family, { disabled: [feature] });
 
@@ -41,7 +31,7 @@ test.each(FEATURES)(
 test.each(FEATURES)(
   'refuses an Instant to a teen when %s is disabled',
   async feature => {
-    const { family, teen, friend } = await setUpTeenWithFriend();
+    const { family, teen, friend } = await setUpTeenDm(backend);
     const input = await prepareInstantInput(friend, teen);
     await setLimits(family, { disabled: [feature] });
 
@@ -54,7 +44,7 @@ test.each(FEATURES)(
 test.each(FEATURES)(
   'refuses to open an earlier Instant when %s is disabled',
   async feature => {
-    const { family, teen, friend } = await setUpTeenWithFriend();
+    const { family, teen, friend } = await setUpTeenDm(backend);
     const instant = await sendTestInstant(friend, teen);
     await setLimits(family, { disabled: [feature] });
 
@@ -65,7 +55,7 @@ test.each(FEATURES)(
 );
 
 test('keeps an Instant unopened until the lock ends', async () => {
-  const { family, teen, friend } = await setUpTeenWithFriend();
+  const { family, teen, friend } = await setUpTeenDm(backend);
   await lockTeen(backend, family);
   const instant = await sendTestInstant(friend, teen);
   expect((await requestOpen(teen, instant.id)).status).toBe(403);
@@ -78,7 +68,7 @@ test('keeps an Instant unopened until the lock ends', async () => {
 test.each(['acknowledge', 'screenshot'])(
   'accepts %s when limits begin during the viewing',
   async action => {
-    const { family, teen, friend } = await setUpTeenWithFriend();
+    const { family, teen, friend } = await setUpTeenDm(backend);
     const instant = await sendTestInstant(friend, teen);
     await requestOpen(teen, instant.id);
     await lockTeen(backend, family);

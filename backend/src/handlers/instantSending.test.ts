@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   fetchMessages,
   sendText,
-  setUpDirectChat,
+  setUpDm,
 } from '@sameroll/dev/testing/testChats';
 import { listIds } from '@sameroll/dev/testing/testClient';
 import {
@@ -107,7 +107,7 @@ test('accepts one of two concurrent Instants that share an upload', async () => 
 });
 
 test('stores one Instant for concurrent repeats of a send', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const input = await prepareInstantInput(user, friend);
 
   const responses = await Promise.all([
@@ -142,7 +142,7 @@ test('keeps the first recipient when a repeat names another friend', async () =>
 });
 
 test('refuses the id of a text message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { id } = await sendText(user, chat.id);
   const input = await prepareInstantInput(user, friend);
 

@@ -2,11 +2,7 @@ import {
   MESSAGE_CHANGES_PAGE_SIZE,
   MESSAGE_PAGE_SIZE,
 } from '@sameroll/contracts/messages';
-import {
-  sendText,
-  setUpDirectChat,
-  setUpGroup,
-} from '@sameroll/dev/testing/testChats';
+import { sendText, setUpDm, setUpGroup } from '@sameroll/dev/testing/testChats';
 import { createTestFriend } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test, vi } from 'vitest';
@@ -27,7 +23,7 @@ async function fetchChanges(viewer, chatId, afterRevision) {
 }
 
 test('pages back without repeats when a message arrives between pages', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
   const url = `/chats/${chat.id}/messages`;
   await sendTexts(user, chat.id, MESSAGE_PAGE_SIZE + 2);
   const { body: firstPage } = await user.get(url);
@@ -46,7 +42,7 @@ test('pages back without repeats when a message arrives between pages', async ()
 test.each(['abc', '-1', '1.5', '99999999999'])(
   'returns 400 to the cursor %s',
   async cursor => {
-    const { user, chat } = await setUpDirectChat(backend);
+    const { user, chat } = await setUpDm(backend);
 
     const response = await user.get(
       `/chats/${chat.id}/messages?cursor=${cursor}`,
@@ -57,7 +53,7 @@ test.each(['abc', '-1', '1.5', '99999999999'])(
 );
 
 test('returns the new and the changed messages after a revision', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const deletedMessage = await sendText(user, chat.id);
   const { revision } = await sendText(user, chat.id);
   const newMessage = await sendText(user, chat.id);
@@ -71,7 +67,7 @@ test('returns the new and the changed messages after a revision', async () => {
 });
 
 test('continues a long catch-up from the returned revision', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendTexts(user, chat.id, MESSAGE_CHANGES_PAGE_SIZE);
   const lastMessage = await sendText(user, chat.id);
 

@@ -5,7 +5,7 @@ import {
   fetchChat,
   fetchMessages,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { createTestUser } from '@sameroll/dev/testing/testUser';
@@ -15,7 +15,7 @@ import { expect, test } from 'vitest';
 const backend = await setUpTestBackend();
 
 test('delivers a text as the sender received it', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
 
   const message = await sendText(user, chat.id, " It's :chatId?\r\n<b>$1 ");
 
@@ -29,7 +29,7 @@ test.each([
   ['2,000 family emoji', '👨‍👩‍👧‍👦'.repeat(MESSAGE_MAX_LENGTH), 201],
   ['2,001 characters', 'a'.repeat(MESSAGE_MAX_LENGTH + 1), 400],
 ])('validates %s', async (_name, text, expectedStatus) => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
 
   const response = await user.post(
     `/chats/${chat.id}/messages`,
@@ -52,7 +52,7 @@ test('returns 404 when a non-member sends', async () => {
 });
 
 test('stores one message when the same request arrives three times at once', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
   const input = buildTextInput();
 
   const responses = await Promise.all(
@@ -64,7 +64,7 @@ test('stores one message when the same request arrives three times at once', asy
 });
 
 test('answers a repeat with the stored message after the DM became read-only', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(user, chat.id);
   await friend.delete(`/friends/${user.id}`);
 
@@ -74,7 +74,7 @@ test('answers a repeat with the stored message after the DM became read-only', a
 });
 
 test("returns id_conflict for the id of another sender's message", async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(user, chat.id);
 
   const response = await friend.post(`/chats/${chat.id}/messages`, message);
@@ -83,7 +83,7 @@ test("returns id_conflict for the id of another sender's message", async () => {
 });
 
 test('returns id_conflict for the id of a message in another chat', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const group = await createTestGroup(user, [friend]);
   const message = await sendText(user, chat.id);
 
@@ -106,7 +106,7 @@ test('gives concurrent messages distinct sequence numbers', async () => {
 });
 
 test('keeps the id and no content of a deleted message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { id } = await sendText(user, chat.id);
 
   await user.delete(`/messages/${id}`);
@@ -117,7 +117,7 @@ test('keeps the id and no content of a deleted message', async () => {
 });
 
 test('returns 410 when a deleted message is sent again', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
   const message = await sendText(user, chat.id);
   await user.delete(`/messages/${message.id}`);
 
@@ -136,7 +136,7 @@ test("does not let a group's owner delete a member's message", async () => {
 });
 
 test('previews the previous message after the last one is deleted', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const firstMessage = await sendText(user, chat.id);
   const lastMessage = await sendText(user, chat.id);
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { addTestSnap, setUpAlbum } from '@sameroll/dev/testing/testAlbums';
 import {
-  openDirectChat,
+  openDm,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { requireSuccess } from '@sameroll/dev/testing/testClient';
@@ -60,7 +60,7 @@ test('lists a comment with its actor, text and photo', async () => {
 });
 
 test('does not notify the actor', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
 
   await sendText(user, chat.id);
 
@@ -68,7 +68,7 @@ test('does not notify the actor', async () => {
 });
 
 test('sends a message before its notification', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const socket = await openTestSocket(backend, friend);
 
   const { id } = await sendText(user, chat.id);
@@ -109,7 +109,7 @@ test('omits a muted kind', async () => {
 });
 
 test('does not deliver later what happened while a kind was muted', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await user.patch('/profile', { mutedNotificationKinds: ['message'] });
   await sendText(friend, chat.id);
 
@@ -155,7 +155,7 @@ test("keeps a group's notification when a blocked member writes", async () => {
 });
 
 test('omits a deleted message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(friend, chat.id);
 
   await friend.delete(`/messages/${message.id}`);
@@ -164,7 +164,7 @@ test('omits a deleted message', async () => {
 });
 
 test('omits a muted chat', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   await sendText(friend, chat.id);
 
   await user.put(`/chats/${chat.id}/mute`);
@@ -182,7 +182,7 @@ test('omits a group that the recipient has left', async () => {
 });
 
 test('counts a message as read once it is read in its chat', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { sequenceNumber } = await sendText(friend, chat.id);
 
   await requireSuccess(
@@ -225,7 +225,7 @@ test('omits an album that the recipient was removed from', async () => {
 test('omits a feature that a parent has disabled', async () => {
   const family = await createTestFamily(backend);
   const friend = await createTestFriend(backend, family.teen);
-  await sendText(friend, (await openDirectChat(friend, family.teen)).id);
+  await sendText(friend, (await openDm(friend, family.teen)).id);
 
   await setLimits(family, { disabled: ['dms'] });
 
@@ -253,7 +253,7 @@ test('leaves notifications newer than the read marker unread', async () => {
 });
 
 test('deletes only the notifications past the retention period', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   backend.clock.advanceTime({ days: 2 });
   await sendText(friend, chat.id);
   backend.clock.advanceTime({ days: NOTIFICATION_RETENTION_DAYS - 1 });

@@ -6,7 +6,7 @@ import {
   fetchMessages,
   sendSnap,
   sendText,
-  setUpDirectChat,
+  setUpDm,
 } from '@sameroll/dev/testing/testChats';
 import { listIds } from '@sameroll/dev/testing/testClient';
 import { createTestSnap } from '@sameroll/dev/testing/testPosts';
@@ -105,7 +105,7 @@ test('removes a comment', async () => {
 });
 
 test('removes a message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(friend, chat.id);
 
   await runCommand(
@@ -119,7 +119,7 @@ test('removes a message', async () => {
 });
 
 test('deletes the photo of a removed message', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const snap = await createTestSnap(friend);
   const message = await sendSnap(friend, chat.id, snap.id);
 

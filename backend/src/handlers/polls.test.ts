@@ -1,7 +1,7 @@
 import {
   fetchMessages,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import { reloadMessage } from '@sameroll/dev/testing/testGames';
@@ -53,7 +53,7 @@ test.each([
 });
 
 test('returns 400 for a poll in a DM', async () => {
-  const { user, chat } = await setUpDirectChat(backend);
+  const { user, chat } = await setUpDm(backend);
 
   expect((await requestPoll(user, chat.id)).status).toBe(400);
 });

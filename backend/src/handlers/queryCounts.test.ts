@@ -1,9 +1,5 @@
 import { addTestSnap, createTestAlbum } from '@sameroll/dev/testing/testAlbums';
-import {
-  openDirectChat,
-  sendSnap,
-  sendText,
-} from '@sameroll/dev/testing/testChats';
+import { openDm, sendSnap, sendText } from '@sameroll/dev/testing/testChats';
 import { requireSuccess } from '@sameroll/dev/testing/testClient';
 import {
   requestGuessGame,
@@ -33,7 +29,7 @@ const {
   member: friend,
   chat: group,
 } = await setUpGroupOfFriends(backend);
-const directChat = await openDirectChat(user, friend);
+const dm = await openDm(user, friend);
 const album = await createTestAlbum(user, [friend]);
 const post = await createTestPost(user);
 
@@ -44,7 +40,7 @@ const URL_BY_LIST_NAME = {
   albums: '/albums',
   'album snaps': `/albums/${album.id}/snaps`,
   chats: '/chats',
-  'DM messages': `/chats/${directChat.id}/messages`,
+  'DM messages': `/chats/${dm.id}/messages`,
   'group messages': `/chats/${group.id}/messages`,
   'message changes': `/chats/${group.id}/changes?afterRevision=0`,
   notifications: '/notifications',

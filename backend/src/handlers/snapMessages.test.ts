@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   fetchMessages,
   sendSnap,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import {
@@ -82,7 +82,7 @@ test("refuses to forward someone else's snap", async () => {
 });
 
 test("deletes and revises the message when the snap's post is deleted", async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const post = await createTestPost(user);
   await sendSnap(user, chat.id, post.snapId);
 
@@ -94,7 +94,7 @@ test("deletes and revises the message when the snap's post is deleted", async ()
 });
 
 test('does not grant the private post of a sent snap', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const post = await createTestPost(user, { visibility: 'private' });
 
   await sendSnap(user, chat.id, post.snapId);

@@ -2,7 +2,7 @@ import {
   createTestGroup,
   sendSnap,
   sendText,
-  setUpDirectChat,
+  setUpDm,
 } from '@sameroll/dev/testing/testChats';
 import { sendTestInstant } from '@sameroll/dev/testing/testInstants';
 import { runScheduledTask } from '@sameroll/dev/testing/testJobs';
@@ -27,14 +27,14 @@ async function setUpZones(
   friendTimeZone = userTimeZone,
 ) {
   backend.clock.setTime(time);
-  const directChat = await setUpDirectChat(backend);
-  await directChat.user.patch('/profile', { timeZone: userTimeZone });
-  await directChat.friend.patch('/profile', { timeZone: friendTimeZone });
-  return directChat;
+  const dm = await setUpDm(backend);
+  await dm.user.patch('/profile', { timeZone: userTimeZone });
+  await dm.friend.patch('/profile', { timeZone: friendTimeZone });
+  return dm;
 }
 
 test('counts nothing while only one friend has sent', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
 
   await sendText(user, chat.id);
 
@@ -67,7 +67,7 @@ test('counts a DM snap and an Instant', async () => {
 });
 
 test('does not count group messages', async () => {
-  const { user, friend } = await setUpDirectChat(backend);
+  const { user, friend } = await setUpDm(backend);
   const chat = await createTestGroup(user, [friend]);
 
   await exchangeTexts({ user, friend, chat });

@@ -1,4 +1,4 @@
-import { setUpDirectChat, setUpGroup } from '@sameroll/dev/testing/testChats';
+import { setUpDm, setUpGroup } from '@sameroll/dev/testing/testChats';
 import {
   playMoves,
   reloadMessage,
@@ -32,7 +32,7 @@ test('gives the first turn to the challenged member', async () => {
 });
 
 test('returns 400 for a game in a DM', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
 
   expect((await requestTicTacToe(user, chat.id, friend.id)).status).toBe(400);
 });

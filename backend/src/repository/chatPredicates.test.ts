@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { setUpDirectChat } from '@sameroll/dev/testing/testChats';
+import { setUpDm } from '@sameroll/dev/testing/testChats';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, test } from 'vitest';
 
@@ -10,7 +10,7 @@ import { buildChatVisibleSql } from './chatPredicates';
 const backend = await setUpTestBackend();
 
 test('evaluates without an error on a DM that the viewer is not in', async () => {
-  await setUpDirectChat(backend);
+  await setUpDm(backend);
 
   const rows = await queryRows(
     backend.db,

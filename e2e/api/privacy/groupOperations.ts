@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { isVisible } from './accessRules';
-import { findDirectChat, type ModelChat, removeMember } from './modelState';
+import { findDm, type ModelChat, removeMember } from './modelState';
 import { type StepContext, verifyWrite } from './StepContext';
 
 export function endGroupMembership(
@@ -40,7 +40,7 @@ export async function createChat(context: StepContext) {
   const [user, other] = context.pickUserPair();
   const { chats, friendships } = context.state;
   const memberIds = [user.id, other.id];
-  const kind = findDirectChat(context.state, memberIds)
+  const kind = findDm(context.state, memberIds)
     ? 'group'
     : context.pickItem(['group', 'dm'] as const);
   const id = randomUUID();

@@ -1,20 +1,7 @@
 import type { VerifyAddressInput } from '@sameroll/contracts/auth';
 import type { Profile } from '@sameroll/contracts/profile';
-import type { UserSummary } from '@sameroll/contracts/users';
 
 import type { HttpClient } from './httpClient';
-import { createListQuery } from './pages';
-
-export function createBlockedUsersQuery(http: HttpClient) {
-  return createListQuery<UserSummary>(http, ['blockedUsers'], '/blocks');
-}
-
-export async function deleteBlock(
-  http: HttpClient,
-  userId: string,
-): Promise<void> {
-  await http.delete(`/blocks/${userId}`);
-}
 
 export async function changeAddress(
   http: HttpClient,

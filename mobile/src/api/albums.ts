@@ -95,3 +95,10 @@ export async function removeAlbumSnap(
 ): Promise<void> {
   await http.delete(`/albums/${albumId}/snaps/${snapId}`);
 }
+
+export async function removeHiddenAlbumMembers(
+  http: HttpClient,
+  albumId: string,
+): Promise<void> {
+  await http.delete(`/albums/${albumId}/hidden-members`);
+}

@@ -51,10 +51,17 @@ export async function setChatMuted(
   await (isMuted ? http.put(url, {}) : http.delete(url));
 }
 
-export async function saveReadMarker(
+export async function saveChatReadMarker(
   http: HttpClient,
   chatId: string,
   sequenceNumber: number,
 ): Promise<void> {
   await http.put(`/chats/${chatId}/read-marker`, { sequenceNumber });
+}
+
+export async function removeHiddenGroupMembers(
+  http: HttpClient,
+  chatId: string,
+): Promise<undefined> {
+  await http.delete(`/chats/${chatId}/hidden-members`);
 }

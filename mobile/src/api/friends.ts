@@ -76,13 +76,6 @@ export async function setBestFriend(
   await (isBestFriend ? http.put(url, {}) : http.delete(url));
 }
 
-export async function blockUser(
-  http: HttpClient,
-  userId: string,
-): Promise<void> {
-  await http.put(`/blocks/${userId}`, {});
-}
-
 export async function matchContacts(
   http: HttpClient,
   phoneHashes: string[],

@@ -68,3 +68,13 @@ export function prependItem<Item, PageParam>(
     return pageIndex === 0 ? [item, ...otherItems] : otherItems;
   });
 }
+
+export function keepFirstPages<PageData, PageParam>(
+  data: InfiniteData<PageData, PageParam>,
+  pageCount: number,
+): InfiniteData<PageData, PageParam> {
+  return {
+    pages: data.pages.slice(0, pageCount),
+    pageParams: data.pageParams.slice(0, pageCount),
+  };
+}

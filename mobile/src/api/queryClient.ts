@@ -5,7 +5,7 @@ import { hasErrorCode, isTransientError } from './RequestError';
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isPersisted?: boolean };
-    mutationMeta: { hasInlineError?: boolean };
+    mutationMeta: { suppressesErrorToast?: boolean };
   }
 }
 
@@ -18,7 +18,7 @@ export const PERSISTED_QUERY_OPTIONS = {
   gcTime: Infinity,
 };
 
-/** onMutationError receives each failure that its screen does not show itself (meta.hasInlineError). */
+/** onMutationError receives the failure of each mutation that does not set meta.suppressesErrorToast. */
 export function createQueryClient(
   onMutationError: (error: Error) => void,
 ): QueryClient {
@@ -43,7 +43,7 @@ export function createQueryClient(
     }),
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation) {
-        if (!mutation.meta?.hasInlineError) {
+        if (!mutation.meta?.suppressesErrorToast) {
           onMutationError(error);
         }
       },

@@ -5,7 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import { keepFirstPages } from '../api/keepFirstPages';
+import { keepFirstPages } from '../api/pages';
 import type { AccountStorage } from './AccountStorage';
 
 const PERSISTED_PAGE_COUNT = 5;

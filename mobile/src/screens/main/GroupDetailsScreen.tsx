@@ -1,7 +1,7 @@
 import { GROUP_MAX_MEMBER_COUNT } from '@sameroll/contracts/chats';
 import { StyleSheet, View } from 'react-native';
 
-import { removeHiddenGroupMembers } from '../../api/hiddenMembers';
+import { removeHiddenGroupMembers } from '../../api/chats';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';

@@ -8,7 +8,7 @@ export function RenameAlbumScreen({
   route,
 }: ScreenProps<'RenameAlbum'>) {
   const renaming = useAlbumMutation(route.params.albumId, renameAlbum, {
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
   });
   return (
     <AlbumForm

@@ -16,7 +16,7 @@ export function useMarkReadOnBlur(): void {
   const { http, queryClient } = useAccount();
   const { mutate: sendReadMarker } = useMutation({
     // A failure shows as the unread dot returning.
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     networkMode: 'online',
     mutationFn: (createdAt: string) =>
       saveNotificationReadMarker(http, createdAt),

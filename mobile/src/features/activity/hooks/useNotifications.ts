@@ -3,8 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { createNotificationsQuery } from '../../../api/notifications';
-import { keepFirstPages } from '../../../api/keepFirstPages';
-import { flattenPages } from '../../../api/pages';
+import { flattenPages, keepFirstPages } from '../../../api/pages';
 import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';

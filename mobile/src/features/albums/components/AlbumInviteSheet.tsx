@@ -14,7 +14,7 @@ function AlbumInviteSheet({
   onClose: () => void;
 }) {
   const invitation = useAlbumMutation(album.id, addAlbumMembers, {
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
   });
   return (
     <FriendPickerSheet

@@ -2,7 +2,7 @@ import { type Album, ALBUM_MAX_MEMBER_COUNT } from '@sameroll/contracts/albums';
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { removeHiddenAlbumMembers } from '../../../api/hiddenMembers';
+import { removeHiddenAlbumMembers } from '../../../api/albums';
 import { Icon } from '../../../components/Icon';
 import { PressableArea } from '../../../components/PressableArea';
 import { SurfaceCard } from '../../../components/SurfaceCard';

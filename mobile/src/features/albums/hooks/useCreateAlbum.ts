@@ -11,7 +11,7 @@ import { useAccount } from '../../../context/AccountContext';
 export function useCreateAlbum() {
   const { http, queryClient } = useAccount();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: (input: CreateAlbumInput) => createAlbum(http, input),
     onSuccess(album) {
       queryClient.setQueryData(

@@ -22,7 +22,7 @@ const formSchema = z.object({ code: verificationCodeSchema });
 
 interface CodeFormProps {
   address: AddressInput;
-  /** Redeems the code. It sets meta.hasInlineError, as this form shows its failure. */
+  /** Redeems the code. It sets meta.suppressesErrorToast, as this form shows its failure. */
   verification: UseMutationResult<unknown, Error, VerifyAddressInput>;
 }
 

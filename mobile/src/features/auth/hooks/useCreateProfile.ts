@@ -9,7 +9,7 @@ export function useCreateProfile(token: string, isParent: boolean) {
   const sessionManager = useSessionManager();
   const { systemSettings } = useDevice();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     async mutationFn(values: FirstRunValues) {
       const http = sessionManager.createHttpClient(token);
       const profile = await createProfile(http, {

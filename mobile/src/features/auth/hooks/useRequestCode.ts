@@ -7,7 +7,7 @@ import { useSessionManager } from '../../../context/SessionContext';
 export function useRequestCode() {
   const sessionManager = useSessionManager();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: (address: AddressInput) =>
       requestCode(sessionManager.createHttpClient(), address),
   });

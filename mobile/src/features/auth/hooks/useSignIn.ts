@@ -7,7 +7,7 @@ import { useSessionManager } from '../../../context/SessionContext';
 export function useSignIn(isParent: boolean) {
   const sessionManager = useSessionManager();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     async mutationFn(input: VerifyAddressInput) {
       await sessionManager.startSession(
         await verifyCode(sessionManager.createHttpClient(), input),

@@ -36,7 +36,7 @@ export function useCaptureDraft(
       });
       navigation.navigate('Developing', { snapId, destination });
     },
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     onError: () =>
       showToast(
         "Couldn't take the photo. Check that your phone has free space.",

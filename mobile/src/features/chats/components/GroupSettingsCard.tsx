@@ -16,7 +16,7 @@ import { GroupNameSheet } from './GroupNameSheet';
 function RenameRow({ chat }: { chat: Chat }) {
   const [isOpen, setIsOpen] = useState(false);
   const [draftName, setDraftName] = useState<string | null>(null);
-  const renaming = useChatMutation(renameGroup, { hasInlineError: true });
+  const renaming = useChatMutation(renameGroup, { suppressesErrorToast: true });
 
   function closeSheet(typedName: string | null) {
     renaming.reset();
@@ -53,7 +53,9 @@ function RenameRow({ chat }: { chat: Chat }) {
 
 function AddFriendsRow({ chat }: { chat: Chat }) {
   const [isOpen, setIsOpen] = useState(false);
-  const adding = useChatMutation(addGroupMembers, { hasInlineError: true });
+  const adding = useChatMutation(addGroupMembers, {
+    suppressesErrorToast: true,
+  });
 
   function closeSheet() {
     adding.reset();

@@ -21,7 +21,7 @@ export function NewGroupSheet({ onCreated, onClose }: NewGroupSheetProps) {
   const [step, setStep] = useState<'members' | 'name'>('members');
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const [draftName, setDraftName] = useState('');
-  const creation = useChatMutation(createChat, { hasInlineError: true });
+  const creation = useChatMutation(createChat, { suppressesErrorToast: true });
   const isTooLarge = memberIds.length + 1 > GROUP_MAX_MEMBER_COUNT;
 
   if (step === 'members' || isTooLarge) {

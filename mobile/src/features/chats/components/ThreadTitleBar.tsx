@@ -9,18 +9,12 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
 import { StreakBadge } from '../../streaks/components/StreakBadge';
 import { useChatStreakCount } from '../hooks/useChatStreakCount';
-import { useDirectChatMenu } from '../hooks/useDirectChatMenu';
+import { useDmMenu } from '../hooks/useDmMenu';
 import { findPeer, formatMemberNames, getChatTitle } from '../lib/chatNames';
 import { ChatAvatar } from './ChatAvatar';
 
-function DirectChatMenuButton({
-  chat,
-  peer,
-}: {
-  chat: Chat;
-  peer: UserSummary;
-}) {
-  const openMenu = useDirectChatMenu(chat, peer);
+function DmMenuButton({ chat, peer }: { chat: Chat; peer: UserSummary }) {
+  const openMenu = useDmMenu(chat, peer);
   return (
     <RoundButton icon={Ellipsis} label="Chat options" onPress={openMenu} />
   );
@@ -60,7 +54,7 @@ export function ThreadTitleBar({ chat }: { chat: Chat }) {
       leading={<ChatAvatar chat={chat} size={44} />}
       trailing={
         peer ? (
-          <DirectChatMenuButton chat={chat} peer={peer} />
+          <DmMenuButton chat={chat} peer={peer} />
         ) : (
           <GroupDetailsButton chatId={chat.id} />
         )

@@ -8,7 +8,7 @@ import { FriendPickerSheet } from '../../friends/components/FriendPickerSheet';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
 import { NewGroupSheet } from '../components/NewGroupSheet';
 import { useEnabledChatKinds } from './useChats';
-import { useOpenDirectChat } from './useOpenDirectChat';
+import { useOpenDm } from './useOpenDm';
 
 /** Returns a function that opens the "New chat" menu, or undefined when parental limits allow no new chat. */
 export function useNewChatMenu(): (() => void) | undefined {
@@ -16,7 +16,7 @@ export function useNewChatMenu(): (() => void) | undefined {
   const { showMenu, showSheet, closeSheet } = useSheets();
   const enabledKinds = useEnabledChatKinds();
   const isLocked = useIsLocked();
-  const openDirectChat = useOpenDirectChat();
+  const openDm = useOpenDm();
 
   function showFriendPicker() {
     showSheet(() => (
@@ -27,7 +27,7 @@ export function useNewChatMenu(): (() => void) | undefined {
         onConfirm={([friendId]) => {
           closeSheet();
           if (friendId) {
-            openDirectChat(friendId);
+            openDm(friendId);
           }
         }}
         onClose={closeSheet}

@@ -34,6 +34,6 @@ export function usePublishDraft(photo: LocalPhoto) {
       navigateToTab(navigation, 'Journal');
     },
     // useEnqueuePost reports its own failure.
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
   });
 }

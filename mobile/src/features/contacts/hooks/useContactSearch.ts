@@ -43,7 +43,7 @@ export function useContactSearch() {
   const { phone } = useProfile();
 
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     async mutationFn(): Promise<ContactSuggestion[] | 'denied'> {
       if (!(await contactStore.requestPermission())) {
         return 'denied';

@@ -57,7 +57,7 @@ export function useCardExport(cardRef: RefObject<View | null>) {
           return saveCard();
       }
     },
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     onError: (_error, target) =>
       showToast(
         target === 'photoLibrary'

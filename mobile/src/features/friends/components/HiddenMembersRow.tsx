@@ -2,6 +2,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { OptionRow } from '../../../components/OptionRow';
 import { useSheets } from '../../../components/SheetProvider';
+import { formatCount } from '../../../utils/formatCount';
 
 interface HiddenMembersRowProps {
   memberCount: number;
@@ -17,7 +18,7 @@ export function HiddenMembersRow({
   onRemove,
 }: HiddenMembersRowProps) {
   const { showConfirmation } = useSheets();
-  const title = `Remove ${memberCount} hidden ${memberCount === 1 ? 'member' : 'members'}`;
+  const title = `Remove ${formatCount(memberCount, 'hidden member')}`;
 
   return memberCount === 0 ? null : (
     <OptionRow

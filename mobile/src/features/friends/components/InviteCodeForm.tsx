@@ -18,7 +18,7 @@ const formSchema = z.object({ inviteCode: inviteCodeSchema });
 export function InviteCodeForm() {
   const showToast = useShowToast();
   const request = useFriendRequestMutation(sendFriendRequest, {
-    hasInlineError: true,
+    suppressesErrorToast: true,
   });
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),

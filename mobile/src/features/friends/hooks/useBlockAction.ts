@@ -1,7 +1,7 @@
 import type { UserSummary } from '@sameroll/contracts/users';
 import Ban from 'lucide-react-native/icons/ban';
 
-import { blockUser } from '../../../api/friends';
+import { blockUser } from '../../../api/blocks';
 import type { MenuAction } from '../../../components/MenuSheet';
 import { useSheets } from '../../../components/SheetProvider';
 import { getFirstName } from '../../../utils/formatNames';

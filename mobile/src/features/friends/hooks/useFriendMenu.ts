@@ -4,7 +4,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 
 import { deleteFriend } from '../../../api/friends';
 import { useSheets } from '../../../components/SheetProvider';
-import { useOpenDirectChat } from '../../chats/hooks/useOpenDirectChat';
+import { useOpenDm } from '../../chats/hooks/useOpenDm';
 import { useIsFeatureEnabled } from '../../limits/hooks/useIsFeatureEnabled';
 import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useBlockAction } from './useBlockAction';
@@ -16,13 +16,13 @@ export function useFriendMenu(friend: UserSummary): () => void {
   const removal = useEndRelationship(deleteFriend);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
-  const openDirectChat = useOpenDirectChat();
+  const openDm = useOpenDm();
   const messageActions = useIsFeatureEnabled('dms')
     ? [
         {
           title: 'Message',
           icon: MessageCircle,
-          onPress: () => openDirectChat(friend.id),
+          onPress: () => openDm(friend.id),
         },
       ]
     : [];

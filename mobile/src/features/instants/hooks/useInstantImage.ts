@@ -20,7 +20,7 @@ export function useInstantImage(instantId: string) {
     error,
     mutate,
   } = useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     gcTime: 0,
     async mutationFn(): Promise<SkImage> {
       const attemptId = await startOrResumeAttempt(account, instantId);

@@ -14,7 +14,7 @@ export function useScreenshotReport(
   const { http, queue } = useAccount();
   const { screenshotDetector } = useDevice();
   const report = useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: () =>
       queue
         .enqueueOperation(screenshotOperation, { id: instantId, payload: null })

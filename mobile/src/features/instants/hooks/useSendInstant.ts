@@ -63,7 +63,7 @@ export function useSendInstant(photo: LocalPhoto) {
   }
 
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: sendPhoto,
     onSuccess(message, recipientId) {
       // The user can have left the screen during the upload.

@@ -16,7 +16,7 @@ export function useCreateMessage<Input>(
 ) {
   const account = useAccount();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: (input: Input) => sendRequest(account.http, chatId, input),
     onSuccess: message => applyMessage(account, message),
   });

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { applyReadMarker } from '../../../api/chatCache';
-import { saveReadMarker } from '../../../api/chats';
+import { saveChatReadMarker } from '../../../api/chats';
 import { isTransientError } from '../../../api/RequestError';
 import { useAccount } from '../../../context/AccountContext';
 import { useIsForeground } from '../../../context/DeviceContext';
@@ -21,14 +21,14 @@ export function useReadMarker(
   const isForeground = useIsForeground();
   const { mutate: markRead } = useMutation({
     mutationFn: (marker: number) =>
-      saveReadMarker(account.http, chat.id, marker),
+      saveChatReadMarker(account.http, chat.id, marker),
     onMutate: marker =>
       applyReadMarker(account, { chatId: chat.id, sequenceNumber: marker }),
     networkMode: 'online',
     retry: (retryCount, error) =>
       retryCount < MAX_RETRY_COUNT && isTransientError(error),
     // A failure needs no message: the chat shows as unread again.
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
   });
   const isUnreadInView = chat.isUnread && isFocused && isForeground;
 

@@ -18,7 +18,7 @@ export function useThread(chatId: string) {
   const olderPage = useMutation({
     mutationFn: () => loadOlderMessages(account, chatId),
     networkMode: 'online',
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
   });
 
   useEffect(

@@ -14,7 +14,9 @@ import { LinkStepCard } from './LinkStepCard';
 
 /** Where a parent enters a teen's code. */
 export function LinkCodeForm({ onRequested }: { onRequested?: () => void }) {
-  const request = useLinkMutation(createLinkRequest, { hasInlineError: true });
+  const request = useLinkMutation(createLinkRequest, {
+    suppressesErrorToast: true,
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createLinkRequestSchema),
     defaultValues: { linkCode: '' },

@@ -3,8 +3,7 @@ import { FEED_PAGE_SIZE } from '@sameroll/contracts/posts';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
-import { keepFirstPages } from '../../../api/keepFirstPages';
-import { flattenPages } from '../../../api/pages';
+import { flattenPages, keepFirstPages } from '../../../api/pages';
 import { createFeedQuery } from '../../../api/posts';
 import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';

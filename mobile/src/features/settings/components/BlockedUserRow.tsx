@@ -1,7 +1,7 @@
 import type { UserSummary } from '@sameroll/contracts/users';
 import Flag from 'lucide-react-native/icons/flag';
 
-import { deleteBlock } from '../../../api/account';
+import { unblockUser } from '../../../api/blocks';
 import { PillButton } from '../../../components/PillButton';
 import { RoundButton } from '../../../components/RoundButton';
 import { useSheets } from '../../../components/SheetProvider';
@@ -13,7 +13,7 @@ import { useReportAction } from '../../reports/hooks/useReportAction';
 export function BlockedUserRow({ user }: { user: UserSummary }) {
   const { showConfirmation } = useSheets();
   const createReportAction = useReportAction();
-  const unblocking = useRelationshipMutation(deleteBlock);
+  const unblocking = useRelationshipMutation(unblockUser);
 
   function confirmUnblock() {
     showConfirmation({

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { createBlockedUsersQuery } from '../../../api/account';
+import { createBlockedUsersQuery } from '../../../api/blocks';
 import { useAccount } from '../../../context/AccountContext';
 
 export function useBlockedUsers() {

@@ -8,7 +8,7 @@ import { useAccount } from '../../../context/AccountContext';
 export function useChangeAddress(onChanged: () => void) {
   const { http, queryClient } = useAccount();
   return useMutation({
-    meta: { hasInlineError: true },
+    meta: { suppressesErrorToast: true },
     mutationFn: (input: VerifyAddressInput) => changeAddress(http, input),
     onSuccess(profile) {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);

@@ -8,7 +8,7 @@ import { useRootNavigation } from '../../../navigation/routes/useRootNavigation'
 import { generateId } from '../../../utils/generateId';
 
 /** Returns a function that opens the DM with a friend, after creating it if needed. */
-export function useOpenDirectChat(): (friendId: string) => void {
+export function useOpenDm(): (friendId: string) => void {
   const account = useAccount();
   const navigation = useRootNavigation();
 

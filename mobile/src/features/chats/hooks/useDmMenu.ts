@@ -12,7 +12,7 @@ import { useReportAction } from '../../reports/hooks/useReportAction';
 import { useChatMutation } from './useChatMutation';
 
 /** Returns a function that opens the menu of the DM with peer. */
-export function useDirectChatMenu(chat: Chat, peer: UserSummary): () => void {
+export function useDmMenu(chat: Chat, peer: UserSummary): () => void {
   const { showMenu } = useSheets();
   const isLocked = useIsLocked();
   const muting = useChatMutation(setChatMuted);
