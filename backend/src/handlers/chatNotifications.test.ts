@@ -1,7 +1,7 @@
 import {
   createTestGroup,
   sendText,
-  setUpDirectChat,
+  setUpDm,
   setUpGroup,
 } from '@sameroll/dev/testing/testChats';
 import {
@@ -22,7 +22,7 @@ async function listChatNotifications(user) {
 }
 
 test('shows the previous message after the newest is deleted', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const { createdAt } = await sendText(friend, chat.id, 'First');
   await sendText(user, chat.id, 'Reply');
   const newest = await sendText(friend, chat.id, 'Second');
@@ -35,7 +35,7 @@ test('shows the previous message after the newest is deleted', async () => {
 });
 
 test('shows the previous Instant after the newest is deleted', async () => {
-  const { user, friend } = await setUpDirectChat(backend);
+  const { user, friend } = await setUpDm(backend);
   const { createdAt } = await sendTestInstant(friend, user);
   const newest = await sendTestInstant(friend, user);
 
@@ -47,7 +47,7 @@ test('shows the previous Instant after the newest is deleted', async () => {
 });
 
 test('shows nothing after the only message is deleted', async () => {
-  const { user, friend, chat } = await setUpDirectChat(backend);
+  const { user, friend, chat } = await setUpDm(backend);
   const message = await sendText(friend, chat.id);
 
   await friend.delete(`/messages/${message.id}`);

@@ -11,11 +11,7 @@ import { expect } from 'vitest';
 
 import { isVisible } from './accessRules';
 import { pickGroupAction } from './groupOperations';
-import {
-  findDirectChat,
-  type ModelChat,
-  type ModelMessage,
-} from './modelState';
+import { findDm, type ModelChat, type ModelMessage } from './modelState';
 import { type StepContext, verifyWrite } from './StepContext';
 
 function canSendMessage(
@@ -92,7 +88,7 @@ export async function sendInstant(context: StepContext) {
     return;
   }
   const memberIds = [user.id, teen.id];
-  let chat = findDirectChat(state, memberIds);
+  let chat = findDm(state, memberIds);
   if (!chat) {
     chat = { id: (await request).body.chatId, kind: 'dm', memberIds };
     state.chats.push(chat);

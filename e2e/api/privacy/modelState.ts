@@ -117,7 +117,7 @@ export function removeMember(
   }
 }
 
-export function findDirectChat(
+export function findDm(
   { chats }: ModelState,
   memberIds: string[],
 ): ModelChat | undefined {
