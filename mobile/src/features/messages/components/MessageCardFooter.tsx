@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  text: { flexGrow: 1, flexBasis: 100 },
   fullWidth: { width: '100%' },
   button: { marginVertical: -6, paddingHorizontal: SPACING.xs },
 });
