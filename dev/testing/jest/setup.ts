@@ -21,9 +21,8 @@ Error.stackTraceLimit = 4;
 
 Dimensions.set({ window: WINDOW, screen: WINDOW });
 
-// With an empty cache, the first test of a file also waits for Babel to transform the app.
+// With an empty cache, a test also waits for Babel to transform the modules that it uses first.
 configure({ asyncUtilTimeout: 60_000 });
-afterEach(() => configure({ asyncUtilTimeout: 20_000 }));
 
 afterEach(runTestCleanups);
 
@@ -60,6 +59,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   dispatchCommand: jest.fn(),
   sendAccessibilityEvent: jest.fn(),
 }));
+jest.mock('react-native-svg', () => require('./svgElements'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
