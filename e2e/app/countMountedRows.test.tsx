@@ -5,6 +5,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { findSentText, openThread } from '../../dev/testing/app/chatSteps';
 import { scrollToRow } from '../../dev/testing/app/interactions';
 import { renderFeed } from '../../dev/testing/app/postDetailSteps';
+import {
+  readStoredText,
+  waitForStoredText,
+} from '../../dev/testing/app/storedText';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
 import { setUpDm } from '../../dev/testing/testChats';
@@ -25,10 +29,6 @@ const STORED_MAX_BYTE_COUNT = 150_000;
 const getFeed = () => screen.UNSAFE_getByType(QueryList).props.query;
 const listMountedRows = () =>
   screen.queryAllByText(/^(Post|Text) \d+$/, { includeHiddenElements: true });
-
-function readStoredText({ keyValueStore }) {
-  return [...keyValueStore.values.values()].join();
-}
 
 function scrollToText(rowIndex, text) {
   return waitFor(() => {
@@ -52,9 +52,7 @@ async function scrollThroughFeed(postCount) {
 
 test('keeps the mounted rows and the stored bytes bounded through 1,000 posts', async () => {
   const device = await scrollThroughFeed(1000);
-  await waitFor(() =>
-    expect(readStoredText(device).includes('Post 100')).toBe(true),
-  );
+  await waitForStoredText(device, 'Post 100');
 
   console.log(
     'COUNT feed',

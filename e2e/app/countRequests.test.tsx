@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { renderFeed, setUpPost } from '../../dev/testing/app/postDetailSteps';
 import { waitForIdleQueries } from '../../dev/testing/app/queryCache';
+import { waitForStoredText } from '../../dev/testing/app/storedText';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { addTestSnap, setUpAlbum } from '../../dev/testing/testAlbums';
@@ -86,6 +87,7 @@ test('does not download a photo again after a restart', async () => {
   const { friend } = await setUpPost(backend);
   const device = await renderFeed(backend, friend);
   await listDownloads(device);
+  await waitForStoredText(device, 'Sunday light');
 
   launchApp(device);
   await pressTab('Feed');

@@ -7,6 +7,7 @@ import {
   pressButton,
   pressTab,
 } from '../../dev/testing/app/interactions';
+import { waitForStoredText } from '../../dev/testing/app/storedText';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { fetchMessages, openDm, sendText } from '../../dev/testing/testChats';
@@ -35,12 +36,6 @@ async function startTeenApp(limits = {}) {
   const { device } = await renderApp(backend, teen);
   await waitForStoredText(device, /minutesToday\W+1/);
   return { family, friend, chat, device };
-}
-
-function waitForStoredText(device, pattern) {
-  return waitFor(() =>
-    expect([...device.keyValueStore.values.values()].join()).toMatch(pattern),
-  );
 }
 
 async function lockApp(family) {

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { openThread } from '../../dev/testing/app/chatSteps';
 import { openFriendsTab } from '../../dev/testing/app/friendSteps';
+import { waitForStoredText } from '../../dev/testing/app/storedText';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { exchangeTexts, setUpStreak } from '../../dev/testing/testStreaks';
@@ -24,11 +25,7 @@ test('shows a streak after an offline start', async () => {
   const { user } = await setUpStreak(backend, 2);
   const { device } = await renderApp(backend, user);
   await openFriendsTab('Friends');
-  await waitFor(() =>
-    expect([...device.keyValueStore.values.values()].join()).toContain(
-      'endsAt',
-    ),
-  );
+  await waitForStoredText(device, 'endsAt');
 
   device.setOnline(false);
   launchApp(device);
