@@ -31,6 +31,7 @@ test('lets a locked teen read a new message', async () => {
   await sendText(friend, chat.id, 'Still up?');
 
   expect(await fetchMessages(teen, chat.id)).toMatchObject([
+    { body: { text: 'Hello' } },
     { body: { text: 'Still up?' } },
   ]);
 });
