@@ -10,12 +10,16 @@ try {
   const { stopBackend } = await startBackend(
     createProductionDependencies(loadConfig()),
   );
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
-    if (err) {
-      console.error(err);
-    }
-    await stopBackend();
-  });
+  // startJobRunner logs unhandled rejections.
+  closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, skip: ['unhandledRejection'] },
+    async ({ err }) => {
+      if (err) {
+        console.error(err);
+      }
+      await stopBackend();
+    },
+  );
 } catch (error) {
   console.error(String(error));
   process.exit(1);

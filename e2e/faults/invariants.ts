@@ -13,7 +13,7 @@ const STORED_WRITES_SQL = `
   select 'text ' || text as key from messages where kind = 'text'
   union all select 'snap ' || snap_id from messages where kind = 'snap'
   union all select 'comment ' || body from comments
-  union all select 'post ' || caption from posts where caption = snap_id::text
+  union all select 'post ' || caption from posts
   union all select 'albumSnap ' || snap_id from album_snaps`;
 
 export async function checkWrites(db: Database, writes: Write[]) {

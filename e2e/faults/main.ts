@@ -19,10 +19,14 @@ import {
   countUnreadableFiles,
 } from './invariants';
 import { type Phone, startPhone } from './phone';
-import { enqueueScheduledTasks, listUnfinishedTasks } from './scheduledJobs';
+import {
+  assertTasksPending,
+  enqueueScheduledTasks,
+  listUnfinishedTasks,
+} from './scheduledJobs';
 import { Workload } from './Workload';
 
-const WRITES_PER_FAULT = 100;
+const WRITES_PER_FAULT = 150;
 // Longer than the socket client's longest reconnection delay.
 const CONVERGENCE_TIMEOUT_MS = 60_000;
 const CONVERGENCE_POLL_INTERVAL_MS = 1000;
@@ -34,6 +38,7 @@ interface Run {
   cluster: Cluster;
   phones: Phone[];
   workload: Workload;
+  logLines: string[];
 }
 
 function parseWriteCount(): number {
@@ -102,6 +107,17 @@ async function checkInvariants({ backend, phones, workload }: Run) {
   };
 }
 
+/** Evidence that the faults reached requests. */
+function countFailures({ phones, logLines }: Run) {
+  const errorCodes = phones.flatMap(phone => phone.errorCodes);
+  return {
+    lostResponses: errorCodes.filter(code => code === 'network_unavailable')
+      .length,
+    serverErrors: errorCodes.filter(code => code === 'internal_error').length,
+    mediaErrors: logLines.filter(line => line.includes('ENOTDIR')).length,
+  };
+}
+
 async function executeRun(run: Run, writeCount: number): Promise<void> {
   const { backend, cluster, phones, workload } = run;
   let isFinished = false;
@@ -109,6 +125,7 @@ async function executeRun(run: Run, writeCount: number): Promise<void> {
     injectFaults(run, writeCount).finally(() => (isFinished = true)),
     ...phones.map(phone => workload.runPhone(phone, () => isFinished)),
   ]);
+  const failures = countFailures(run);
   const violations = await checkInvariants(run);
   cluster.replicas.forEach(replica => replica.assertRunning());
   console.log({
@@ -117,8 +134,13 @@ async function executeRun(run: Run, writeCount: number): Promise<void> {
     faults: `${roundCount} each of ${Object.keys(FAULTS).join(', ')}`,
     comparedThreads: phones.flatMap(phone => phone.chatIds).length,
     mediaRows: (await backend.db('media').pluck('key')).length,
+    failures,
     violations,
   });
+  if (Object.values(failures).includes(0)) {
+    console.error('Failed: every count in failures must be above 0.');
+    process.exitCode = 1;
+  }
   if (Object.values(violations).some(count => count > 0)) {
     console.error('Failed: every count in violations must be 0.');
     process.exitCode = 1;
@@ -133,10 +155,7 @@ let phones: Phone[] = [];
 try {
   await createOverdueRows(backend);
   const { users, posts } = await createCommunity(backend);
-  console.log(
-    'Tasks with pending rows:',
-    await listUnfinishedTasks(backend.db),
-  );
+  await assertTasksPending(backend.db);
   cluster = await startCluster(backend, line => logLines.push(line));
   const [first, second] = cluster.replicas;
   phones = await Promise.all(
@@ -145,7 +164,7 @@ try {
     ),
   );
   await executeRun(
-    { backend, cluster, phones, workload: new Workload(posts) },
+    { backend, cluster, phones, logLines, workload: new Workload(posts) },
     writeCount,
   );
 } catch (error) {

@@ -38,6 +38,10 @@ export async function startPhone(user: TestUser, backendUrl: URL) {
     { token, profile, signInId: randomUUID() },
     profile,
   );
+  const errorCodes: (string | undefined)[] = [];
+  account.lastRequestError.subscribe(() =>
+    errorCodes.push(account.lastRequestError.getValue()?.code),
+  );
   const stopRealtimeUpdates = startRealtimeUpdates(account, device);
   const chatIds = await listIds(user, '/chats');
   for (const chatId of chatIds) {
@@ -57,6 +61,8 @@ export async function startPhone(user: TestUser, backendUrl: URL) {
     account,
     device,
     networkProxy,
+    /** The code of each failed request. */
+    errorCodes,
     chatIds,
     friendIds: await listIds(user, '/friends'),
     albumIds: await listIds(user, '/albums'),

@@ -50,3 +50,17 @@ export async function listUnfinishedTasks(db: Database): Promise<string[]> {
   }
   return taskNames;
 }
+
+/** Without pending rows, a task's check would pass even if the task never ran. Only a fault abandons a job. */
+export async function assertTasksPending(db: Database): Promise<void> {
+  const pendingNames = [
+    ...(await listUnfinishedTasks(db)),
+    'unlockAbandonedJobs',
+  ];
+  const name = SCHEDULED_TASK_NAMES.find(
+    candidate => !pendingNames.includes(candidate),
+  );
+  if (name) {
+    throw new Error(`the fixtures have no pending row for ${name}`);
+  }
+}

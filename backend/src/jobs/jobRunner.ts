@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { FastifyBaseLogger } from 'fastify';
 import {
   Logger,
@@ -14,7 +11,6 @@ import type { Dependencies } from '../services/dependencies';
 import { TASKS } from './tasks';
 
 const JOB_CONCURRENCY = 3;
-const RESTART_DELAY_MS = 1000;
 
 export function createTaskList(dependencies: Dependencies): TaskList {
   return Object.fromEntries(
@@ -37,8 +33,6 @@ function createRunner(
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY + 1,
     noHandleSignals: true,
-    // Without batching, a failure to record a job's result is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(cronItems),
     logger: new Logger(() => (level, message) => {
@@ -55,40 +49,16 @@ function createRunner(
   });
 }
 
-/** graphile-worker stops for good when it cannot record a job's result, so this replaces the runner. */
-async function runJobsUntilAborted(
-  dependencies: Dependencies,
-  logger: FastifyBaseLogger,
-  signal: AbortSignal,
-): Promise<void> {
-  const aborted = once(signal, 'abort');
-  while (!signal.aborted) {
-    try {
-      const runner = await createRunner(dependencies, logger);
-      await Promise.race([runner.promise, aborted]);
-      if (signal.aborted) {
-        return await runner.stop();
-      }
-    } catch (error) {
-      logger.error({ err: error }, 'the job runner failed');
-    }
-    await sleep(RESTART_DELAY_MS);
-  }
-}
-
 /** The result stops the runner once its jobs in progress have ended. */
-export function startJobRunner(
+export async function startJobRunner(
   dependencies: Dependencies,
   logger: FastifyBaseLogger,
-): () => Promise<void> {
-  const controller = new AbortController();
-  const completion = runJobsUntilAborted(
-    dependencies,
-    logger,
-    controller.signal,
-  );
-  return () => {
-    controller.abort();
-    return completion;
-  };
+): Promise<() => Promise<void>> {
+  // graphile-worker does not await the query that records a job's result, so a dropped connection
+  // would end the process. The job stays locked until unlockAbandonedJobs releases it.
+  const logRejection = (error: unknown) =>
+    logger.error({ err: error }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
+  const runner = await createRunner(dependencies, logger);
+  return () => runner.stop();
 }

@@ -29,7 +29,7 @@ export async function startBackend(
   });
   const server = createServer(dependencies);
   const url = await server.listen({ host: config.HOST, port: config.PORT });
-  const stopJobRunner = startJobRunner(dependencies, server.log);
+  const stopJobRunner = await startJobRunner(dependencies, server.log);
 
   return {
     url,
