@@ -1,5 +1,6 @@
-import notifee from '@notifee/react-native';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import notifee from '@notifee/react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 
 import { camera } from './camera/camera';
