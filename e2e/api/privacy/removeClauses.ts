@@ -24,6 +24,14 @@ const specifications = await vitest.globTestSpecifications([
   'e2e/api/privacyModel.test.ts',
 ]);
 
+async function runPropertyTest() {
+  const { testModules } = await vitest.runTestSpecifications(specifications);
+  const [testCase] = testModules.flatMap(({ children }) => [
+    ...children.allTests(),
+  ]);
+  return testCase?.result();
+}
+
 /** Returns the first difference from the model, if the test finds one. */
 async function runWithoutClause({
   fileName,
@@ -37,14 +45,16 @@ async function runWithoutClause({
   }
   modifiedSourceByPath.set(filePath, parts.join(replacement));
   vitest.invalidateFile(filePath);
-  const { testModules } = await vitest.runTestSpecifications(specifications);
+  const result = await runPropertyTest();
   modifiedSourceByPath.delete(filePath);
   vitest.invalidateFile(filePath);
 
-  const [testCase] = testModules.flatMap(({ children }) => [
-    ...children.allTests(),
-  ]);
-  return testCase?.result().errors?.[0]?.cause?.message;
+  return result?.errors?.[0]?.cause?.message;
+}
+
+if ((await runPropertyTest())?.state !== 'passed') {
+  await vitest.close();
+  throw new Error('the property test must pass with no clause removed');
 }
 
 const [sourceFilter = ''] = process.argv.slice(2);
