@@ -25,14 +25,11 @@ export async function startQueryPersistence(
   queryClient: QueryClient,
   storage: AccountStorage,
 ) {
-  let isErased = false;
   const persister = createAsyncStoragePersister({
     key: 'queries',
     storage: {
       getItem: key => storage.readValue<string>(key),
-      // Writes are throttled, so the last one can come after the erasure.
-      setItem: (key, value) =>
-        isErased ? undefined : storage.writeValue(key, value),
+      setItem: (key, value) => storage.writeValue(key, value),
       removeItem: key => storage.deleteValue(key),
     },
   });
@@ -56,9 +53,6 @@ export async function startQueryPersistence(
         serializeData: truncatePages,
       },
     }),
-    async erasePersistedQueries() {
-      isErased = true;
-      await persister.removeClient();
-    },
+    erasePersistedQueries: async () => persister.removeClient(),
   };
 }
