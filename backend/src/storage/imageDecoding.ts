@@ -1,9 +1,6 @@
 import { stat } from 'node:fs/promises';
 
-import {
-  FULL_SIZE_MAX_EDGE_PIXELS,
-  UPLOAD_MAX_PIXEL_COUNT,
-} from '@sameroll/contracts/media';
+import { UPLOAD_MAX_PIXEL_COUNT } from '@sameroll/contracts/media';
 import sharp, { type OutputInfo, type Sharp } from 'sharp';
 
 import { ServiceError } from '../utils/serviceError';
