@@ -7,6 +7,8 @@ import {
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 // Also guards against a device clock that is ahead of unlockAt.
 const MIN_PAUSE_MS = 15_000;
+// Guards against a device clock that is far behind unlockAt.
+const MAX_PAUSE_MS = 60 * 60 * 1000;
 
 type FailureOutcome =
   | { action: 'drop' }
@@ -34,12 +36,10 @@ export function classifyFailure(
     return { action: 'drop' };
   }
   if (details.unlockAt) {
+    const remainingMs = Date.parse(details.unlockAt) - Date.now();
     return {
       action: 'pause',
-      delayMs: Math.max(
-        Date.parse(details.unlockAt) - Date.now(),
-        MIN_PAUSE_MS,
-      ),
+      delayMs: Math.min(Math.max(remainingMs, MIN_PAUSE_MS), MAX_PAUSE_MS),
     };
   }
   if (details.retryAfterSeconds !== undefined) {
