@@ -102,17 +102,15 @@ test('adds a snap taken offline when the connection returns', async () => {
   expect(await screen.findByLabelText(/^Snap by You/)).toBeOnTheScreen();
 });
 
-test('moves a queued photo to the Journal after its album is deleted', async () => {
+test('keeps a photo in the Journal when its album is deleted', async () => {
   const { owner, member, albumUrl } = await setUpAlbum(backend);
   const device = await openAlbum(member);
   device.setOnline(false);
   await addSnapFromCamera();
   await screen.findByText('Waiting');
+
   await owner.delete(albumUrl);
   device.setOnline(true);
-
-  await pressButton('Go back');
-  await pressButton('Keep in my Journal');
 
   await waitFor(async () =>
     expect((await member.get('/journal')).body.items).toMatchObject([

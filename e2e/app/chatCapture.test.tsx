@@ -71,13 +71,11 @@ test('queues one message for a double press', async () => {
   expect(screen.queryByText('Something went wrong. Try again.')).toBeNull();
 });
 
-test('moves a photo to the Journal when its chat is gone', async () => {
+test('keeps a photo in the Journal when its chat is gone', async () => {
   const { owner, chat } = await takePhotoForGroup();
   await owner.delete(`/chats/${chat.id}/members/${owner.id}`);
-  await pressButton('Send');
-  await pressButton('Go back');
 
-  await pressButton('Keep in my Journal');
+  await pressButton('Send');
 
   await waitFor(async () =>
     expect((await owner.get('/journal')).body.items).toMatchObject([

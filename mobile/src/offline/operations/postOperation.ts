@@ -3,7 +3,8 @@ import type { Audience } from '@sameroll/contracts/visibility';
 import { prependItem } from '../../api/pages';
 import { createJournalQuery, publishPost } from '../../api/posts';
 import { uploadWorkout, type WorkoutUpload } from '../../api/workouts';
-import type { OperationHandler } from '../pendingOperation';
+import type { LocalPhoto, OperationHandler } from '../pendingOperation';
+import type { PendingOperationQueue } from '../PendingOperationQueue';
 
 export interface PostPayload extends Audience {
   caption: string;
@@ -30,3 +31,17 @@ export const postOperation: OperationHandler<PostPayload> = {
     void queryClient.invalidateQueries({ queryKey });
   },
 };
+
+/** Queues the photo as an "Only me" post. */
+export function enqueuePrivatePost(
+  queue: PendingOperationQueue,
+  photo: LocalPhoto,
+  caption = '',
+): Promise<void> {
+  return queue.enqueueOperation(postOperation, {
+    // A fixed id, so that a double press makes one post.
+    id: photo.snapId,
+    payload: { caption, visibility: 'private', audienceIds: [] },
+    photo,
+  });
+}

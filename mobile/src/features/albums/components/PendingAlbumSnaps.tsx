@@ -5,7 +5,6 @@ import { ThemedText } from '../../../components/ThemedText';
 import { useAccount } from '../../../context/AccountContext';
 import { albumSnapOperation } from '../../../offline/operations/albumSnapOperation';
 import { SPACING } from '../../../theme/metrics';
-import { KeepInJournalButton } from '../../journal/components/KeepInJournalButton';
 import { LocalImage } from '../../media/components/LocalImage';
 import { SnapImage } from '../../media/components/SnapImage';
 import { PendingStatus } from '../../queue/components/PendingStatus';
@@ -21,7 +20,7 @@ export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
   );
 
   return operations.map(operation => {
-    const { id, payload, photo, errorCode } = operation;
+    const { id, payload, photo } = operation;
     const album = albums?.find(other => other.id === payload.albumId);
     return (
       <SurfaceCard key={id}>
@@ -48,9 +47,6 @@ export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
             />
           </View>
         </View>
-        {photo && errorCode !== null && (
-          <KeepInJournalButton operationId={id} photo={photo} />
-        )}
       </SurfaceCard>
     );
   });

@@ -45,7 +45,7 @@ export function useAlbumExitActions(
       onPress: () =>
         showConfirmation({
           title: `Leave ${album.name}?`,
-          description: `Your snaps leave the album too, and any that are only here are deleted.${ownershipText}`,
+          description: `Your snaps leave the album too. They stay in your Journal.${ownershipText}`,
           confirmTitle: 'Leave',
           onConfirm: () => leaving.mutate(userId),
         }),
@@ -58,7 +58,7 @@ export function useAlbumExitActions(
         showConfirmation({
           title: `Delete ${album.name}?`,
           description:
-            "It's deleted for everyone, with any snaps that are only here. Snaps in someone's Journal stay there.",
+            "It's deleted for everyone. Each snap stays in the Journal of whoever took it.",
           confirmTitle: 'Delete',
           onConfirm: () => deletion.mutate(),
         }),

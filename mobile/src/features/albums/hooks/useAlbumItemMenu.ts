@@ -31,7 +31,7 @@ export function useAlbumItemMenu({
       showConfirmation({
         title: 'Remove this snap?',
         description:
-          "It leaves the album for everyone. If it's only here, it's deleted.",
+          'It leaves the album for everyone. Whoever took it still has it in their Journal.',
         confirmTitle: 'Remove',
         onConfirm: () => removal.mutate(snap.id),
       }),

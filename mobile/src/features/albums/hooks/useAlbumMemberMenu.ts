@@ -30,7 +30,7 @@ export function useAlbumMemberMenu(
         showConfirmation({
           title: `Remove ${member.displayName}?`,
           description:
-            'Their snaps leave the album too, and any that are only here are deleted.',
+            'Their snaps leave the album too, and stay in their own Journal.',
           confirmTitle: 'Remove',
           onConfirm: () => removal.mutate(member.id),
         }),

@@ -4,11 +4,15 @@ import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import type { CaptureDestination } from '../../../offline/DraftStore';
 import { enqueueAlbumSnap } from '../../../offline/operations/albumSnapOperation';
+import { enqueuePrivatePost } from '../../../offline/operations/postOperation';
 import type { LocalPhoto } from '../../../offline/pendingOperation';
 import { useEnqueueMessage } from '../../messages/hooks/useEnqueueMessage';
 import { useCloseCaptureFlow, useFinishDraft } from './useFinishDraft';
 
-/** Passes a developed photo to its destination, or to the Compose screen when it has none. */
+/**
+ * Passes a developed photo to its destination, or to the Compose screen when it has none. A photo for
+ * an album or a chat also goes to the Journal, because another user can end access to either.
+ */
 export function useSubmitPhoto(destination: CaptureDestination | undefined) {
   const { draftStore, queue } = useAccount();
   const navigation = useRootNavigation();
@@ -25,9 +29,11 @@ export function useSubmitPhoto(destination: CaptureDestination | undefined) {
           // The workout's screen reads the draft, and finishes it when it posts.
           return closeCaptureFlow();
         case 'album':
+          await enqueuePrivatePost(queue, photo);
           await enqueueAlbumSnap(queue, destination.albumId, photo);
           return finishDraft(photo.snapId);
         case 'chat':
+          await enqueuePrivatePost(queue, photo);
           await enqueueMessage({
             id: draftStore.findDraft(photo.snapId)?.postId,
             chatId: destination.chatId,

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../theme/metrics';
-import { KeepInJournalButton } from '../../journal/components/KeepInJournalButton';
 import { PendingStatus } from '../../queue/components/PendingStatus';
 import type { PendingMessage } from '../lib/threadRows';
 import { MESSAGE_MAX_WIDTH } from './SentMessage';
@@ -31,12 +30,6 @@ export function PendingMessageRow({
         operation={operation}
         failureText="Couldn't send – tap to retry"
       />
-      {operation.photo && operation.errorCode !== null && (
-        <KeepInJournalButton
-          operationId={operation.id}
-          photo={operation.photo}
-        />
-      )}
     </View>
   );
 }
