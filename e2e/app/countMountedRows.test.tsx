@@ -54,11 +54,6 @@ test('keeps the mounted rows and the stored bytes bounded through 1,000 posts', 
   const device = await scrollThroughFeed(1000);
   await waitForStoredText(device, 'Post 100');
 
-  console.log(
-    'COUNT feed',
-    listMountedRows().length,
-    readStoredText(device).length,
-  );
   expect(listMountedRows().length).toBeLessThan(MOUNTED_ROW_MAX_COUNT);
   expect(readStoredText(device).length).toBeLessThan(STORED_MAX_BYTE_COUNT);
 });
@@ -92,11 +87,6 @@ test('keeps the mounted rows and the stored bytes bounded through 10,000 message
   }
   await scrollToText(0, 'Text 1');
 
-  console.log(
-    'COUNT thread',
-    listMountedRows().length,
-    readStoredText(device).length,
-  );
   expect(listMountedRows().length).toBeLessThan(MOUNTED_ROW_MAX_COUNT);
   expect(readStoredText(device).length).toBeLessThan(STORED_MAX_BYTE_COUNT);
 });

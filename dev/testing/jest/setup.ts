@@ -5,8 +5,12 @@ import { WINDOW } from './nativeViewEvents';
 import { runTestCleanups } from './testCleanup';
 
 const FRAME_DURATION_MS = 16;
-const DEPENDENCY_WARNING =
-  '[Reanimated] Dependencies should only be used on the web';
+const IGNORED_WARNINGS = [
+  // bottom-sheet and zoom-toolkit pass dependency arrays for the web.
+  '[Reanimated] Dependencies should only be used on the web',
+  // Jest has no layout engine, so rows do not have their estimated heights.
+  '[legend-list] No unused container available',
+];
 
 Object.assign(globalThis, {
   // The preset schedules frames without a delay, so any running animation would saturate a core.
@@ -26,10 +30,9 @@ configure({ asyncUtilTimeout: 60_000 });
 
 afterEach(runTestCleanups);
 
-// bottom-sheet and zoom-toolkit pass dependency arrays for the web, and Reanimated warns about each.
 const printWarning = console.warn;
 console.warn = (...values) => {
-  if (!String(values[0]).startsWith(DEPENDENCY_WARNING)) {
+  if (!IGNORED_WARNINGS.some(text => String(values[0]).startsWith(text))) {
     printWarning(...values);
   }
 };
