@@ -11,7 +11,7 @@ RUN npm ci --workspace backend \
 FROM node:22-bookworm-slim
 ENV NODE_ENV=production HOST=0.0.0.0 MEDIA_DIRECTORY=/var/lib/sameroll/media
 # Limits glibc's per-thread heaps, which image processing fragments.
-ENV MALLOC_ARENA_MAX=2
+ENV MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=1048576
 RUN install --directory --owner node --group node "$MEDIA_DIRECTORY"
 WORKDIR /opt/sameroll
 COPY --from=build /source/package.json ./

@@ -36,6 +36,11 @@ export interface BackendProcess {
 const MAIN_PATH = fileURLToPath(
   new URL('../../backend/dist/main.js', import.meta.url),
 );
+// As in `npm start` and the Dockerfile.
+const ALLOCATOR_ENVIRONMENT = {
+  MALLOC_ARENA_MAX: '2',
+  MALLOC_MMAP_THRESHOLD_: '1048576',
+};
 const START_TIMEOUT_MS = 60_000;
 const HEALTH_POLL_INTERVAL_MS = 25;
 
@@ -87,7 +92,11 @@ export async function startBackendProcess(
   const port = options.port ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['--enable-source-maps', MAIN_PATH], {
-    env: { ...buildBackendEnvironment(options), PORT: String(port) },
+    env: {
+      ...ALLOCATOR_ENVIRONMENT,
+      ...buildBackendEnvironment(options),
+      PORT: String(port),
+    },
   });
   await once(child, 'spawn');
   const processId = Number(child.pid);
