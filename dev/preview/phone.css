@@ -96,9 +96,11 @@ textarea {
   line-height: var(--line-height) !important;
 }
 
-/* On a phone, a long word breaks to fit its row, and an icon keeps its size. */
-#app [dir='auto'] {
+/* On a phone, text is at most as wide as its parent, and neither text nor an icon shrinks by default. */
+:where(#app div[dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
+  max-width: 100%;
 }
 
 #app svg {

@@ -11,6 +11,7 @@ import { UserAvatar } from '../../../components/UserAvatar';
 import { useAccount } from '../../../context/AccountContext';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useStyles } from '../../../theme/useStyles';
 import { getFirstName, getMemberName } from '../../../utils/formatNames';
 import { HiddenMembersRow } from '../../friends/components/HiddenMembersRow';
@@ -20,6 +21,7 @@ import { useShowInviteSheet } from './AlbumInviteSheet';
 
 export function AlbumMembersCard({ album }: { album: Album }) {
   const styles = useStyles(buildStyles);
+  const hasLargeText = useHasLargeText();
   const { userId } = useAccount();
   const showMemberMenu = useAlbumMemberMenu(album);
   const showInviteSheet = useShowInviteSheet(album);
@@ -48,7 +50,7 @@ export function AlbumMembersCard({ album }: { album: Album }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.members}
+        contentContainerStyle={{ gap: hasLargeText ? SPACING.lg : SPACING.xs }}
       >
         {members.map(member => (
           <PressableArea
@@ -103,7 +105,6 @@ const buildStyles = ({ colors }: Theme) =>
       columnGap: SPACING.sm,
       paddingHorizontal: SPACING.xs,
     },
-    members: { gap: SPACING.xs },
     member: { maxWidth: 80, alignItems: 'center', gap: SPACING.xs },
     name: { maxWidth: '100%', fontSize: 12, lineHeight: 16, fontWeight: '600' },
     inviteCircle: {

@@ -10,6 +10,7 @@ import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 import type { Theme } from '../../../theme/theme';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useStyles } from '../../../theme/useStyles';
 import { formatTimeOfDay } from '../../../utils/formatTime';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
@@ -30,6 +31,7 @@ export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
   const account = useAccount();
   const { userId } = account;
   const isLocked = useIsLocked();
+  const hasLargeText = useHasLargeText();
   const attempt =
     useQuery(createAttemptQuery(account, message.id)).data ?? undefined;
 
@@ -63,11 +65,12 @@ export function InstantBubble({ message, onLongPress }: InstantBubbleProps) {
         canOpen && styles.highlighted,
       ]}
     >
-      {canOpen ? (
+      {!hasLargeText && canOpen && (
         <View style={styles.openIcon}>
           <Icon glyph={icon} color="onPrimary" size={22} />
         </View>
-      ) : (
+      )}
+      {!hasLargeText && !canOpen && (
         <IconBadge icon={icon} color={isAlert ? 'danger' : 'textSecondary'} />
       )}
       <View style={styles.texts}>
