@@ -11,7 +11,7 @@ import { DEFAULT_VIEW_HEIGHT, WINDOW } from '../jest/nativeViewEvents';
 type Element = ReturnType<typeof screen.getByRole>;
 type Name = string | RegExp;
 
-function acceptsTouches(element: Element | null): boolean {
+export function acceptsTouches(element: Element | null): boolean {
   if (!element) {
     return true;
   }
