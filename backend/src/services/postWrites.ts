@@ -33,6 +33,7 @@ import type { Dependencies } from './dependencies';
 import { assertFeatureEnabled } from './featureAccess';
 import { cancelGamesOfPost } from './participation';
 import { getVisiblePost } from './postReads';
+import { createSnapNotFoundError } from './snaps';
 import { eraseSnap } from './snapDeletion';
 
 /** Tells those who can see the post at this point of the transaction to reload it after the commit. */
@@ -64,7 +65,7 @@ function createRefusalError(
   { hasSnap, hasWorkout }: ContentOwnership,
 ): ServiceError {
   if (snapId && !hasSnap) {
-    return new ServiceError('media_not_found', `snap ${snapId} was not found`);
+    return createSnapNotFoundError(snapId);
   }
   if (workoutId && !hasWorkout) {
     return createNotFoundError('workout', workoutId);

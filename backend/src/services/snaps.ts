@@ -7,7 +7,12 @@ import { insertSnap, lockOwnSnap } from '../repository/snaps';
 import { createIdConflictError, ServiceError } from '../utils/serviceError';
 import type { Dependencies } from './dependencies';
 
-/** Returns a snap that ownerId may attach to something. On media_not_found the app uploads again. */
+/** On this error the app uploads the photo again. */
+export function createSnapNotFoundError(snapId: string): ServiceError {
+  return new ServiceError('media_not_found', `snap ${snapId} was not found`);
+}
+
+/** Returns a snap that ownerId may attach to something. */
 export async function requireOwnSnap(
   transaction: Transaction,
   ownerId: string,
@@ -15,7 +20,7 @@ export async function requireOwnSnap(
 ): Promise<Snap> {
   const snap = await lockOwnSnap(transaction, ownerId, snapId);
   if (!snap) {
-    throw new ServiceError('media_not_found', `snap ${snapId} was not found`);
+    throw createSnapNotFoundError(snapId);
   }
   return snap;
 }
