@@ -19,6 +19,18 @@ export type TestClient = Record<
   SendRequest
 >;
 
+export function buildClient(
+  createSender: (method: Uppercase<keyof TestClient>) => SendRequest,
+): TestClient {
+  return {
+    get: createSender('GET'),
+    post: createSender('POST'),
+    put: createSender('PUT'),
+    patch: createSender('PATCH'),
+    delete: createSender('DELETE'),
+  };
+}
+
 /** Injects requests into the server, with the bearer header when token is given. */
 export function createTestClient(
   server: FastifyInstance,
@@ -38,13 +50,7 @@ export function createTestClient(
     };
   }
 
-  return {
-    get: createSender('GET'),
-    post: createSender('POST'),
-    put: createSender('PUT'),
-    patch: createSender('PATCH'),
-    delete: createSender('DELETE'),
-  };
+  return buildClient(createSender);
 }
 
 /** For set-up steps: returns the body, and throws unless the status is 2xx. */
