@@ -20,7 +20,7 @@ export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
   );
 
   return operations.map(operation => {
-    const { id, payload, photo } = operation;
+    const { id, payload } = operation;
     const album = albums?.find(other => other.id === payload.albumId);
     return (
       <SurfaceCard key={id}>
