@@ -16,10 +16,16 @@ const backend = setUpTestBackend();
 /** Waits until a download has started and all have ended. */
 async function listDownloads({ networkProxy }) {
   const listUrls = () =>
-    networkProxy.requestUrls.filter(url => url.startsWith('/media/'));
+    networkProxy.requestUrls.filter(url => url.includes('?size='));
   await waitFor(() => expect(listUrls()).not.toEqual([]));
   await waitForIdleQueries();
   return listUrls();
+}
+
+async function openAlbum() {
+  await pressTab('Albums');
+  await pressButton(/^Road trip/);
+  await screen.findByText('2 of 7 seats taken');
 }
 
 function buildMediaUrl(snap, size) {
@@ -74,9 +80,7 @@ test("downloads one thumbnail for an album's cover and grid", async () => {
   const snap = await addTestSnap(owner, album.id);
   const { device } = await renderApp(backend, owner);
 
-  await pressTab('Albums');
-  await pressButton(/^Road trip/);
-  await screen.findByText('2 of 7 seats taken');
+  await openAlbum();
 
   expect(await listDownloads(device)).toEqual([
     buildMediaUrl(snap, 'thumbnail'),
@@ -95,6 +99,29 @@ test('does not download a photo again after a restart', async () => {
   await screen.findByLabelText('Add a comment');
 
   expect(await listDownloads(device)).toHaveLength(1);
+});
+
+test("does not download an album's grid again after a restart", async () => {
+  const { owner, album } = await setUpAlbum(backend);
+  // More than the stored album list holds as covers.
+  const snapCount = 6;
+  for (let index = 0; index < snapCount; index++) {
+    await addTestSnap(owner, album.id);
+  }
+  const { device } = await renderApp(backend, owner);
+  await openAlbum();
+  await waitFor(async () =>
+    expect(await listDownloads(device)).toHaveLength(snapCount),
+  );
+
+  launchApp(device);
+  await waitFor(() =>
+    expect(device.networkProxy.requests).toContain('POST /media/access-checks'),
+  );
+  await waitForIdleQueries();
+  await openAlbum();
+
+  expect(await listDownloads(device)).toHaveLength(snapCount);
 });
 
 test('reloads only the friend list for a Best Friend star', async () => {

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import {
   runQueuedJobs,
@@ -13,9 +13,12 @@ import {
   createTestPost,
   createTestSnap,
 } from '@sameroll/dev/testing/testPosts';
-import { createTestUser } from '@sameroll/dev/testing/testUser';
-import sharp from 'sharp';
+import {
+  createTestFriend,
+  createTestUser,
+} from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 const backend = await setUpTestBackend();
@@ -164,6 +167,20 @@ test('returns 404 for Instant media, even to its uploader', async () => {
   const { mediaKey } = await uploadTestImage(user, { purpose: 'instant' });
 
   expect((await user.get(`/media/${mediaKey}`)).status).toBe(404);
+});
+
+test('lists only the visible photos in an access check', async () => {
+  const friend = await createTestFriend(backend, user);
+  const { snap: sharedSnap } = await createTestPost(user);
+  const { snap: privateSnap } = await createTestPost(user, {
+    visibility: 'private',
+  });
+
+  const { body } = await friend.post('/media/access-checks', {
+    mediaKeys: [sharedSnap.mediaKey, privateSnap.mediaKey, randomUUID()],
+  });
+
+  expect(body.visibleMediaKeys).toEqual([sharedSnap.mediaKey]);
 });
 
 test.each([

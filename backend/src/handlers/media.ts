@@ -1,62 +1,18 @@
-import { Readable } from 'node:stream';
-
 import {
+  checkMediaAccessSchema,
+  mediaAccessSchema,
   mediaParamsSchema,
   mediaQuerySchema,
-  uploadQuerySchema,
-  uploadResultSchema,
 } from '@sameroll/contracts/media';
-import { z } from 'zod';
 
-import { assertFeatureEnabled } from '../services/featureAccess';
 import { assertMediaUnlocked } from '../services/lockAccess';
-import { readMedia, uploadMedia } from '../services/media';
+import { checkMediaAccess, readMedia } from '../services/media';
 import type { RoutePlugin } from './routePlugin';
-import { assertUploadSize, readUploadChunks } from './uploadBody';
-
-const imageBytesSchema = z.instanceof(Readable, {
-  error: 'must be the bytes of an image',
-});
 
 export const registerMediaRoutes: RoutePlugin = async (
   server,
   { dependencies },
 ) => {
-  // The format is read from the bytes, so Content-Type is ignored within this plugin.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', (_request, body, done) => done(null, body));
-
-  server.put(
-    '/media',
-    {
-      // Discards the rest of a refused body, so that the client finishes sending and reads the error.
-      onError: async request => {
-        request.raw.resume();
-      },
-      schema: {
-        querystring: uploadQuerySchema,
-        body: imageBytesSchema,
-        response: { 201: uploadResultSchema },
-      },
-    },
-    async ({ session, headers, body, query }, reply) => {
-      assertUploadSize(Number(headers['content-length']));
-      if (session.hasParentLink && query.purpose === 'instant') {
-        await assertFeatureEnabled(dependencies.db, session.userId, 'instants');
-      }
-      return reply
-        .code(201)
-        .send(
-          await uploadMedia(
-            dependencies,
-            session.userId,
-            readUploadChunks(body),
-            query.purpose,
-          ),
-        );
-    },
-  );
-
   server.get(
     '/media/:mediaKey',
     {
@@ -79,5 +35,17 @@ export const registerMediaRoutes: RoutePlugin = async (
       );
       return reply.type('image/jpeg').send(bytes);
     },
+  );
+
+  server.post(
+    '/media/access-checks',
+    {
+      schema: {
+        body: checkMediaAccessSchema,
+        response: { 200: mediaAccessSchema },
+      },
+    },
+    ({ session, body }) =>
+      checkMediaAccess(dependencies, session.userId, body.mediaKeys),
   );
 };

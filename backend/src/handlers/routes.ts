@@ -21,6 +21,7 @@ import { registerProfileRoutes } from './profile';
 import { registerReportRoutes } from './reports';
 import { registerSnapRoutes } from './snaps';
 import { registerSocketRoutes } from './socket';
+import { registerUploadRoutes } from './uploads';
 import { registerUserRoutes } from './users';
 import { registerWorkoutRoutes } from './workouts';
 import type { RoutePlugin } from './routePlugin';
@@ -49,6 +50,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerReportRoutes,
   registerSnapRoutes,
   registerSocketRoutes,
+  registerUploadRoutes,
   registerUserRoutes,
   registerWorkoutRoutes,
 ];

@@ -1,6 +1,7 @@
 import type { MediaPurpose, UploadResult } from '@sameroll/contracts/media';
 
 import {
+  buildIdArraySql,
   queryPreparedRows,
   queryRows,
   type Database,
@@ -21,7 +22,7 @@ const FIND_VISIBLE_MEDIA = {
   name: 'find_visible_media',
   sql: `
     select media.key from media left join snaps on snaps.media_key = media.key
-    where media.key = :mediaKey and media.purpose = 'snap'
+    where media.key = any(${buildIdArraySql(':mediaKeys')}) and media.purpose = 'snap'
       and (media.owner_id = :viewerId or ${buildSnapVisibleSql('snaps', ':viewerId')})`,
 };
 
@@ -65,16 +66,20 @@ export async function lockOwnMedia(
   return rows.length > 0;
 }
 
-export async function isMediaVisible(
+export async function filterVisibleMediaKeys(
   db: Database,
   viewerId: string,
-  mediaKey: string,
-): Promise<boolean> {
-  const rows = await queryPreparedRows(db, FIND_VISIBLE_MEDIA, {
-    viewerId,
-    mediaKey,
-  });
-  return rows.length > 0;
+  mediaKeys: string[],
+): Promise<string[]> {
+  const rows = await queryPreparedRows<{ key: string }>(
+    db,
+    FIND_VISIBLE_MEDIA,
+    {
+      viewerId,
+      mediaKeys,
+    },
+  );
+  return rows.map(row => row.key);
 }
 
 /** Finds uploads older than createdBefore that nothing shows, and locks them and their snaps. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  MediaAccess,
   MediaPurpose,
   MediaSize,
   UploadResult,
@@ -12,8 +13,8 @@ import { enqueueJob } from '../repository/jobs';
 import {
   deleteMedia,
   filterStoredMediaKeys,
+  filterVisibleMediaKeys,
   insertMedia,
-  isMediaVisible,
   lockUnreferencedMedia,
 } from '../repository/media';
 import { createRenditions } from '../storage/renditions';
@@ -80,7 +81,8 @@ async function assertMediaVisible(
   viewerId: string,
   mediaKey: string,
 ): Promise<void> {
-  if (!(await isMediaVisible(db, viewerId, mediaKey))) {
+  const visibleKeys = await filterVisibleMediaKeys(db, viewerId, [mediaKey]);
+  if (visibleKeys.length === 0) {
     throw createNotFoundError('media', mediaKey);
   }
 }
@@ -99,6 +101,16 @@ export async function readMedia(
     await assertMediaVisible(db, viewerId, mediaKey);
     throw error;
   }
+}
+
+export async function checkMediaAccess(
+  { db }: Dependencies,
+  viewerId: string,
+  mediaKeys: string[],
+): Promise<MediaAccess> {
+  return {
+    visibleMediaKeys: await filterVisibleMediaKeys(db, viewerId, mediaKeys),
+  };
 }
 
 /** Deletes the files of those mediaKeys that have no row. */

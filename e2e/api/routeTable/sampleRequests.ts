@@ -64,6 +64,7 @@ function buildBodies({
     'POST /reports': buildReportInput('post', postId),
 
     'PUT /media': IMAGE_BYTES,
+    'POST /media/access-checks': { mediaKeys: [mediaKey] },
     'POST /snaps': {
       id: snapId,
       mediaKey,

@@ -1,4 +1,8 @@
-import type { MediaPurpose, UploadResult } from '@sameroll/contracts/media';
+import type {
+  MediaAccess,
+  MediaPurpose,
+  UploadResult,
+} from '@sameroll/contracts/media';
 import type { CreateSnapInput, Snap } from '@sameroll/contracts/snaps';
 import { toByteArray } from 'base64-js';
 
@@ -29,4 +33,14 @@ export async function createSnap(
   input: CreateSnapInput,
 ): Promise<Snap> {
   return (await http.post<Snap>('/snaps', input)).data;
+}
+
+export async function filterVisibleMediaKeys(
+  http: HttpClient,
+  mediaKeys: string[],
+): Promise<string[]> {
+  const response = await http.post<MediaAccess>('/media/access-checks', {
+    mediaKeys,
+  });
+  return response.data.visibleMediaKeys;
 }

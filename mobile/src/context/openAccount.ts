@@ -94,7 +94,10 @@ export async function openAccount(
     mediaCache.loadIndex(),
     draftStore.loadDrafts(),
   ]);
-  const stopMediaEviction = startMediaEviction(queryClient, mediaCache);
+  const stopMediaEviction = startMediaEviction(
+    { http, queryClient },
+    mediaCache,
+  );
   await queue.startQueue();
   // A kill between queueing a photo and deleting its draft would offer the photo a second time.
   await Promise.all(

@@ -83,12 +83,34 @@ test('downloads a file again when it is loaded during its deletion', async () =>
   const { cache, fileStore } = await createTestCache();
   await cache.loadMedia('a', 'feed');
   const deletePath = fileStore.deletePath.bind(fileStore);
-  fileStore.deletePath = path => Promise.resolve(path).then(deletePath);
+  let load;
+  jest.spyOn(fileStore, 'deletePath').mockImplementationOnce(async path => {
+    await Promise.resolve();
+    load = cache.loadMedia('a', 'feed');
+    await new Promise(resolve => setTimeout(resolve));
+    await deletePath(path);
+  });
 
-  const [, path] = await Promise.all([
-    cache.evictOtherMedia([]),
-    cache.loadMedia('a', 'feed'),
-  ]);
+  await cache.evictMedia('a');
 
-  expect(await fileStore.hasFile(path)).toBe(true);
+  expect(await fileStore.hasFile(await load)).toBe(true);
+});
+
+test('lists each photo once, most recently used first', async () => {
+  const { cache } = await createTestCache();
+
+  await cache.loadMedia('first-key', 'feed');
+  await cache.loadMedia('second-key', 'feed');
+  await cache.loadMedia('first-key', 'full');
+
+  expect(cache.listMediaKeys()).toEqual(['first-key', 'second-key']);
+});
+
+test('deletes the temporary file of a killed download at the next start', async () => {
+  const { cache, fileStore } = await createTestCache();
+  await fileStore.writeBase64('/cache/media/a-feed.jpg.partial', THREE_BYTES);
+
+  await cache.loadIndex();
+
+  expect(fileStore.listFilePaths()).toEqual([]);
 });

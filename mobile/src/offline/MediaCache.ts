@@ -5,6 +5,7 @@ import type { FileStore } from '../device/storage';
 const MEDIA_CACHE_MAX_BYTE_COUNT = 300 * 1024 * 1024;
 // Listing the directory is slow, so the size is checked once per this many added files.
 const TRIM_INTERVAL_FILE_COUNT = 25;
+const TEMPORARY_SUFFIX = '.partial';
 const SIZES_LARGEST_FIRST: MediaSize[] = ['full', 'feed', 'thumbnail'];
 
 /** Followed by a mediaKey, it is the prefix of the queries for that photo's file paths. */
@@ -20,6 +21,10 @@ interface MediaCacheOptions {
 
 function getFileName(mediaKey: string, size: MediaSize): string {
   return `${mediaKey}-${size}.jpg`;
+}
+
+function parseMediaKey(fileName: string): string {
+  return fileName.slice(0, fileName.lastIndexOf('-'));
 }
 
 function listFileNames(mediaKey: string): string[] {
@@ -43,6 +48,18 @@ export class MediaCache {
     const files = await fileStore.listFiles(directory);
     files.sort((first, second) => first.modifiedAt - second.modifiedAt);
     this.fileNames = new Set(files.map(file => file.name));
+    // A kill during a download leaves its temporary file.
+    await Promise.allSettled(
+      [...this.fileNames]
+        .filter(name => name.endsWith(TEMPORARY_SUFFIX))
+        .map(name => this.deleteFile(name)),
+    );
+  }
+
+  /** The keys of the cached and the downloading photos, most recently used first. */
+  listMediaKeys(): string[] {
+    const fileNames = [...this.fileNames, ...this.pendingWrites.keys()];
+    return [...new Set(fileNames.reverse().map(parseMediaKey))];
   }
 
   /** The path of the cached file of that size, else of the largest cached size. */
@@ -87,15 +104,6 @@ export class MediaCache {
       fileNames.flatMap(name => this.pendingWrites.get(name) ?? []),
     );
     await Promise.all(fileNames.map(name => this.deleteFile(name)));
-  }
-
-  async evictOtherMedia(keptMediaKeys: string[]): Promise<void> {
-    const keptNames = new Set(keptMediaKeys.flatMap(listFileNames));
-    await Promise.allSettled(
-      [...this.fileNames]
-        .filter(name => !keptNames.has(name))
-        .map(name => this.deleteFile(name)),
-    );
   }
 
   async eraseAll(): Promise<void> {
@@ -145,7 +153,7 @@ export class MediaCache {
     writeFile: (path: string) => Promise<void>,
   ): Promise<void> {
     const { fileStore, directory } = this.options;
-    const temporaryPath = `${path}.partial`;
+    const temporaryPath = path + TEMPORARY_SUFFIX;
     await fileStore.createDirectory(directory);
     try {
       await writeFile(temporaryPath);

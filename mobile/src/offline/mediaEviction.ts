@@ -1,27 +1,36 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { ACCESS_CHECK_MAX_KEY_COUNT } from '@sameroll/contracts/media';
+import { type Query, QueryObserver } from '@tanstack/react-query';
 
+import type { ApiClients } from '../api/apiClients';
+import { filterVisibleMediaKeys } from '../api/media';
+import { reloadQueries } from '../api/reloadQueries';
 import type { Unsubscribe } from '../device/subscription';
 import { MEDIA_PATH_QUERY_KEY, type MediaCache } from './MediaCache';
+
+const ACCESS_CHECK_QUERY_KEY = ['mediaAccessCheck'];
 
 function collectMediaKeys(
   value: unknown,
   mediaKeys = new Set<string>(),
 ): Set<string> {
   if (typeof value === 'object' && value !== null) {
-    if ('mediaKey' in value && typeof value.mediaKey === 'string') {
-      mediaKeys.add(value.mediaKey);
+    const fields = value as Record<string, unknown>;
+    // A game's photo is cached under the id of its message.
+    const mediaKey = fields.kind === 'game' ? fields.id : fields.mediaKey;
+    if (typeof mediaKey === 'string') {
+      mediaKeys.add(mediaKey);
     }
-    Object.values(value).forEach(child => collectMediaKeys(child, mediaKeys));
+    Object.values(fields).forEach(child => collectMediaKeys(child, mediaKeys));
   }
   return mediaKeys;
 }
 
 /**
- * Keeps a photo's files only while a cached query holds its mediaKey, since only that query's
- * reload can tell that the user has lost access to it.
+ * Deletes the photos that the user can no longer see. A reload removes such a photo from its query,
+ * but so does paging, so the server is asked about the photos that no cached query refers to.
  */
 export function startMediaEviction(
-  queryClient: QueryClient,
+  { http, queryClient }: ApiClients,
   mediaCache: MediaCache,
 ): Unsubscribe {
   const queryCache = queryClient.getQueryCache();
@@ -32,19 +41,38 @@ export function startMediaEviction(
   );
 
   function listQueries(mediaKey: string): Query[] {
-    return queryCache
-      .getAll()
-      .filter(query => mediaKeysByQuery.get(query)?.has(mediaKey));
+    return [...mediaKeysByQuery]
+      .filter(([, mediaKeys]) => mediaKeys.has(mediaKey))
+      .map(([query]) => query);
   }
 
-  async function evictIfUnused(mediaKey: string): Promise<void> {
-    if (listQueries(mediaKey).length === 0) {
-      await mediaCache.evictMedia(mediaKey);
-      // A view that still shows the photo, such as the full-screen viewer, has to download it again.
-      await queryClient.resetQueries({
-        queryKey: [...MEDIA_PATH_QUERY_KEY, mediaKey],
-      });
+  function isUnreferenced(mediaKey: string): boolean {
+    return listQueries(mediaKey).length === 0;
+  }
+
+  async function evictMedia(mediaKey: string): Promise<void> {
+    await mediaCache.evictMedia(mediaKey);
+    // A view that still shows the photo, such as the full-screen viewer, has to download it again.
+    void queryClient.resetQueries({
+      queryKey: [...MEDIA_PATH_QUERY_KEY, mediaKey],
+    });
+  }
+
+  /** Also evicts the least recently used photos that exceed one request. Resolves the number evicted. */
+  async function evictInaccessibleMedia(): Promise<number> {
+    const mediaKeys = mediaCache.listMediaKeys().filter(isUnreferenced);
+    if (mediaKeys.length === 0) {
+      return 0;
     }
+    const visibleKeys = new Set(
+      await filterVisibleMediaKeys(
+        http,
+        mediaKeys.slice(0, ACCESS_CHECK_MAX_KEY_COUNT),
+      ),
+    );
+    const evictedKeys = mediaKeys.filter(key => !visibleKeys.has(key));
+    await Promise.all(evictedKeys.map(evictMedia));
+    return evictedKeys.length;
   }
 
   /** An off-screen query does not reload, so it would show the photo again when its screen opens. */
@@ -55,36 +83,45 @@ export function startMediaEviction(
     }
   }
 
-  function handleDataChange(query: Query): void {
-    const mediaKeys = collectMediaKeys(query.state.data);
-    const previousKeys = [...(mediaKeysByQuery.get(query) ?? [])];
-    mediaKeysByQuery.set(query, mediaKeys);
-    for (const mediaKey of previousKeys.filter(key => !mediaKeys.has(key))) {
-      void evictIfUnused(mediaKey);
-      removeOffScreenQueries(mediaKey);
+  /** Returns the keys that query no longer refers to. */
+  function updateReferences(query: Query, data: unknown): string[] {
+    const mediaKeys = collectMediaKeys(data);
+    const removedKeys = [...(mediaKeysByQuery.get(query) ?? [])].filter(
+      key => !mediaKeys.has(key),
+    );
+    if (mediaKeys.size > 0) {
+      mediaKeysByQuery.set(query, mediaKeys);
+    } else {
+      mediaKeysByQuery.delete(query);
     }
+    if (removedKeys.some(isUnreferenced)) {
+      void reloadQueries(queryClient, { queryKey: ACCESS_CHECK_QUERY_KEY });
+    }
+    return removedKeys;
   }
 
-  function handleRemoval(query: Query): void {
-    mediaKeysByQuery
-      .get(query)
-      ?.forEach(mediaKey => void evictIfUnused(mediaKey));
-    mediaKeysByQuery.delete(query);
-  }
+  // As an active query, the check also runs with reloadServerQueries, first when the socket opens.
+  const stopChecking = new QueryObserver(queryClient, {
+    queryKey: ACCESS_CHECK_QUERY_KEY,
+    queryFn: evictInaccessibleMedia,
+    initialData: 0,
+    staleTime: Infinity,
+  }).subscribe(() => undefined);
 
-  void mediaCache.evictOtherMedia(
-    [...mediaKeysByQuery.values()].flatMap(mediaKeys => [...mediaKeys]),
-  );
-
-  return queryCache.subscribe(event => {
+  const stopTracking = queryCache.subscribe(event => {
     const query = event.query as Query;
     if (event.type === 'removed') {
-      handleRemoval(query);
+      updateReferences(query, undefined);
     } else if (
       event.type === 'updated' &&
       ['success', 'setState'].includes(event.action.type)
     ) {
-      handleDataChange(query);
+      updateReferences(query, query.state.data).forEach(removeOffScreenQueries);
     }
   });
+
+  return () => {
+    stopTracking();
+    stopChecking();
+  };
 }
