@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, offsetTimestampSchema } from './common';
+import { idSchema, offsetTimestampSchema, timestampSchema } from './common';
 import { createLineSchema } from './text';
 
 export const ROUTE_MAX_POINT_COUNT = 1000;
@@ -42,7 +42,7 @@ const routeSchema = z
 const workoutStatisticsSchema = z.object({
   type: workoutTypeSchema,
   /** Keeps the UTC offset of the device that shared it. */
-  start: offsetTimestampSchema,
+  start: timestampSchema,
   /** Excludes pauses where the health store does. */
   durationSeconds: secondsSchema,
   distanceM: metersSchema.nullable(),
@@ -69,6 +69,7 @@ export const createWorkoutSchema = workoutStatisticsSchema
   .extend({
     id: idSchema,
     sourceId: createLineSchema(SOURCE_ID_MAX_LENGTH),
+    start: offsetTimestampSchema,
     end: offsetTimestampSchema,
     route: routeSchema.default([]),
   })

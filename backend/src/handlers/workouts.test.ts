@@ -254,3 +254,14 @@ test("refuses a friend's route when a parent has disabled workouts", async () =>
 
   expect(response.body.code).toBe('feature_disabled');
 });
+
+test('lists a workout whose start PostgreSQL rounds past the last accepted year', async () => {
+  const [author, friend] = await createFriendPair(backend);
+  const time = '2199-12-31T23:59:59.9999Z';
+
+  const post = await createTestWorkoutPost(author, {
+    workout: { start: time, end: time },
+  });
+
+  expect(await listIds(friend, '/feed')).toEqual([post.id]);
+});
