@@ -30,6 +30,19 @@ function waitUntilSent(device) {
   return waitFor(() => expect(listQueuedPhotos(device)).toEqual([]));
 }
 
+/** The server stores the post, but the app gets no response and uses up its retries. */
+async function failStoredPost() {
+  const { author, device } = await queuePostOffline();
+  const { networkProxy } = device;
+  networkProxy.dropNextResponse('POST /posts');
+  const stopFailing = networkProxy.failRequests(
+    /^(POST \/posts|GET \/journal)/,
+  );
+  device.setOnline(true);
+  await screen.findByText("Couldn't post – tap to retry");
+  return { author, device, stopFailing };
+}
+
 test('publishes a queued post after a restart', async () => {
   const { author, device } = await queuePostOffline();
 
@@ -82,6 +95,30 @@ test('publishes a failed post when it is tapped', async () => {
   await waitUntilSent(device);
 
   expect(await listIds(author, '/journal')).toHaveLength(1);
+});
+
+test('hides a stored post from friends when it is discarded as failed', async () => {
+  const { author } = await failStoredPost();
+
+  await pressButton('Discard');
+  await screen.findByText('Discard this?');
+  await pressButton('Discard');
+
+  await waitFor(async () =>
+    expect((await author.get('/journal')).body.items).toMatchObject([
+      { visibility: 'private' },
+    ]),
+  );
+});
+
+test('removes a failed post from the queue when the Journal lists it', async () => {
+  const { device, stopFailing } = await failStoredPost();
+
+  stopFailing();
+  launchApp(device);
+  await pressTab('Journal');
+
+  await waitFor(() => expect(listQueuedPhotos(device)).toEqual([]));
 });
 
 test('neither shows nor sends a queued post to the next account after a 401', async () => {

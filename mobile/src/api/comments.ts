@@ -22,7 +22,7 @@ export async function publishComment(
 
 export async function deleteComment(
   http: HttpClient,
-  { id, postId }: Comment,
+  { id, postId }: Pick<Comment, 'id' | 'postId'>,
 ): Promise<void> {
   await http.delete(`/posts/${postId}/comments/${id}`);
 }

@@ -105,6 +105,16 @@ export class PendingOperationQueue {
     }
   }
 
+  async removeSnapOperations(snapId: string): Promise<void> {
+    for (const { id, kind, payload, photo } of this.operations.getValue()) {
+      const referencedSnapId =
+        photo?.snapId ?? this.findHandler(kind)?.getSnapId?.(payload);
+      if (referencedSnapId === snapId) {
+        await this.removeOperation(id);
+      }
+    }
+  }
+
   /** Ends a pause early, for example when a parent lifts a limit. */
   resumeSending(): void {
     Object.values(this.workers).forEach(worker => worker.resumeTasks());

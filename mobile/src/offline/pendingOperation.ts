@@ -39,4 +39,11 @@ export interface OperationHandler<Payload = unknown> {
     context: ApiClients,
     operation: PendingOperation<Payload>,
   ): Promise<void>;
+  /** Takes back from other users what sendOperation may have stored without its response arriving. */
+  revertOperation?(
+    context: ApiClients,
+    operation: PendingOperation<Payload>,
+  ): Promise<unknown>;
+  /** The id of the snap that the payload refers to. */
+  getSnapId?(payload: Payload): string | undefined;
 }

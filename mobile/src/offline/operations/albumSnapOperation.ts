@@ -1,9 +1,10 @@
 import type { Snap } from '@sameroll/contracts/snaps';
 
 import {
-  createAlbumItemsQuery,
   addAlbumSnap,
+  createAlbumItemsQuery,
   reloadAlbum,
+  removeAlbumSnap,
 } from '../../api/albums';
 import { prependItem } from '../../api/pages';
 import type { LocalPhoto, OperationHandler } from '../pendingOperation';
@@ -27,6 +28,9 @@ export const albumSnapOperation: OperationHandler<AlbumSnapPayload> = {
     );
     void reloadAlbum(queryClient, albumId);
   },
+  revertOperation: ({ http }, { payload }) =>
+    removeAlbumSnap(http, payload.albumId, payload.snapId),
+  getSnapId: payload => payload.snapId,
 };
 
 /** Queues a new photo, or a snap that the server has, for an album. */

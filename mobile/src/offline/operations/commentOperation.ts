@@ -1,4 +1,8 @@
-import { createCommentsQuery, publishComment } from '../../api/comments';
+import {
+  createCommentsQuery,
+  deleteComment,
+  publishComment,
+} from '../../api/comments';
 import { prependItem } from '../../api/pages';
 import { reloadCachedPost } from '../../api/postCache';
 import type { OperationHandler } from '../pendingOperation';
@@ -18,4 +22,6 @@ export const commentOperation: OperationHandler<CommentPayload> = {
     );
     void reloadCachedPost(context, postId);
   },
+  revertOperation: ({ http }, { id, payload: { postId } }) =>
+    deleteComment(http, { id, postId }),
 };

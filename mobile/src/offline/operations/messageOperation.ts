@@ -2,7 +2,7 @@ import type { SendMessageInput } from '@sameroll/contracts/messages';
 import type { Snap } from '@sameroll/contracts/snaps';
 
 import { applyMessage } from '../../api/chatCache';
-import { sendMessage } from '../../api/messages';
+import { deleteMessage, sendMessage } from '../../api/messages';
 import type { OperationHandler } from '../pendingOperation';
 
 export interface MessagePayload {
@@ -19,4 +19,7 @@ export const messageOperation: OperationHandler<MessagePayload> = {
     const message = await sendMessage(http, payload.chatId, payload.input);
     applyMessage({ queryClient, userId: message.senderId }, message);
   },
+  revertOperation: ({ http }, { id }) => deleteMessage(http, id),
+  getSnapId: ({ input }) =>
+    input.kind === 'snap' ? input.body.snapId : undefined,
 };

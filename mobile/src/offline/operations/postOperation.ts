@@ -1,7 +1,7 @@
 import type { Audience } from '@sameroll/contracts/visibility';
 
 import { prependItem } from '../../api/pages';
-import { createJournalQuery, publishPost } from '../../api/posts';
+import { createJournalQuery, patchPost, publishPost } from '../../api/posts';
 import { uploadWorkout, type WorkoutUpload } from '../../api/workouts';
 import type { LocalPhoto, OperationHandler } from '../pendingOperation';
 import type { PendingOperationQueue } from '../PendingOperationQueue';
@@ -30,6 +30,9 @@ export const postOperation: OperationHandler<PostPayload> = {
     queryClient.setQueryData(queryKey, data => prependItem(data, post, 'id'));
     void queryClient.invalidateQueries({ queryKey });
   },
+  // Deleting the post would also delete its snap from albums and chats.
+  revertOperation: ({ http }, { id }) =>
+    patchPost(http, id, { visibility: 'private' }),
 };
 
 /** Queues the photo as an "Only me" post. */

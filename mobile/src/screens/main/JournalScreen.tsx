@@ -14,6 +14,7 @@ import { PendingPostCard } from '../../features/journal/components/PendingPostCa
 import { RecentSnapsStrip } from '../../features/journal/components/RecentSnapsStrip';
 import { useJournal } from '../../features/journal/hooks/useJournal';
 import { usePendingOperations } from '../../features/queue/hooks/usePendingOperations';
+import { useRemoveConfirmedOperations } from '../../features/queue/hooks/useRemoveConfirmedOperations';
 import {
   navigateToTab,
   useRootNavigation,
@@ -30,6 +31,7 @@ export function JournalScreen() {
   const pendingPosts = usePendingOperations(postOperation).filter(
     ({ id }) => !posts?.some(post => post.id === id),
   );
+  useRemoveConfirmedOperations(posts);
   useRefetchOnFocus(JOURNAL_QUERY_KEY);
 
   function renderPosts() {

@@ -9,6 +9,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { SkeletonUserLine } from '../../../components/SkeletonShape';
 import { ThemedText } from '../../../components/ThemedText';
 import { SPACING } from '../../../theme/metrics';
+import { useRemoveConfirmedOperations } from '../../queue/hooks/useRemoveConfirmedOperations';
 import { type CommentsQuery, useComments } from '../hooks/useComments';
 import { usePendingComments } from '../hooks/usePendingComments';
 import { formatCommentCount } from '../lib/formatCommentCount';
@@ -49,6 +50,7 @@ export function CommentList({ post }: { post: Post }) {
   const pendingComments = usePendingComments(post.id).filter(
     ({ id }) => !comments.some(comment => comment.id === id),
   );
+  useRemoveConfirmedOperations(query.data);
   const isComplete = query.data ? !query.hasNextPage : post.commentCount === 0;
   const sentCount = isComplete ? comments.length : post.commentCount;
 

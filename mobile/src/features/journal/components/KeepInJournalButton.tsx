@@ -2,18 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 
 import { PillButton } from '../../../components/PillButton';
 import { useAccount } from '../../../context/AccountContext';
+import { discardOperation } from '../../../offline/operations/operationHandlers';
 import { enqueuePrivatePost } from '../../../offline/operations/postOperation';
-import type { PhotoDetails } from '../../../offline/pendingOperation';
+import type {
+  PendingOperation,
+  PhotoDetails,
+} from '../../../offline/pendingOperation';
 
 interface KeepInJournalButtonProps {
-  operationId: string;
+  operation: PendingOperation;
   photo: PhotoDetails;
   caption: string;
 }
 
 /** Replaces a failed workout post with an "Only me" post of its photo. */
 export function KeepInJournalButton({
-  operationId,
+  operation,
   photo,
   caption,
 }: KeepInJournalButtonProps) {
@@ -22,7 +26,7 @@ export function KeepInJournalButton({
     async mutationFn() {
       const path = queue.getPhotoPath(photo.snapId);
       await enqueuePrivatePost(queue, { ...photo, path }, caption);
-      await queue.removeOperation(operationId);
+      await discardOperation(queue, operation);
     },
   });
 

@@ -39,7 +39,7 @@ export function PendingPostCard({
         <PendingStatus operation={operation} />
         {photo && payload.workout && operation.errorCode !== null && (
           <KeepInJournalButton
-            operationId={operation.id}
+            operation={operation}
             photo={photo}
             caption={payload.caption}
           />

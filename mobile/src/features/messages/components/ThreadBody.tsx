@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useAccount } from '../../../context/AccountContext';
 import { messageOperation } from '../../../offline/operations/messageOperation';
 import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
+import { useRemoveConfirmedOperations } from '../../queue/hooks/useRemoveConfirmedOperations';
 import { useIncomingAnnouncement } from '../hooks/useIncomingAnnouncement';
 import { useReadMarker } from '../hooks/useReadMarker';
 import type { Thread } from '../hooks/useThread';
@@ -26,6 +27,7 @@ export function ThreadBody({ chat, thread }: { chat: Chat; thread: Thread }) {
   const { messages, query, hasOlderMessages } = thread;
   const isInGroup = chat.kind === 'group';
   useReadMarker(chat, messages?.at(-1)?.sequenceNumber);
+  useRemoveConfirmedOperations(messages);
   useIncomingAnnouncement(chat);
   useAnnouncement(
     messages?.length && query.isError ? UPDATE_FAILURE_TEXT : null,

@@ -5,12 +5,6 @@ import { removeCachedPost } from '../../../api/postCache';
 import { deletePost } from '../../../api/posts';
 import { reloadServerQueries } from '../../../api/reloadQueries';
 import { useAccount } from '../../../context/AccountContext';
-import type { PendingOperation } from '../../../offline/pendingOperation';
-
-/** A payload of any kind refers to a snap by its id. */
-function holdsSnap(operation: PendingOperation, snapId: string): boolean {
-  return JSON.stringify(operation).includes(`"${snapId}"`);
-}
 
 export function useDeletePost() {
   const { http, queryClient, queue } = useAccount();
@@ -18,10 +12,8 @@ export function useDeletePost() {
     async mutationFn({ id, snapId }: Post) {
       await deletePost(http, id);
       // Otherwise the queue would upload the deleted photo again, for an album or a chat.
-      for (const operation of queue.operations.getValue()) {
-        if (snapId && holdsSnap(operation, snapId)) {
-          await queue.removeOperation(operation.id);
-        }
+      if (snapId) {
+        await queue.removeSnapOperations(snapId);
       }
     },
     onSuccess(_result, { id }) {

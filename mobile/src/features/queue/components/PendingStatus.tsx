@@ -11,6 +11,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { useSheets } from '../../../components/SheetProvider';
 import { ThemedText } from '../../../components/ThemedText';
 import { useAccount } from '../../../context/AccountContext';
+import { discardOperation } from '../../../offline/operations/operationHandlers';
 import type { PendingOperation } from '../../../offline/pendingOperation';
 import { CONTROL_HEIGHT } from '../../../theme/metrics';
 
@@ -41,9 +42,9 @@ export function PendingStatus({
   function confirmDiscard() {
     showConfirmation({
       title: 'Discard this?',
-      description: "It hasn't been sent, and you won't be able to get it back.",
+      description: "It won't be shared, and you won't be able to get it back.",
       confirmTitle: 'Discard',
-      onConfirm: () => queue.removeOperation(operation.id),
+      onConfirm: () => discardOperation(queue, operation),
     });
   }
 

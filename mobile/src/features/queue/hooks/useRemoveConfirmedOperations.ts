@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+
+import { useAccount } from '../../../context/AccountContext';
+import { useObservedValue } from '../../../utils/useObservedValue';
+
+/** Removes each failed operation whose result is among the server's items: only its responses were lost. */
+export function useRemoveConfirmedOperations(
+  items: { id: string }[] | undefined,
+): void {
+  const { queue } = useAccount();
+  const operations = useObservedValue(queue.operations);
+
+  useEffect(() => {
+    for (const { id, errorCode } of operations) {
+      if (errorCode && items?.some(item => item.id === id)) {
+        void queue.removeOperation(id);
+      }
+    }
+  }, [items, operations, queue]);
+}
