@@ -1,4 +1,5 @@
-import { rename } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
 import { expect, onTestFinished, test } from 'vitest';
@@ -19,6 +20,18 @@ test('returns 503 when the media directory is missing', async () => {
     body: { message: 'the media directory is not writable' },
   });
 });
+
+test.each(['snaps', 'instants', 'uploads'])(
+  'returns 503 when the subdirectory %s is not writable',
+  async name => {
+    // A file in its place, since permissions do not stop a process that runs as root.
+    const filePath = path.join(backend.config.MEDIA_DIRECTORY, name);
+    await writeFile(filePath, '');
+    onTestFinished(() => rm(filePath));
+
+    expect((await backend.anonymous.get('/health')).status).toBe(503);
+  },
+);
 
 test('returns 503 when there is no database connection', async () => {
   await backend.db.destroy();

@@ -56,6 +56,13 @@ async function flushDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+async function writeProbeFile(directory: string): Promise<void> {
+  const filePath = path.join(directory, `.probe-${randomUUID()}`);
+  await writeFile(filePath, 'probe').finally(() =>
+    rm(filePath, { force: true }),
+  );
+}
+
 async function listDirectory(directory: string): Promise<string[]> {
   return existsSync(directory) ? readdir(directory) : [];
 }
@@ -64,6 +71,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
   // Instants have their own directory so that backups can exclude them.
   const instantDirectory = path.join(mediaDirectory, 'instants');
   const snapDirectory = path.join(mediaDirectory, 'snaps');
+  const spoolDirectory = path.join(mediaDirectory, 'uploads');
 
   function getRenditionPath(mediaKey: string, name: RenditionName): string {
     return name === 'instant'
@@ -76,7 +84,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
   }
 
   function getSpoolPath(mediaKey: string): string {
-    return path.join(mediaDirectory, 'uploads', mediaKey);
+    return path.join(spoolDirectory, mediaKey);
   }
 
   return {
@@ -100,9 +108,12 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
     readRendition: (mediaKey, name) =>
       readFile(getRenditionPath(mediaKey, name)),
     async assertWritable() {
-      const filePath = path.join(mediaDirectory, `.probe-${randomUUID()}`);
-      await writeFile(filePath, 'probe').finally(() =>
-        rm(filePath, { force: true }),
+      // A subdirectory does not exist before its first file.
+      const subdirectories = [snapDirectory, instantDirectory, spoolDirectory];
+      await Promise.all(
+        [mediaDirectory, ...subdirectories.filter(existsSync)].map(
+          writeProbeFile,
+        ),
       );
     },
     async deleteRenditions(mediaKey) {
