@@ -206,3 +206,12 @@ test('keeps the files of a posted snap after 24 hours', async () => {
 
   expect(await listMediaFiles(backend, snap.mediaKey)).toHaveLength(3);
 });
+
+test('deletes the file of an Instant upload without a row after an hour', async () => {
+  const { mediaKey } = await uploadTestImage(user, { purpose: 'instant' });
+  await backend.db('media').where({ key: mediaKey }).delete();
+
+  await runQueuedJobs(backend, 60 * 60);
+
+  expect(await listMediaFiles(backend, mediaKey)).toEqual([]);
+});

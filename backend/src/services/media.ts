@@ -25,6 +25,8 @@ import type { Dependencies } from './dependencies';
 import { assertConcurrency, consumeSharedLimit } from './rateLimits';
 
 export const UNREFERENCED_RETENTION_SECONDS = 24 * 60 * 60;
+// Far longer than an upload takes, including its wait for a decoder.
+const UPLOAD_CLEANUP_DELAY_SECONDS = 60 * 60;
 
 // Only two of a user's uploads enter the shared decoding queues at a time, so users take turns.
 const uploadLimiter = new KeyedLimiter(2);
@@ -54,7 +56,7 @@ export async function uploadMedia(
     db,
     'deleteMediaFiles',
     { mediaKeys: [mediaKey] },
-    UNREFERENCED_RETENTION_SECONDS,
+    UPLOAD_CLEANUP_DELAY_SECONDS,
   );
   const { renditions, ...image } = await mediaStore.spoolUpload(
     mediaKey,
