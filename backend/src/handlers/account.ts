@@ -20,13 +20,17 @@ export const registerAccountRoutes: RoutePlugin = async (
     ({ session, body }) => changeAddress(dependencies, session.userId, body),
   );
 
-  server.get('/account/export', { config }, async ({ session }, reply) => {
-    const zipStream = await createDataExport(dependencies, session.userId);
-    return reply
-      .type('application/zip')
-      .header('content-disposition', 'attachment; filename="sameroll.zip"')
-      .send(zipStream);
-  });
+  server.get(
+    '/account/export',
+    { config: { ...config, binaryResponseType: 'application/zip' } },
+    async ({ session }, reply) => {
+      const zipStream = await createDataExport(dependencies, session.userId);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="sameroll.zip"')
+        .send(zipStream);
+    },
+  );
 
   server.delete(
     '/account',

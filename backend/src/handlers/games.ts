@@ -81,7 +81,11 @@ export const registerGameRoutes: RoutePlugin = async (
   server.get(
     '/games/:gameId/image',
     {
-      config: { ...config, isAllowedWhenLocked: true },
+      config: {
+        ...config,
+        isAllowedWhenLocked: true,
+        binaryResponseType: 'image/jpeg',
+      },
       schema: { params: gameParamsSchema },
     },
     async ({ session, params }, reply) => {

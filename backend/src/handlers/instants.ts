@@ -41,7 +41,7 @@ export const registerInstantRoutes: RoutePlugin = async (
   server.post(
     '/instants/:instantId/open',
     {
-      config: { feature: 'instants' },
+      config: { feature: 'instants', binaryResponseType: 'image/jpeg' },
       schema: { params: instantParamsSchema, body: openInstantSchema },
     },
     async ({ session, params, body }, reply) => {

@@ -16,7 +16,7 @@ export const registerMediaRoutes: RoutePlugin = async (
   server.get(
     '/media/:mediaKey',
     {
-      config: { isAllowedWhenLocked: true },
+      config: { isAllowedWhenLocked: true, binaryResponseType: 'image/jpeg' },
       schema: { params: mediaParamsSchema, querystring: mediaQuerySchema },
     },
     async ({ session, params, query }, reply) => {

@@ -11,6 +11,8 @@ declare module 'fastify' {
     isAllowedWhenLocked?: boolean;
     /** The parental toggle that turns the route off. */
     feature?: Feature;
+    /** For the OpenAPI document: the media type of a response that is not JSON. */
+    binaryResponseType?: string;
   }
 
   interface FastifyRequest {

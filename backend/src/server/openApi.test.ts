@@ -15,3 +15,14 @@ test('requires the bearer token except on public routes', () => {
   expect(paths['/feed'].get.security).toEqual([{ bearerToken: [] }]);
   expect(paths['/auth/start'].post.security).toEqual([]);
 });
+
+test.each([
+  ['get', '/media/{mediaKey}', 'image/jpeg'],
+  ['get', '/games/{gameId}/image', 'image/jpeg'],
+  ['post', '/instants/{instantId}/open', 'image/jpeg'],
+  ['get', '/account/export', 'application/zip'],
+])('describes the response of %s %s as %s', (method, url, mediaType) => {
+  const { content } = paths[url][method].responses[200];
+
+  expect(Object.keys(content)).toEqual([mediaType]);
+});

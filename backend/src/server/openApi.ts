@@ -2,6 +2,13 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { errorResponseSchema } from '@sameroll/contracts/errors';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+function describeBinaryResponse(mediaType: string | undefined): object {
+  return mediaType
+    ? { 200: { content: { [mediaType]: { schema: z.file() } } } }
+    : {};
+}
 
 /** Adds what all routes share, the error body and the bearer token, to a route's own schemas. */
 const describeRoute: SwaggerTransform = input =>
@@ -13,6 +20,7 @@ const describeRoute: SwaggerTransform = input =>
         input.route.config?.access === 'public' ? [] : [{ bearerToken: [] }],
       response: {
         ...(input.schema?.response as object),
+        ...describeBinaryResponse(input.route.config?.binaryResponseType),
         default: errorResponseSchema,
       },
     },
