@@ -27,6 +27,8 @@ export class NetworkProxy {
   readonly requests: string[] = [];
   /** The path and the query of the same requests. */
   readonly requestUrls: string[] = [];
+  /** `METHOD /path` of each request whose response dropNextResponse has dropped. */
+  readonly droppedResponses: string[] = [];
   private isConnected = true;
   private readonly openStreams = new Set<Duplex | ServerResponse>();
   private readonly rules = new Set<FaultRule>();
@@ -105,6 +107,7 @@ export class NetworkProxy {
     });
     upstream.on('response', result => {
       if (fault?.type === 'dropResponse') {
+        this.droppedResponses.push(route);
         result.resume().on('end', () => response.destroy());
         return;
       }

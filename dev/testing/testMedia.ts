@@ -6,11 +6,33 @@ import sharp, { type Sharp } from 'sharp';
 
 import { requireSuccess, type TestClient } from './testClient';
 
-/** A flat blue image, to be encoded by the caller. */
-export function createTestImage(width = 48, height = 64): Sharp {
-  return sharp({
-    create: { width, height, channels: 3, background: '#336699' },
-  });
+/** A flat image, to be encoded by the caller. */
+export function createTestImage(
+  width = 48,
+  height = 64,
+  background = '#336699',
+): Sharp {
+  return sharp({ create: { width, height, channels: 3, background } });
+}
+
+/** The first three hexadecimal digits of a UUID. */
+export function getImageLabel(id: string): string {
+  return id.slice(0, 3);
+}
+
+/** A JPEG with one digit of id's label in the high bits of each channel, where re-encoding keeps it. */
+export function createLabelledJpeg(id: string): Promise<Buffer> {
+  const channels = [...getImageLabel(id)].map(digit => `${digit}8`);
+  return createTestImage(48, 64, `#${channels.join('')}`)
+    .jpeg()
+    .toBuffer();
+}
+
+export async function readImageLabel(image: Buffer): Promise<string> {
+  const pixels = await sharp(image).raw().toBuffer();
+  return [...pixels.subarray(0, 3)]
+    .map(channel => Math.floor(channel / 16).toString(16))
+    .join('');
 }
 
 export async function uploadTestImage(

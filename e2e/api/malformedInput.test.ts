@@ -13,11 +13,20 @@ import {
 } from './routeTable/malformedValues';
 import { createRouteFixture } from './routeTable/routeFixture';
 import { buildSampleRequest, sendRequest } from './routeTable/sampleRequests';
+import { createUnusedReferences } from './routeTable/unusedReferences';
 
 const backend = await setUpTestBackend();
 const fixture = await createRouteFixture(backend);
 const routes = await listRoutes(backend);
 const bodyRoutes = routes.filter(({ schema }) => schema.body);
+
+// They succeed only with a secret code, or once per account.
+const REFUSED_SAMPLE_NAMES = [
+  'POST /account/addresses',
+  'POST /auth/verify',
+  'POST /link-requests',
+  'POST /profile',
+];
 
 const MALFORMED_BODIES = [
   ['application/json', ''],
@@ -34,10 +43,21 @@ const MALFORMED_BODIES = [
 ];
 
 /** The user who passes the route's access checks, so that a value travels as far as it can. */
-function getCaller({ url }) {
-  return /^\/(parent-links|link-requests)/.test(url)
-    ? fixture.parent
-    : fixture.teen;
+function getCaller({ url }, { parent, teen } = fixture) {
+  return /^\/(parent-links|link-requests)/.test(url) ? parent : teen;
+}
+
+/** A sample that is no repeat, and refers to nothing that is already in use. */
+async function createUnusedSample(route, routeFixture) {
+  const sample = buildSampleRequest(route, routeFixture, routeFixture.friend);
+  if (sample.body.id) {
+    const references = await createUnusedReferences(
+      routeFixture.teen,
+      route.name,
+    );
+    sample.body = { ...sample.body, ...references, id: randomUUID() };
+  }
+  return sample;
 }
 
 function isClientError(status, body) {
@@ -65,6 +85,21 @@ async function listFailures(route, requests) {
   }
   return failures;
 }
+
+test.each(
+  bodyRoutes.filter(({ name }) => !REFUSED_SAMPLE_NAMES.includes(name)),
+)('accepts the unmodified sample of $name', async route => {
+  const newFixture = await createRouteFixture(backend);
+  const sample = await createUnusedSample(route, newFixture);
+
+  const { status, body } = await sendRequest(
+    getCaller(route, newFixture),
+    route,
+    sample,
+  );
+
+  expect(status, body?.message).toBeLessThan(300);
+});
 
 test.each(routes.filter(({ url }) => url.includes(':')))(
   'returns 4xx for each malformed parameter of $name',
@@ -103,19 +138,32 @@ test.each(routes.filter(({ schema }) => schema.querystring))(
 test.each(bodyRoutes)(
   'returns no 5xx for any value in the body of $name',
   async route => {
-    const requests = MALFORMED_JSON_VALUES.flatMap(value => {
-      const sample = buildSampleRequest(route, fixture);
-      return replaceEachField(sample.body, value).map(body => ({
-        ...sample,
+    const requests = [];
+    for (const value of MALFORMED_JSON_VALUES) {
+      const sample = await createUnusedSample(route, fixture);
+      for (const body of replaceEachField(sample.body, value)) {
         // A repeated id would return the stored result before the other fields are used.
-        body:
-          body.id && body.id === sample.body.id
-            ? { ...body, id: randomUUID() }
-            : body,
-      }));
-    });
+        const hasSampleId = body.id && body.id === sample.body.id;
+        requests.push({
+          ...sample,
+          body: hasSampleId ? { ...body, id: randomUUID() } : body,
+        });
+      }
+    }
 
     expect(await listFailures(route, requests)).toEqual([]);
+  },
+);
+
+// Follows the bodies above, so that it reads the unusual values that they have stored.
+test.each(routes.filter(({ method }) => method === 'get'))(
+  'returns no 5xx for the stored values at $name',
+  async route => {
+    const sample = buildSampleRequest(route, fixture);
+
+    const { status } = await sendRequest(getCaller(route), route, sample);
+
+    expect(status).toBeLessThan(500);
   },
 );
 

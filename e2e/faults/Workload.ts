@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { SendMessageInput } from '@sameroll/contracts/messages';
-import { createTestImage } from '@sameroll/dev/testing/testMedia';
+import { createLabelledJpeg } from '@sameroll/dev/testing/testMedia';
 
 import {
   isTransientError,
@@ -20,9 +20,6 @@ const MAX_BATCH_SIZE = 8;
 const QUEUE_POLL_INTERVAL_MS = 10;
 const QUEUE_TIMEOUT_MS = 120_000;
 const PHOTO_SIZE = { width: 48, height: 64 };
-const PHOTO_JPEG = await createTestImage(PHOTO_SIZE.width, PHOTO_SIZE.height)
-  .jpeg()
-  .toBuffer();
 
 const KIND_WEIGHTS = { text: 14, comment: 2, post: 2, snap: 1, albumSnap: 1 };
 
@@ -43,7 +40,8 @@ async function capturePhoto(
   snapId: string,
 ): Promise<LocalPhoto> {
   const path = `${fileStore.cacheDirectory}/capture.jpg`;
-  await fileStore.writeBase64(path, PHOTO_JPEG.toString('base64'));
+  const jpeg = await createLabelledJpeg(snapId);
+  await fileStore.writeBase64(path, jpeg.toString('base64'));
   return {
     ...PHOTO_SIZE,
     snapId,

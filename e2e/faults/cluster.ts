@@ -1,6 +1,7 @@
 import { mkdir, rename, symlink } from 'node:fs/promises';
 import path from 'node:path';
 
+import { queryRows } from '@sameroll/backend/db/database';
 import { startBackendProcess } from '@sameroll/dev/testing/backendProcess';
 import type { TestBackend } from '@sameroll/dev/testing/testBackend';
 
@@ -21,10 +22,13 @@ async function startReplica(
   };
   let backendProcess = await startBackendProcess(options);
   const url = new URL(backendProcess.url);
+  const terminatedProcessIds: number[] = [];
 
   return {
     /** Where the replica's phones connect. */
     url,
+    /** The PostgreSQL process of each connection that dropDatabaseConnections has ended. */
+    terminatedProcessIds,
     assertRunning() {
       if (!backendProcess.isRunning()) {
         throw new Error(`${name} exited without being signalled`);
@@ -43,11 +47,13 @@ async function startReplica(
       url.port = String(backendProcess.port);
     },
     async dropDatabaseConnections() {
-      await db.raw(
-        `select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and application_name = ?`,
-        [name],
+      const rows = await queryRows<{ pid: number }>(
+        db,
+        `select pid, pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and application_name = :name`,
+        { name },
       );
+      terminatedProcessIds.push(...rows.map(row => row.pid));
     },
   };
 }

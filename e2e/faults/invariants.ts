@@ -1,9 +1,12 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import { type Database, queryRows } from '@sameroll/backend/db/database';
 import { RENDITION_NAMES_BY_PURPOSE } from '@sameroll/backend/storage/mediaStore';
 import type { MediaPurpose } from '@sameroll/contracts/media';
 import type { TestBackend } from '@sameroll/dev/testing/testBackend';
+import { getImageLabel, readImageLabel } from '@sameroll/dev/testing/testMedia';
 import sharp from 'sharp';
 
 import type { Phone } from './phone';
@@ -82,6 +85,35 @@ export async function countUnreadableFiles({
     ).length;
   }
   return unreadableCount;
+}
+
+/** Counts the renditions that show another photo than the one taken for their write. */
+export async function countMismatchedPhotos(
+  { db, mediaStore }: TestBackend,
+  writes: Write[],
+): Promise<number> {
+  const snaps = await queryRows<{ id: string; mediaKey: string }>(
+    db,
+    'select id, media_key as "mediaKey" from snaps where id = any(:snapIds)',
+    { snapIds: writes.map(write => write.id) },
+  );
+  let mismatchCount = 0;
+  for (const { id, mediaKey } of snaps) {
+    for (const name of RENDITION_NAMES_BY_PURPOSE.snap) {
+      const image = await mediaStore.readRendition(mediaKey, name);
+      if ((await readImageLabel(image)) !== getImageLabel(id)) {
+        mismatchCount += 1;
+      }
+    }
+  }
+  return mismatchCount;
+}
+
+/** Every Instant of a run has expired by its end. */
+export async function countInstantFiles({
+  config,
+}: TestBackend): Promise<number> {
+  return (await readdir(path.join(config.MEDIA_DIRECTORY, 'instants'))).length;
 }
 
 /** A chat's revision counts its messages, plus one for each expiry and each reveal. */

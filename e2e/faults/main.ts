@@ -16,6 +16,8 @@ import {
   checkWrites,
   countChatsWithRepeatedEffects,
   countDivergentThreads,
+  countInstantFiles,
+  countMismatchedPhotos,
   countUnreadableFiles,
 } from './invariants';
 import { type Phone, startPhone } from './phone';
@@ -104,14 +106,26 @@ async function checkInvariants({ backend, phones, workload }: Run) {
     ),
     ...(await checkWrites(db, workload.acknowledgedWrites)),
     unreadableFiles: await countUnreadableFiles(backend),
+    mismatchedPhotos: await countMismatchedPhotos(
+      backend,
+      workload.acknowledgedWrites,
+    ),
+    expiredInstantFiles: await waitForConvergence(() =>
+      countInstantFiles(backend),
+    ),
   };
 }
 
 /** Evidence that the faults reached requests. */
-function countFailures({ phones, logLines }: Run) {
+function countFailures({ cluster, phones, logLines }: Run) {
   const errorCodes = phones.flatMap(phone => phone.errorCodes);
   return {
-    lostResponses: errorCodes.filter(code => code === 'network_unavailable')
+    cutResponses: phones.flatMap(phone => phone.networkProxy.droppedResponses)
+      .length,
+    droppedDatabaseConnections: cluster.replicas.flatMap(
+      replica => replica.terminatedProcessIds,
+    ).length,
+    networkErrors: errorCodes.filter(code => code === 'network_unavailable')
       .length,
     serverErrors: errorCodes.filter(code => code === 'internal_error').length,
     mediaErrors: logLines.filter(line => line.includes('ENOTDIR')).length,

@@ -1,6 +1,7 @@
 import type { Chat } from '@sameroll/contracts/chats';
 import type { Page } from '@sameroll/contracts/common';
 import type { Message } from '@sameroll/contracts/messages';
+import { getImageLabel, readImageLabel } from '@sameroll/dev/testing/testMedia';
 
 import { type AccessRules, isVisible, type Outcome } from './accessRules';
 import type { ModelChat, ModelMessage } from './modelState';
@@ -137,8 +138,11 @@ export const CHAT_READ_PATHS: ReadPath[] = [
           outcome: rules.checkGameImage(message),
           url: `/games/${message.id}/image`,
           predictResult: () =>
-            predictIfVisible(rules.checkGameImage(message), { hasBytes: true }),
+            predictIfVisible(
+              rules.checkGameImage(message),
+              message.game && getImageLabel(message.game.drawnPost.id),
+            ),
         })),
-    extractResult: (bytes: Buffer) => ({ hasBytes: bytes.length > 0 }),
+    extractResult: readImageLabel,
   },
 ];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Audience } from '@sameroll/contracts/visibility';
 import { requireSuccess } from '@sameroll/dev/testing/testClient';
+import { createLabelledJpeg } from '@sameroll/dev/testing/testMedia';
 import { createTestSnap } from '@sameroll/dev/testing/testPosts';
 import { buildBoostUrl } from '@sameroll/dev/testing/testReactions';
 import { createWorkoutInput } from '@sameroll/dev/testing/testWorkouts';
@@ -51,7 +52,10 @@ function pickReaction(context: StepContext) {
 export async function createPost(context: StepContext) {
   const author = context.pickUser();
   const audience = pickAudience(context);
-  const { id: snapId, mediaKey } = await createTestSnap(author);
+  const id = randomUUID();
+  const { id: snapId, mediaKey } = await createTestSnap(author, {
+    image: await createLabelledJpeg(id),
+  });
   const workoutId = context.hasFeature(author.id, 'workouts')
     ? context.pickItem([null, randomUUID()])
     : null;
@@ -59,7 +63,7 @@ export async function createPost(context: StepContext) {
     const workout = createWorkoutInput({ id: workoutId, route: [] });
     await requireSuccess(author.post('/workouts', workout));
   }
-  const ids = { id: randomUUID(), snapId, workoutId };
+  const ids = { id, snapId, workoutId };
   await requireSuccess(
     author.post('/posts', { ...ids, ...audience, caption: ids.id }),
   );

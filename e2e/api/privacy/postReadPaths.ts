@@ -4,6 +4,7 @@ import { mediaSizeSchema } from '@sameroll/contracts/media';
 import type { Notification } from '@sameroll/contracts/notifications';
 import type { Post } from '@sameroll/contracts/posts';
 import type { Workout } from '@sameroll/contracts/workouts';
+import { getImageLabel, readImageLabel } from '@sameroll/dev/testing/testMedia';
 
 import { type AccessRules, isVisible, type Outcome } from './accessRules';
 import type { ModelPost } from './modelState';
@@ -165,9 +166,9 @@ export const POST_READ_PATHS: ReadPath[] = [
         outcome: rules.checkMedia(post),
         url: `/media/${post.mediaKey}?size=${size}`,
         predictResult: () =>
-          predictIfVisible(rules.checkMedia(post), { hasBytes: true }),
+          predictIfVisible(rules.checkMedia(post), getImageLabel(post.id)),
       })),
-    extractResult: (bytes: Buffer) => ({ hasBytes: bytes.length > 0 }),
+    extractResult: readImageLabel,
   })),
   {
     // Boosts and comments are predicted exactly. The search for hidden ids covers the other kinds.

@@ -65,7 +65,7 @@ export async function verifyRead(
   const description = `${path.name} (${outcome})`;
   const result =
     status === 200
-      ? path.extractResult(body)
+      ? await path.extractResult(body)
       : classifyError(body as ErrorResponse);
   expect(result, description).toEqual(predictResult());
   if (status === 200 && !Buffer.isBuffer(body)) {

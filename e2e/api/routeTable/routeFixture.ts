@@ -2,7 +2,10 @@ import { addTestSnap, createTestAlbum } from '@sameroll/dev/testing/testAlbums';
 import type { TestBackend } from '@sameroll/dev/testing/testBackend';
 import { createTestGroup, sendText } from '@sameroll/dev/testing/testChats';
 import { requireSuccess } from '@sameroll/dev/testing/testClient';
-import { requestGuessGame } from '@sameroll/dev/testing/testGames';
+import {
+  requestGuessGame,
+  requestTicTacToe,
+} from '@sameroll/dev/testing/testGames';
 import { sendTestInstant } from '@sameroll/dev/testing/testInstants';
 import { createTestFamily } from '@sameroll/dev/testing/testParents';
 import { requestPoll } from '@sameroll/dev/testing/testPolls';
@@ -17,7 +20,7 @@ import { createTestWorkoutPost } from '@sameroll/dev/testing/testWorkouts';
 /** Every caption, comment, message and name in the content. */
 export const PRIVATE_TEXT = 'private-to-friends';
 
-/** Returns the id of each kind of content, by the name of its route parameter. */
+/** contentIds has the id of each kind of content, by the name of its route parameter. */
 export async function createContent(backend: TestBackend, user: TestUser) {
   const friend = await createTestFriend(backend, user, {
     displayName: PRIVATE_TEXT,
@@ -29,7 +32,7 @@ export async function createContent(backend: TestBackend, user: TestUser) {
   const poll = await requireSuccess(
     requestPoll(user, chat.id, { question: PRIVATE_TEXT }),
   );
-  return {
+  const contentIds = {
     postId: post.id,
     mediaKey: String(post.snap?.mediaKey),
     commentId: (await createTestComment(friend, post.id, PRIVATE_TEXT)).id,
@@ -41,13 +44,17 @@ export async function createContent(backend: TestBackend, user: TestUser) {
     instantId: (await sendTestInstant(friend, user)).id,
     pollId: poll.id,
     gameId: (await requireSuccess(requestGuessGame(user, chat.id))).id,
+    ticTacToeId: (
+      await requireSuccess(requestTicTacToe(friend, chat.id, user.id))
+    ).id,
   };
+  return { friend, contentIds };
 }
 
-/** A teen without limits who has content of every kind, and their parent. */
+/** A teen without limits who has content of every kind, their friend and their parent. */
 export async function createRouteFixture(backend: TestBackend) {
   const { teen, parent } = await createTestFamily(backend);
-  return { teen, parent, contentIds: await createContent(backend, teen) };
+  return { teen, parent, ...(await createContent(backend, teen)) };
 }
 
 export type RouteFixture = Awaited<ReturnType<typeof createRouteFixture>>;

@@ -8,6 +8,7 @@ import {
   fillRouteParams,
   type RegisteredRoute,
 } from '@sameroll/dev/testing/testRoutes';
+import type { TestUser } from '@sameroll/dev/testing/testUser';
 import {
   createTestRoute,
   createWorkoutInput,
@@ -26,12 +27,12 @@ const TIMESTAMP = '2099-05-06T08:10:00+01:00';
 const TIME_ZONE = 'Europe/Lisbon';
 
 /** A create repeats an existing id, since a repeat returns the stored result and must do so for its creator only. */
-function buildBodies({
-  teen,
-  contentIds,
-}: RouteFixture): Record<string, object> {
+function buildBodies(
+  { contentIds }: RouteFixture,
+  otherUser: TestUser,
+): Record<string, object> {
   const { postId, snapId, workoutId, mediaKey } = contentIds;
-  const memberIds = [teen.id];
+  const memberIds = [otherUser.id];
   const postFields = {
     caption: 'Hello',
     visibility: 'custom',
@@ -57,11 +58,11 @@ function buildBodies({
       isDiscoverableByPhone: false,
       mutedNotificationKinds: ['boost'],
     },
-    'POST /friend-requests': { inviteCode: teen.profile.inviteCode },
+    'POST /friend-requests': { inviteCode: otherUser.profile.inviteCode },
     'POST /contacts/matches': {
       phoneHashes: [hashPhoneNumber('+12025550100')],
     },
-    'POST /reports': buildReportInput('post', postId),
+    'POST /reports': buildReportInput('comment', contentIds.commentId),
 
     'PUT /media': IMAGE_BYTES,
     'POST /media/access-checks': { mediaKeys: [mediaKey] },
@@ -108,13 +109,13 @@ function buildBodies({
     'POST /chats/:chatId/games': {
       id: contentIds.gameId,
       type: 'tictactoe',
-      opponentId: teen.id,
+      opponentId: otherUser.id,
     },
     'POST /games/:gameId/moves': { moveIndex: 0, cellIndex: 0 },
-    'PUT /games/:gameId/guess': { guessedUserId: teen.id },
+    'PUT /games/:gameId/guess': { guessedUserId: otherUser.id },
     'POST /instants': {
       id: contentIds.instantId,
-      recipientId: teen.id,
+      recipientId: otherUser.id,
       mediaKey,
     },
     'POST /instants/:instantId/open': { attemptId: randomUUID() },
@@ -140,15 +141,20 @@ function buildQuerystrings({
   };
 }
 
-/** A request that passes the route's schemas and refers to the fixture's content. */
+/** A request that passes the route's schemas and refers to the fixture's content. Its body names otherUser. */
 export function buildSampleRequest(
   { name }: RegisteredRoute,
   fixture: RouteFixture,
+  otherUser = fixture.teen,
 ): SampleRequest {
+  const { contentIds } = fixture;
+  const gameId = /\/(moves|resign)$/.test(name)
+    ? contentIds.ticTacToeId
+    : contentIds.gameId;
   return {
-    params: { ...fixture.contentIds, userId: fixture.teen.id, emoji: '🔥' },
+    params: { ...contentIds, gameId, userId: fixture.teen.id, emoji: '🔥' },
     querystring: buildQuerystrings(fixture)[name] ?? {},
-    body: buildBodies(fixture)[name],
+    body: buildBodies(fixture, otherUser)[name],
   };
 }
 
