@@ -7,6 +7,7 @@ import {
   sendInstantTo,
 } from '../../dev/testing/app/instantSteps';
 import { fillField, pressButton } from '../../dev/testing/app/interactions';
+import { openNewNotification } from '../../dev/testing/app/notificationSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import { fetchMessages, setUpDm } from '../../dev/testing/testChats';
@@ -103,6 +104,20 @@ test('does not send a photo that is discarded during its upload', async () => {
 
   await screen.findByText("Your Instant wasn't sent");
   expect(await fetchMessages(friend, chat.id)).toEqual([]);
+});
+
+test('closes the capture flow below a screen that a notification opened during the upload', async () => {
+  const { user } = await setUpDm(backend);
+  const device = await openSendInstant(user);
+  const resumeRequests = device.networkProxy.pauseRequests(/^PUT \/media/);
+  await sendFirstInstantTo('Maya');
+  await openNewNotification(backend, device, user);
+  resumeRequests();
+  await screen.findByText('Instant sent');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Camera' })).toBeSelected();
 });
 
 test('uploads again when the server has deleted the unsent upload', async () => {

@@ -7,6 +7,7 @@ import {
   openInstantViewer,
 } from '../../dev/testing/app/instantSteps';
 import { pressButton } from '../../dev/testing/app/interactions';
+import { openNewNotification } from '../../dev/testing/app/notificationSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
 import {
@@ -69,6 +70,19 @@ test('starts the countdown only when the photo shows', async () => {
   resumeRequests();
 
   expect(await screen.findByRole('timer')).toBeOnTheScreen();
+});
+
+test('keeps the Instant when a notification covers the viewer during the download', async () => {
+  const { device, recipient } = await openRecipientThread();
+  const resumeRequests = device.networkProxy.pauseRequests(OPEN_ROUTE);
+  await pressButton(/^Tap to view/);
+  await openNewNotification(backend, device, recipient);
+  resumeRequests();
+
+  await pressButton('Back');
+  await pressButton(/^Tap to try again/);
+
+  expect(await findInstantPhoto()).toBeOnTheScreen();
 });
 
 test('closes when the countdown ends', async () => {

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +47,7 @@ export function InstantViewerScreen({
   const { instantId, sender } = route.params;
   const insets = useSafeAreaInsets();
   const isForeground = useIsForeground();
+  const isFocused = useIsFocused();
   const isRecording = useIsScreenRecording();
   const showToast = useShowToast();
 
@@ -61,10 +62,10 @@ export function InstantViewerScreen({
   );
 
   useEffect(() => {
-    if (!isForeground) {
+    if (!isForeground || !isFocused) {
       closeViewer();
     }
-  }, [closeViewer, isForeground]);
+  }, [closeViewer, isFocused, isForeground]);
 
   useEffect(() => {
     if (isRecording) {

@@ -18,7 +18,7 @@ export function useDraftFiltering(draft: Draft) {
   const { progress, remainingSeconds } = useCountdown(
     isNewCapture ? ANIMATION_DURATION_MS : 0,
   );
-  const filtering = useQuery({
+  const filterQuery = useQuery({
     queryKey: ['draftFilter', draft.snapId],
     queryFn: () => filterDraftPhoto(device, draftStore, draft).then(() => null),
     enabled: photo === null,
@@ -40,7 +40,7 @@ export function useDraftFiltering(draft: Draft) {
     progress,
     remainingSeconds,
     isComplete,
-    hasFailed: photo === null && filtering.isError,
-    retryFilter: () => filtering.refetch(),
+    hasFailed: photo === null && filterQuery.isError,
+    retryFilter: () => filterQuery.refetch(),
   };
 }

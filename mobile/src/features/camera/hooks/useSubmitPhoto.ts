@@ -27,7 +27,7 @@ export function useSubmitPhoto(destination: CaptureDestination | undefined) {
           return navigation.navigate('Compose', { photo });
         case 'workout':
           // The workout's screen reads the draft, and finishes it when it posts.
-          return closeCaptureFlow();
+          return closeCaptureFlow(photo.snapId);
         case 'album':
           await enqueuePrivatePost(queue, photo);
           await enqueueAlbumSnap(queue, destination.albumId, photo);
