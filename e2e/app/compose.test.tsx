@@ -8,6 +8,7 @@ import {
 } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { launchApp, renderApp } from '../../dev/testing/renderApp';
+import { setUpAlbum } from '../../dev/testing/testAlbums';
 import { createFriendPair } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
@@ -24,6 +25,16 @@ async function openCompose() {
   await pressButton('Post');
   await screen.findByLabelText('Caption');
   return context;
+}
+
+async function openComposeWithAlbum() {
+  const { owner } = await setUpAlbum(backend);
+  const { device } = await renderApp(backend, owner);
+  await takePhoto();
+  await pressButton('Post');
+  await pressButton('Add to album');
+  await pressByRole('radio', /^Road trip/);
+  return device;
 }
 
 async function listFeedCaptions(user) {
@@ -85,6 +96,25 @@ test('keeps the caption and the audience across a restart', async () => {
     'Half a thought',
   );
   expect(screen.getByRole('radio', { name: /^Only me/ })).toBeChecked();
+});
+
+test('keeps the album across a restart', async () => {
+  const device = await openComposeWithAlbum();
+
+  launchApp(device);
+  await pressButton('Post');
+
+  expect(await screen.findByText(/^Road trip ·/)).toBeOnTheScreen();
+});
+
+test('names the album on the button of an "Only me" post', async () => {
+  await openComposeWithAlbum();
+
+  await pressByRole('radio', /^Only me/);
+
+  expect(
+    await screen.findByText('Post to my Journal and the album'),
+  ).toBeOnTheScreen();
 });
 
 test('stays open with an error for a caption of 301 characters', async () => {

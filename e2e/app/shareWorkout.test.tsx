@@ -126,6 +126,19 @@ test('posts a snap together with the workout', async () => {
   });
 });
 
+test("keeps the audience of a workout's photo across a restart", async () => {
+  const { device } = await openShareScreen();
+  await pressByRole('radio', /^Only me/);
+  await pressButton('Add a snap');
+  await takePhoto();
+  await pressButton('Use this snap');
+
+  launchApp(device);
+  await pressButton('Post');
+
+  expect(await screen.findByRole('radio', { name: /^Only me/ })).toBeChecked();
+});
+
 test('publishes a workout that was shared offline after a restart', async () => {
   const { user, device } = await openShareScreen();
   device.setOnline(false);

@@ -32,6 +32,7 @@ export interface Draft {
   captionSuggestions: string[];
   caption: string;
   audience?: Audience;
+  albumId?: string | null;
   destination?: CaptureDestination;
   /** Set once the filtered photo is stored. */
   photoSize?: { width: number; height: number };
@@ -89,7 +90,7 @@ export class DraftStore {
   /** If the write fails, the values still last until the app closes. */
   storePostForm(
     snapId: string,
-    values: Pick<Draft, 'caption' | 'audience'>,
+    values: Pick<Draft, 'caption' | 'audience' | 'albumId'>,
   ): void {
     this.updateDraft(snapId, values).catch(() => undefined);
   }

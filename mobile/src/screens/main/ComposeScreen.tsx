@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,12 +25,10 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
   const { photo } = route.params;
   const { control, handleSubmit } = useDraftPostForm(photo.snapId);
   const audienceField = useController({ control, name: 'audience' }).field;
-  const [albumId, setAlbumId] = useState<string | null>(null);
-  const posting = usePublishDraft(photo);
+  const albumField = useController({ control, name: 'albumId' }).field;
+  const postMutation = usePublishDraft(photo);
   const hasLargeText = useHasLargeText();
-  const submitForm = handleSubmit(values =>
-    posting.mutate({ ...values, albumId }),
-  );
+  const submitForm = handleSubmit(values => postMutation.mutate(values));
 
   return (
     <ScreenFrame
@@ -40,8 +37,11 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
       }
       footer={
         <PillButton
-          title={getPostButtonTitle(audienceField.value)}
-          isBusy={posting.isPending}
+          title={getPostButtonTitle(
+            audienceField.value,
+            albumField.value !== null,
+          )}
+          isBusy={postMutation.isPending}
           onPress={submitForm}
         />
       }
@@ -76,7 +76,10 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>) {
           audience={audienceField.value}
           onChange={audienceField.onChange}
         />
-        <AlbumPickerRow albumId={albumId} onChange={setAlbumId} />
+        <AlbumPickerRow
+          albumId={albumField.value}
+          onChange={albumField.onChange}
+        />
       </ScrollBody>
     </ScreenFrame>
   );

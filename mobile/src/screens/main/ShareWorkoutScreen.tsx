@@ -15,8 +15,8 @@ import { suggestCaptions } from '../../features/captions/lib/suggestCaptions';
 import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
 import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
 import { CaptionInput } from '../../features/compose/components/CaptionInput';
+import { useDraftPostForm } from '../../features/compose/hooks/useDraftPostForm';
 import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
-import { usePostForm } from '../../features/compose/hooks/usePostForm';
 import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
 import { SharePreview } from '../../features/workouts/components/SharePreview';
 import { UnsentCaptionGuard } from '../../features/workouts/components/UnsentCaptionGuard';
@@ -38,13 +38,13 @@ export function ShareWorkoutScreen({
   const upload = useWorkoutUpload(workout);
   const photo = useWorkoutDraftPhoto(sourceId);
   const finishDraft = useFinishDraft();
-  const { control, handleSubmit } = usePostForm();
+  const { control, handleSubmit } = useDraftPostForm(photo?.snapId);
   const audienceField = useController({ control, name: 'audience' }).field;
-  const posting = useEnqueuePost();
+  const postMutation = useEnqueuePost();
 
   const hasLargeText = useHasLargeText();
   const submitForm = handleSubmit(({ caption, audience }) =>
-    posting.mutate(
+    postMutation.mutate(
       { photo, payload: { caption, ...audience, workout: upload } },
       { onSuccess: () => photo && finishDraft(photo.snapId) },
     ),
@@ -52,10 +52,10 @@ export function ShareWorkoutScreen({
 
   // An effect, so that UnsentCaptionGuard has unmounted before the screen closes.
   useEffect(() => {
-    if (posting.isSuccess) {
+    if (postMutation.isSuccess) {
       navigateToTab(navigation, 'Journal');
     }
-  }, [navigation, posting.isSuccess]);
+  }, [navigation, postMutation.isSuccess]);
 
   function openCamera() {
     navigation.navigate('Capture', {
@@ -76,12 +76,12 @@ export function ShareWorkoutScreen({
         <PillButton
           title={getPostButtonTitle(audienceField.value)}
           isDisabled={!upload}
-          isBusy={posting.isPending}
+          isBusy={postMutation.isPending}
           onPress={submitForm}
         />
       }
     >
-      {!posting.isSuccess && <UnsentCaptionGuard control={control} />}
+      {!postMutation.isSuccess && <UnsentCaptionGuard control={control} />}
       <ScrollBody>
         <SectionLabel title="What friends will see" />
         {upload && lookup.data ? (

@@ -49,6 +49,13 @@ export function AlbumPickerRow({ albumId, onChange }: AlbumPickerRowProps) {
     }
   }, [isNewAlbumCreated]);
 
+  const isAlbumUnavailable = Boolean(albumId && albums.data && !selectedAlbum);
+  useEffect(() => {
+    if (isAlbumUnavailable) {
+      onChange(null);
+    }
+  }, [isAlbumUnavailable, onChange]);
+
   function selectAlbum(id: string | null) {
     setIsSheetOpen(false);
     onChange(id);

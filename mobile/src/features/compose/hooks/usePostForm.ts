@@ -15,6 +15,7 @@ const postFormSchema = z.object({
     visibility: visibilitySchema,
     audienceIds: audienceIdsSchema,
   }),
+  albumId: z.string().nullable(),
 });
 
 export type PostFormValues = z.infer<typeof postFormSchema>;
@@ -22,6 +23,7 @@ export type PostFormValues = z.infer<typeof postFormSchema>;
 export function usePostForm({
   caption = '',
   audience,
+  albumId = null,
 }: Partial<PostFormValues> = {}) {
   const { defaultVisibility } = useProfile();
   return useForm<PostFormValues>({
@@ -30,6 +32,7 @@ export function usePostForm({
     defaultValues: {
       caption,
       audience: audience ?? { visibility: defaultVisibility, audienceIds: [] },
+      albumId,
     },
   });
 }

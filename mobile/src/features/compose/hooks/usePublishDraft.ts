@@ -16,15 +16,16 @@ export function usePublishDraft(photo: LocalPhoto) {
   const { draftStore, queue } = useAccount();
   const navigation = useRootNavigation();
   const showToast = useShowToast();
-  const posting = useEnqueuePost(draftStore.findDraft(photo.snapId)?.postId);
+  const postMutation = useEnqueuePost(
+    draftStore.findDraft(photo.snapId)?.postId,
+  );
 
   return useMutation({
-    async mutationFn({
-      caption,
-      audience,
-      albumId,
-    }: PostFormValues & { albumId: string | null }) {
-      await posting.mutateAsync({ photo, payload: { caption, ...audience } });
+    async mutationFn({ caption, audience, albumId }: PostFormValues) {
+      await postMutation.mutateAsync({
+        photo,
+        payload: { caption, ...audience },
+      });
       if (albumId) {
         await enqueueAlbumSnap(queue, albumId, photo).catch(() =>
           showToast("Posted, but it couldn't be added to the album."),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { ModalSheet } from '../../../components/ModalSheet';
 import { PillButton } from '../../../components/PillButton';
+import { ThemedText } from '../../../components/ThemedText';
 import { AudiencePicker } from '../../compose/components/AudiencePicker';
 import { useUpdatePost } from '../hooks/useUpdatePost';
 
@@ -24,6 +25,11 @@ export function EditVisibilitySheet({
   return (
     <ModalSheet title="Who can see it" onClose={onClose}>
       <AudiencePicker audience={audience} onChange={setAudience} />
+      {post.snap && (
+        <ThemedText variant="caption" color="textSecondary" align="center">
+          If this snap is also in an album or a chat, it stays there.
+        </ThemedText>
+      )}
       <PillButton
         title="Save"
         isBusy={update.isPending}
