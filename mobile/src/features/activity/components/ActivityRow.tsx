@@ -7,6 +7,7 @@ import { PressableArea } from '../../../components/PressableArea';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { useTimeText } from '../../../components/useTimeText';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import type { Theme } from '../../../theme/theme';
 import { useStyles } from '../../../theme/useStyles';
@@ -22,7 +23,7 @@ export function ActivityRow({ notification }: { notification: Notification }) {
   const { actor, snap, isRead } = notification;
   const action = describeAction(notification);
   const quotedText = getQuotedText(notification);
-  const time = formatRelativeTime(notification.createdAt);
+  const time = useTimeText(() => formatRelativeTime(notification.createdAt));
   const { name, params } = getSubjectRoute(notification);
 
   return (

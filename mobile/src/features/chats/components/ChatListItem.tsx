@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { IndicatorDot } from '../../../components/IndicatorDot';
 import { PressableArea } from '../../../components/PressableArea';
 import { ThemedText } from '../../../components/ThemedText';
+import { useTimeText } from '../../../components/useTimeText';
 import { useAccount } from '../../../context/AccountContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { RADIUS, SPACING } from '../../../theme/metrics';
@@ -34,7 +35,9 @@ export const ChatListItem = memo(function ChatListItem({
   const title = getChatTitle(chat, userId);
   const peer = findPeer(chat, userId);
   const streakCount = useChatStreakCount(chat);
-  const time = lastMessage && formatPreviewTime(lastMessage.createdAt);
+  const time = useTimeText(
+    () => lastMessage && formatPreviewTime(lastMessage.createdAt),
+  );
   const preview = pendingMessage
     ? getPendingPreview(pendingMessage)
     : getChatPreview(chat, userId);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableArea } from '../../../components/PressableArea';
 import { ThemedText } from '../../../components/ThemedText';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { useTimeText } from '../../../components/useTimeText';
 import { useAccount } from '../../../context/AccountContext';
 import type { CommentPayload } from '../../../offline/operations/commentOperation';
 import type { PendingOperation } from '../../../offline/pendingOperation';
@@ -31,7 +32,7 @@ export const CommentRow = memo(function CommentRow({
   const showCommentMenu = useCommentMenu(comment, postAuthorId);
   const isOwn = comment.userId === useAccount().userId;
   const name = isOwn ? 'You' : comment.user.displayName;
-  const time = formatRelativeTime(comment.createdAt);
+  const time = useTimeText(() => formatRelativeTime(comment.createdAt));
 
   return (
     <View style={styles.row}>

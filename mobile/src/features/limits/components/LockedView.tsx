@@ -12,10 +12,11 @@ import { PillButton } from '../../../components/PillButton';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ThemedText } from '../../../components/ThemedText';
+import { useTimeText } from '../../../components/useTimeText';
 import { useDevice } from '../../../context/DeviceContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { SPACING } from '../../../theme/metrics';
-import { useIsFeatureEnabled } from '../hooks/useIsFeatureEnabled';
+import { useEnabledChatKinds } from '../../chats/hooks/useChats';
 import { formatUnlockTime } from '../lib/lockText';
 import { UnlockTimeCard } from './UnlockTimeCard';
 
@@ -27,8 +28,8 @@ const HEADINGS = {
 export function LockedView({ lock }: { lock: Lock }) {
   const navigation = useRootNavigation();
   const { backButton, systemSettings } = useDevice();
-  const canReadDms = useIsFeatureEnabled('dms');
-  const canReadGroups = useIsFeatureEnabled('groups');
+  const chatKinds = useEnabledChatKinds();
+  const unlockTime = useTimeText(() => formatUnlockTime(lock.unlockAt));
   const { icon, title } = HEADINGS[lock.reason];
 
   useFocusEffect(
@@ -48,10 +49,10 @@ export function LockedView({ lock }: { lock: Lock }) {
           {title}
         </ThemedText>
         <ThemedText color="textSecondary" align="center">
-          {`Sameroll opens again ${formatUnlockTime(lock.unlockAt)}. Anything you were in the middle of will still be here.`}
+          {`Sameroll opens again ${unlockTime}. Anything you were in the middle of will still be here.`}
         </ThemedText>
         <UnlockTimeCard unlockAt={lock.unlockAt} />
-        {(canReadDms || canReadGroups) && (
+        {(chatKinds.dm || chatKinds.group) && (
           <PillButton
             title="Read chats"
             icon={MessageCircle}

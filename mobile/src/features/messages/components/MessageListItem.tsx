@@ -2,30 +2,37 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '../../../components/ThemedText';
+import { useTimeText } from '../../../components/useTimeText';
 import { SPACING } from '../../../theme/metrics';
+import { formatDayLabel } from '../lib/messageTime';
 import { isPendingMessage, type ThreadRow } from '../lib/threadRows';
 import { SentMessage } from './SentMessage';
 import { PendingMessageRow } from './PendingMessageRow';
 
+function DayLabel({ timestamp }: { timestamp: string }) {
+  const label = useTimeText(() => formatDayLabel(timestamp));
+  return (
+    <ThemedText
+      role="heading"
+      variant="overline"
+      color="textSecondary"
+      align="center"
+      style={styles.day}
+    >
+      {label}
+    </ThemedText>
+  );
+}
+
 export const MessageListItem = memo(function MessageListItem({
   entry,
-  dayLabel,
+  isNewDay,
   isFirstOfRun,
   isInGroup,
 }: ThreadRow & { isInGroup: boolean }) {
   return (
     <View style={[styles.row, isFirstOfRun && styles.firstOfRun]}>
-      {dayLabel ? (
-        <ThemedText
-          role="heading"
-          variant="overline"
-          color="textSecondary"
-          align="center"
-          style={styles.day}
-        >
-          {dayLabel}
-        </ThemedText>
-      ) : null}
+      {isNewDay && <DayLabel timestamp={entry.createdAt} />}
       {isPendingMessage(entry) ? (
         <PendingMessageRow operation={entry} />
       ) : (

@@ -12,11 +12,7 @@ test('labels the first message of each local day', () => {
 
   const rows = buildThreadRows(messages, [], 'rosa');
 
-  expect(rows.map(row => row.dayLabel)).toEqual([
-    '3 May 2020',
-    null,
-    '4 May 2020',
-  ]);
+  expect(rows.map(row => row.isNewDay)).toEqual([true, false, true]);
 });
 
 test('starts a run at each change of sender', () => {
@@ -41,5 +37,5 @@ test('omits a pending message that the socket has already delivered', () => {
 test('gives the first row no day label while older messages exist', () => {
   const [row] = buildThreadRows([buildTextMessage(9)], [], 'rosa', true);
 
-  expect(row.dayLabel).toBeNull();
+  expect(row.isNewDay).toBe(false);
 });

@@ -2,7 +2,6 @@ import type { Message } from '@sameroll/contracts/messages';
 
 import type { MessagePayload } from '../../../offline/operations/messageOperation';
 import type { PendingOperation } from '../../../offline/pendingOperation';
-import { formatDayLabel } from './messageTime';
 
 export type PendingMessage = PendingOperation<MessagePayload>;
 
@@ -11,8 +10,8 @@ type ThreadEntry = Message | PendingMessage;
 /** A row depends on its predecessor only, so a new message changes no other row. */
 export interface ThreadRow {
   entry: ThreadEntry;
-  /** Set on the first row of each local day. */
-  dayLabel: string | null;
+  /** True on the first row of each local day. */
+  isNewDay: boolean;
   /** Whether the row begins a run of messages from one sender. */
   isFirstOfRun: boolean;
 }
@@ -50,7 +49,7 @@ export function buildThreadRows(
       !previous || getLocalDate(previous) !== getLocalDate(entry);
     return {
       entry,
-      dayLabel: isNewDay ? formatDayLabel(entry.createdAt) : null,
+      isNewDay,
       isFirstOfRun:
         isNewDay ||
         getSenderId(previous, viewerId) !== getSenderId(entry, viewerId),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { closePoll, type PollMessage, setVote } from '../../../api/polls';
 import { ThemedText } from '../../../components/ThemedText';
+import { useTimeText } from '../../../components/useTimeText';
 import { useHasTimePassed } from '../../../utils/useHasTimePassed';
 import { useIsLocked } from '../../limits/hooks/useIsLocked';
 import { MessageCard } from '../../messages/components/MessageCard';
@@ -17,11 +18,18 @@ export function PollBubble({ message }: { message: PollMessage }) {
   const profile = useProfile();
   const isLocked = useIsLocked();
   const isClosed = useHasTimePassed(poll.closesAt) || poll.isClosed;
-  const voting = useMessageMutation(message, setVote);
-  const closing = useMessageMutation(message, closePoll);
-  const pendingIndex = voting.isPending ? voting.variables : undefined;
+  const voteMutation = useMessageMutation(message, setVote);
+  const closeMutation = useMessageMutation(message, closePoll);
+  const pendingIndex = voteMutation.isPending
+    ? voteMutation.variables
+    : undefined;
   const results = calculateResults(poll, profile, pendingIndex);
   const hasVoted = results.some(result => result.isSelected);
+  const footerText = useTimeText(() =>
+    isClosed
+      ? `Poll closed · ${formatVoteCount(poll.voters.length)}`
+      : describeOpenPoll(poll.closesAt, hasVoted),
+  );
 
   return (
     <MessageCard message={message} kindTitle="Poll">
@@ -34,25 +42,21 @@ export function PollBubble({ message }: { message: PollMessage }) {
             key={result.text}
             {...result}
             isReadOnly={isClosed || isLocked}
-            onVote={() => voting.mutate(optionIndex)}
+            onVote={() => voteMutation.mutate(optionIndex)}
           />
         ))}
       </View>
       <MessageCardFooter
-        text={
-          isClosed
-            ? `Poll closed · ${formatVoteCount(poll.voters.length)}`
-            : describeOpenPoll(poll.closesAt, hasVoted)
-        }
+        text={footerText}
         endAction={{
           title: 'Close poll',
           isAvailable: !isClosed && message.senderId === profile.id,
-          isPending: closing.isPending,
+          isPending: closeMutation.isPending,
           confirmation: {
             title: 'Close this poll?',
             description: 'Nobody can vote or change their vote after that.',
             confirmTitle: 'Close for everyone',
-            onConfirm: () => closing.mutate(),
+            onConfirm: () => closeMutation.mutate(),
           },
         }}
       />

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../../components/RoundButton';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { UserLine } from '../../../components/UserLine';
+import { useTimeText } from '../../../components/useTimeText';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
 import { SPACING } from '../../../theme/metrics';
 import { formatRelativeTime } from '../../../utils/formatTime';
@@ -17,6 +18,7 @@ import { PostContent } from './PostContent';
 export const FeedCard = memo(function FeedCard({ post }: { post: Post }) {
   const navigation = useRootNavigation();
   const showPostMenu = useFriendPostMenu(post);
+  const time = useTimeText(() => formatRelativeTime(post.createdAt));
   const openPost = () => navigation.navigate('PostDetail', { postId: post.id });
   const openComments = () =>
     navigation.navigate('PostDetail', {
@@ -28,10 +30,7 @@ export const FeedCard = memo(function FeedCard({ post }: { post: Post }) {
     // Screen readers skip this wrapper, and open the post from its photo or its comment count.
     <Pressable accessible={false} onPress={openPost}>
       <SurfaceCard>
-        <UserLine
-          user={post.author}
-          subtitle={formatRelativeTime(post.createdAt)}
-        >
+        <UserLine user={post.author} subtitle={time}>
           <RoundButton
             variant="plain"
             icon={Ellipsis}

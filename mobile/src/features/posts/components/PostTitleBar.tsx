@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { RoundButton } from '../../../components/RoundButton';
 import { TitleBar } from '../../../components/TitleBar';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { useTimeText } from '../../../components/useTimeText';
 import { useAccount } from '../../../context/AccountContext';
 import { formatRelativeTime } from '../../../utils/formatTime';
 import { VISIBILITY_OPTIONS } from '../../compose/lib/visibilityOptions';
@@ -20,7 +21,7 @@ export function PostTitleBar({
   const isOwn = post.authorId === useAccount().userId;
   const showOwnPostMenu = useOwnPostMenu(post, onDelete);
   const showFriendPostMenu = useFriendPostMenu(post);
-  const time = formatRelativeTime(post.createdAt);
+  const time = useTimeText(() => formatRelativeTime(post.createdAt));
 
   return (
     <TitleBar
