@@ -104,3 +104,34 @@ test('returns to sign-in when the session is revoked', async () => {
     await screen.findByRole('button', { name: 'Continue with e-mail' }),
   ).toBeOnTheScreen();
 });
+
+test('returns to sign-in when the session is revoked during the first run', async () => {
+  await renderApp(backend);
+  await signInWithEmail(backend, 'revoked@example.com');
+  await screen.findByLabelText('Username');
+  await backend.db('sessions').delete();
+
+  await submitFirstRunForm({ username: 'revoked' });
+
+  expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
+});
+
+test('offers sign-in when the keychain stays unreadable', async () => {
+  const { device } = await renderApp(backend, await createTestUser(backend));
+  device.secureStore.readSecret = () =>
+    Promise.reject(new Error('E_CRYPTO_FAILED'));
+  launchApp(device);
+
+  await pressButton('Sign in again');
+
+  expect(await screen.findByText('Continue with e-mail')).toBeOnTheScreen();
+});
+
+test('offers phone sign-in while the server is unreachable', async () => {
+  const { device } = await renderApp(backend);
+  device.setOnline(false);
+
+  launchApp(device);
+
+  expect(await screen.findByText('Continue with phone')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMark } from '../components/AppMark';
@@ -18,7 +19,13 @@ export function LaunchView() {
   );
 }
 
-export function FailureView({ onRetry }: { onRetry: () => unknown }) {
+export function FailureView({
+  onRetry,
+  children,
+}: {
+  onRetry: () => unknown;
+  children?: ReactNode;
+}) {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.screen}>
@@ -29,6 +36,7 @@ export function FailureView({ onRetry }: { onRetry: () => unknown }) {
         description="Your photos, and anything waiting to be sent, are safe."
         action={{ title: 'Try again', onPress: onRetry }}
       />
+      {children}
     </View>
   );
 }

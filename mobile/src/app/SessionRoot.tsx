@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { getErrorText } from '../api/errorText';
 import { createQueryClient } from '../api/queryClient';
+import { PillButton } from '../components/PillButton';
 import { useShowToast } from '../components/ToastProvider';
 import { useDevice } from '../context/DeviceContext';
 import { SessionContext } from '../context/SessionContext';
@@ -37,7 +38,15 @@ export function SessionRoot({ apiUrl }: { apiUrl: string }) {
     return <LaunchView />;
   }
   if (state.status === 'failed') {
-    return <FailureView onRetry={() => sessionManager.restoreSession()} />;
+    return (
+      <FailureView onRetry={() => sessionManager.restoreSession()}>
+        <PillButton
+          title="Sign in again"
+          variant="plain"
+          onPress={() => sessionManager.discardToken()}
+        />
+      </FailureView>
+    );
   }
   return (
     <SessionContext value={sessionManager}>

@@ -6,7 +6,7 @@ import { ObservableValue } from '../utils/ObservableValue';
 import { type Account, type AppEnvironment, openAccount } from './openAccount';
 import { readSession, type StoredSession, storeSession } from './storedSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   | { status: 'failed' }
   | { status: 'signedOut' }
@@ -53,6 +53,11 @@ export class SessionManager {
     await this.endSession({ keepsUnsentWork: false });
   }
 
+  /** Returns to sign-in, and keeps the account's unsent work. */
+  discardToken(): Promise<void> {
+    return this.endSession({ keepsUnsentWork: true });
+  }
+
   closeAccount(): void {
     this.getAccount()?.closeAccount();
   }
@@ -91,7 +96,7 @@ export class SessionManager {
         account.lastRequestError.getValue()?.code === 'unauthenticated' &&
         this.getAccount() === account
       ) {
-        void this.endSession({ keepsUnsentWork: true });
+        void this.discardToken();
       }
     });
     this.state.setValue({ status: 'signedIn', account, isParent });

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { createProfile } from '../../../api/profile';
+import { hasErrorCode } from '../../../api/RequestError';
 import { useDevice } from '../../../context/DeviceContext';
 import { useSessionManager } from '../../../context/SessionContext';
 import type { FirstRunValues } from '../lib/firstRunSchema';
@@ -18,6 +19,11 @@ export function useCreateProfile(token: string, isParent: boolean) {
         timeZone: systemSettings.getTimeZone(),
       });
       await sessionManager.startSession({ token, profile }, isParent);
+    },
+    async onError(error) {
+      if (hasErrorCode(error, 'unauthenticated')) {
+        await sessionManager.discardToken();
+      }
     },
   });
 }
