@@ -66,6 +66,17 @@ test('narrows a post to one named friend', async () => {
   expect(await listIds(friend, '/feed')).toEqual([]);
 });
 
+test('hides a sheet from screen readers while another covers it', async () => {
+  const { author } = await setUpPost(backend);
+  await renderOwnPost(backend, author);
+  await selectMenuAction('Edit visibility');
+
+  await pressByRole('radio', /^Only these friends/);
+  await screen.findByRole('checkbox', { name: /^Rosa/ });
+
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
 test('deletes a post from the Journal, and its photo from the device', async () => {
   const { author, post } = await setUpPost(backend);
   const device = await renderOwnPost(backend, author);

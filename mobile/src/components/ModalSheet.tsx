@@ -11,6 +11,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
 } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
@@ -24,7 +25,7 @@ import type { Theme } from '../theme/theme';
 import { useStyles } from '../theme/useStyles';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import { RoundButton } from './RoundButton';
-import { IsInSheetContext, SheetCounterContext } from './SheetContext';
+import { IsInSheetContext, SheetStackContext } from './SheetContext';
 import { ThemedText } from './ThemedText';
 
 const TALL_SNAP_POINTS = ['90%'];
@@ -68,10 +69,12 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const { isReducedMotion } = useDisplayPreferences();
   const { backButton } = useDevice();
-  const changeSheetCount = useRequiredContext(
-    SheetCounterContext,
-    'SheetCounterContext',
+  const { openSheetIds, toggleSheetId } = useRequiredContext(
+    SheetStackContext,
+    'SheetStackContext',
   );
+  const sheetId = useId();
+  const isCovered = openSheetIds.slice(0, -1).includes(sheetId);
   const sheetRef = useRef<BottomSheetModal>(null);
 
   const screenNavigation = useContext(NavigationContext);
@@ -88,13 +91,13 @@ export function ModalSheet({
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-    changeSheetCount(1);
+    toggleSheetId(sheetId);
     const unsubscribeFromBack = backButton.subscribe(() => handleBackPress());
     return () => {
-      changeSheetCount(-1);
+      toggleSheetId(sheetId);
       unsubscribeFromBack();
     };
-  }, [backButton, changeSheetCount]);
+  }, [backButton, sheetId, toggleSheetId]);
 
   function handleDismiss() {
     // The library also reports the closing animation that follows an unmount.
@@ -147,6 +150,7 @@ export function ModalSheet({
     >
       {isTall ? (
         <View
+          aria-hidden={isCovered}
           onAccessibilityEscape={onClose}
           style={[styles.fill, contentStyle]}
         >
@@ -154,7 +158,11 @@ export function ModalSheet({
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View onAccessibilityEscape={onClose} style={contentStyle}>
+          <View
+            aria-hidden={isCovered}
+            onAccessibilityEscape={onClose}
+            style={contentStyle}
+          >
             {content}
           </View>
         </BottomSheetScrollView>

@@ -2,7 +2,9 @@ import { createContext } from 'react';
 
 export const IsInSheetContext = createContext(false);
 
-/** Adds its argument to the number of open sheets. */
-export const SheetCounterContext = createContext<
-  ((change: number) => void) | null
->(null);
+export const SheetStackContext = createContext<{
+  /** Bottom first. */
+  openSheetIds: string[];
+  /** Adds an id that is absent, and removes one that is present. */
+  toggleSheetId: (sheetId: string) => void;
+} | null>(null);

@@ -10,10 +10,11 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { generateId } from '../utils/generateId';
+import { toggleItem } from '../utils/toggleItem';
 import { useRequiredContext } from '../utils/useRequiredContext';
 import { type Confirmation, ConfirmationSheet } from './ConfirmationSheet';
 import { type Menu, MenuSheet } from './MenuSheet';
-import { SheetCounterContext } from './SheetContext';
+import { SheetStackContext } from './SheetContext';
 
 interface SheetActions {
   /** Shows a ModalSheet that outlives its caller, such as a list row. It replaces the one shown before. */
@@ -31,9 +32,10 @@ export function useSheets(): SheetActions {
 
 /** Hosts sheets above children, and hides children from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }) {
-  const [openSheetCount, changeSheetCount] = useReducer(
-    (count: number, change: number) => count + change,
-    0,
+  const [openSheetIds, toggleSheetId] = useReducer(toggleItem<string>, []);
+  const sheetStack = useMemo(
+    () => ({ openSheetIds, toggleSheetId }),
+    [openSheetIds],
   );
   const [sheet, setSheet] = useState<ReactNode>(null);
 
@@ -55,10 +57,10 @@ export function SheetProvider({ children }: { children: ReactNode }) {
 
   return (
     <SheetActionsContext value={actions}>
-      <SheetCounterContext value={changeSheetCount}>
+      <SheetStackContext value={sheetStack}>
         <BottomSheetModalProvider>
           <View
-            aria-hidden={openSheetCount > 0}
+            aria-hidden={openSheetIds.length > 0}
             collapsable={false}
             style={styles.content}
           >
@@ -66,7 +68,7 @@ export function SheetProvider({ children }: { children: ReactNode }) {
           </View>
           {sheet}
         </BottomSheetModalProvider>
-      </SheetCounterContext>
+      </SheetStackContext>
     </SheetActionsContext>
   );
 }
