@@ -10,7 +10,7 @@ export class FakeBackButton implements BackButton {
     };
   };
 
-  /** Returns whether a handler consumed the press. */
+  /** Returns whether a handler consumed the press. On a phone, React Navigation receives the others. */
   pressBack(): boolean {
     return this.handlers.some(handler => handler());
   }

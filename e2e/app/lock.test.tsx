@@ -148,7 +148,7 @@ test('hides an open sheet during a lock, and keeps it despite Android Back', asy
   expect(await screen.findByText('New group')).toBeOnTheScreen();
 });
 
-test('returns from Settings with Android Back while a sheet is hidden', async () => {
+test('leaves Android Back to the navigator in Settings while a sheet is hidden', async () => {
   const { family, device } = await startTeenApp();
   await pressTab(/^Chats/);
   await pressButton('New chat');
@@ -156,9 +156,9 @@ test('returns from Settings with Android Back while a sheet is hidden', async ()
   await pressButton('Settings');
   await screen.findByRole('heading', { name: 'Settings' });
 
-  device.backButton.pressBack();
+  const isConsumed = device.backButton.pressBack();
 
-  expect(await screen.findByText("It's quiet hours")).toBeOnTheScreen();
+  expect(isConsumed).toBe(false);
 });
 
 test("closes a thread's snap menu when a lock starts", async () => {

@@ -1,18 +1,11 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
 
 import { SheetProvider } from '../components/SheetProvider';
-import { useDevice } from '../context/DeviceContext';
 import { useActiveTheme } from '../theme/ThemeScope';
 
 export function NavigationRoot({ children }: { children: ReactNode }) {
   const { colors, isDark } = useActiveTheme();
-  const { backButton } = useDevice();
-  const navigationRef = useNavigationContainerRef();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -22,20 +15,8 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
     [colors, isDark],
   );
 
-  useEffect(
-    () =>
-      backButton.subscribe(() => {
-        const canGoBack = navigationRef.canGoBack();
-        if (canGoBack) {
-          navigationRef.goBack();
-        }
-        return canGoBack;
-      }),
-    [backButton, navigationRef],
-  );
-
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme}>
       <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
