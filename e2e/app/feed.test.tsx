@@ -1,10 +1,12 @@
 import { FEED_PAGE_SIZE } from '@sameroll/contracts/posts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { RefreshControl } from 'react-native';
 
 import { renderFeed, setUpPost } from '../../dev/testing/app/postDetailSteps';
-import { scrollToRow } from '../../dev/testing/app/interactions';
+import { pressTab, scrollToRow } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
+import { renderApp } from '../../dev/testing/renderApp';
 import { createTestPost } from '../../dev/testing/testPosts';
 
 const backend = setUpTestBackend();
@@ -43,4 +45,21 @@ test('removes a post as soon as its author deletes it', async () => {
   await author.delete(`/posts/${post.id}`);
 
   expect(await screen.findByText('Nothing on the roll yet')).toBeOnTheScreen();
+});
+
+test('downloads a failed photo again on a pull to refresh', async () => {
+  const { friend } = await setUpPost(backend);
+  const { device } = await renderApp(backend, friend);
+  const stopFailing = device.networkProxy.failRequests(/^GET \/media/);
+  await pressTab('Feed');
+  await waitFor(() => screen.UNSAFE_getByType(ImageOff));
+  stopFailing();
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() =>
+    expect(device.fileStore.listFilePaths()).toEqual([
+      expect.stringMatching(/-feed\.jpg$/),
+    ]),
+  );
 });
