@@ -20,6 +20,12 @@ export function ContactSuggestions() {
   const blockedUsers = useBlockedUsers().data ?? [];
   useAnnouncement(search.data === 'denied' ? DENIAL_TEXT : null);
 
+  function openSettings() {
+    // The denial may no longer hold when the user returns.
+    search.reset();
+    return systemSettings.openSettings();
+  }
+
   function renderResult() {
     if (search.data === 'denied') {
       return (
@@ -28,7 +34,7 @@ export function ContactSuggestions() {
           <PillButton
             variant="secondary"
             title="Open Settings"
-            onPress={() => systemSettings.openSettings()}
+            onPress={openSettings}
           />
         </SurfaceCard>
       );
