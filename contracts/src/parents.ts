@@ -23,7 +23,7 @@ const dailyUsageSchema = z.object({ date: z.iso.date(), minutes: z.int() });
 export type DailyUsage = z.infer<typeof dailyUsageSchema>;
 
 /** All that a parent learns about a teen. The teen receives the same object. */
-export const parentLinkSchema = z.object({
+const parentLinkSchema = z.object({
   parent: userSummarySchema,
   teen: userSummarySchema,
   ...limitSettingsSchema.shape,

@@ -13,7 +13,7 @@ const NOTIFY_CHANNEL = {
 };
 
 /** Carries ids only. The process that holds a recipient's socket loads what that recipient may see. */
-export type PublishedEvent =
+type PublishedEvent =
   | ChangeEvent
   | { type: 'message.changed'; payload: { messageId: string } }
   | { type: 'notification.created'; payload: Record<string, never> }

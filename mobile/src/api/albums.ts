@@ -10,7 +10,7 @@ import { createListQuery, createPagedQuery } from './pages';
 import { PERSISTED_QUERY_OPTIONS } from './queryClient';
 import { reloadQueries } from './reloadQueries';
 
-export const ALBUMS_QUERY_KEY = ['albums'];
+const ALBUMS_QUERY_KEY = ['albums'];
 
 function getItemsQueryKey(albumId: string) {
   return ['albumItems', albumId];

@@ -9,6 +9,7 @@ import {
 import type { ApiClients } from './apiClients';
 import { createCommentsQuery } from './comments';
 import { flattenPages, updatePages } from './pages';
+import { patchQueryData } from './patchQueryData';
 import { FEED_QUERY_KEY, fetchPost, POST_LISTS_QUERY_KEY } from './posts';
 import { hasErrorCode } from './RequestError';
 
@@ -44,16 +45,12 @@ function replaceListedPost(
     return;
   }
   const applyReplacement = () =>
-    queryClient.setQueryData<PostPages>(
-      query.queryKey,
-      data =>
-        updatePages(data, posts =>
-          posts.flatMap(post =>
-            post.id === postId ? (replacement ?? []) : post,
-          ),
+    patchQueryData<PostPages>(queryClient, query.queryKey, data =>
+      updatePages(data, posts =>
+        posts.flatMap(post =>
+          post.id === postId ? (replacement ?? []) : post,
         ),
-      // One fresh post does not make the rest of its list fresh.
-      { updatedAt: query.state.isInvalidated ? 0 : query.state.dataUpdatedAt },
+      ),
     );
   applyReplacement();
   if (query.state.fetchStatus === 'fetching') {

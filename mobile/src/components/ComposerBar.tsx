@@ -17,7 +17,7 @@ interface ComposerBarProps extends ThemedInputProps {
   sendLabel: string;
   canSend: boolean;
   errorText: string | null;
-  /** Buttons before the field. They give their room to the text while there is any. */
+  /** Buttons before the field. They are hidden while the field has text. */
   leading?: ReactNode;
   onSend: () => unknown;
 }

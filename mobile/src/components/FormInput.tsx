@@ -17,7 +17,7 @@ interface FormInputProps<
   invalidText: string;
 }
 
-/** A LabeledInput bound to a react-hook-form field. errorText carries the server's verdict. */
+/** A LabeledInput bound to a react-hook-form field. errorText shows an error from the server. */
 export function FormInput<Values extends FieldValues, Output>({
   control,
   name,

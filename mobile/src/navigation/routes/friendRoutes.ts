@@ -1,4 +1,4 @@
-export type FriendsTabName = 'friends' | 'requests' | 'best' | 'find';
+type FriendsTabName = 'friends' | 'requests' | 'best' | 'find';
 
 export type FriendRoutes = {
   Friends: { tab: FriendsTabName } | undefined;

@@ -37,7 +37,7 @@ export function PostDetailScreen({
   const animated = !useDisplayPreferences().isReducedMotion;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const post = postQuery.data;
-  const isGone = hasErrorCode(postQuery.error, 'not_found');
+  const isNotFound = hasErrorCode(postQuery.error, 'not_found');
   const goBack = () => navigation.goBack();
 
   const scrollToLastComment = useCallback(() => {
@@ -62,7 +62,7 @@ export function PostDetailScreen({
           {failedComments.length > 0 && (
             <FailedComments operations={failedComments} />
           )}
-          {isGone ? (
+          {isNotFound ? (
             <StatusMessage
               icon={ImageOff}
               title="This post isn't available"

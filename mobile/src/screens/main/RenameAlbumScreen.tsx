@@ -7,7 +7,7 @@ export function RenameAlbumScreen({
   navigation,
   route,
 }: ScreenProps<'RenameAlbum'>) {
-  const renaming = useAlbumMutation(route.params.albumId, renameAlbum, {
+  const renameMutation = useAlbumMutation(route.params.albumId, renameAlbum, {
     meta: { suppressesErrorToast: true },
   });
   return (
@@ -15,8 +15,8 @@ export function RenameAlbumScreen({
       title="Rename album"
       submitTitle="Save"
       initialName={route.params.name}
-      mutation={renaming}
-      onSubmit={renaming.mutate}
+      mutation={renameMutation}
+      onSubmit={renameMutation.mutate}
       onSaved={() => navigation.goBack()}
     />
   );

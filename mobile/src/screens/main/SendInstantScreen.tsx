@@ -19,10 +19,12 @@ import { SPACING } from '../../theme/metrics';
 export function SendInstantScreen({ route }: ScreenProps<'SendInstant'>) {
   const { photo } = route.params;
   const [selectedId, setSelectedId] = useState(route.params.recipientId);
-  const sending = useSendInstant(photo);
+  const sendMutation = useSendInstant(photo);
   const requireNotice = useScreenshotNotice();
   // During a send the screen names its recipient, whichever row is pressed.
-  const recipientId = sending.isPending ? sending.variables : selectedId;
+  const recipientId = sendMutation.isPending
+    ? sendMutation.variables
+    : selectedId;
   const recipient = useFriends().data?.find(({ id }) => id === recipientId);
 
   return (
@@ -36,16 +38,19 @@ export function SendInstantScreen({ route }: ScreenProps<'SendInstant'>) {
       }
       footer={
         <>
-          <InlineError text={sending.error && getErrorText(sending.error)} />
+          <InlineError
+            text={sendMutation.error && getErrorText(sendMutation.error)}
+          />
           <PillButton
             title={
               recipient ? `Send to ${recipient.displayName}` : 'Pick a friend'
             }
             icon={Timer}
-            isBusy={sending.isPending}
+            isBusy={sendMutation.isPending}
             isDisabled={!recipient}
             onPress={() =>
-              recipient && requireNotice(() => sending.mutate(recipient.id))
+              recipient &&
+              requireNotice(() => sendMutation.mutate(recipient.id))
             }
           />
         </>

@@ -27,7 +27,7 @@ export function AddSnapsButton({
   const { queue } = useAccount();
   const navigation = useRootNavigation();
   const { showMenu, showSheet } = useSheets();
-  const enqueueing = useMutation({
+  const enqueueMutation = useMutation({
     async mutationFn(snaps: Snap[]) {
       for (const snap of snaps) {
         await enqueueAlbumSnap(queue, album.id, snap);
@@ -46,7 +46,9 @@ export function AddSnapsButton({
       <JournalSnapPickerSheet
         confirmTitle="Add to album"
         excludedSnapIds={addedSnapIds}
-        onConfirm={snaps => enqueueing.mutate(snaps, { onSuccess: closeSheet })}
+        onConfirm={snaps =>
+          enqueueMutation.mutate(snaps, { onSuccess: closeSheet })
+        }
         onClose={closeSheet}
       />
     ));

@@ -1,12 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SurfaceCard } from '../../../components/SurfaceCard';
-import { ThemedText } from '../../../components/ThemedText';
 import { useAccount } from '../../../context/AccountContext';
 import { albumSnapOperation } from '../../../offline/operations/albumSnapOperation';
-import { SPACING } from '../../../theme/metrics';
 import { LocalImage } from '../../media/components/LocalImage';
 import { SnapImage } from '../../media/components/SnapImage';
+import { PendingPhotoCard } from '../../queue/components/PendingPhotoCard';
 import { PendingStatus } from '../../queue/components/PendingStatus';
 import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
 import { useAlbums } from '../hooks/useAlbums';
@@ -23,37 +21,29 @@ export function PendingAlbumSnaps({ albumId }: { albumId?: string }) {
     const { id, payload } = operation;
     const album = albums?.find(other => other.id === payload.albumId);
     return (
-      <SurfaceCard key={id}>
-        <View style={styles.summary}>
-          {payload.snap ? (
+      <PendingPhotoCard
+        key={id}
+        title={`Snap for ${album?.name ?? 'an album'}`}
+        thumbnail={
+          payload.snap ? (
             <SnapImage
               snap={payload.snap}
               size="thumbnail"
-              style={styles.thumbnail}
+              style={StyleSheet.absoluteFill}
             />
           ) : (
             <LocalImage
               path={queue.getPhotoPath(payload.snapId)}
-              style={styles.thumbnail}
+              style={StyleSheet.absoluteFill}
             />
-          )}
-          <View style={styles.details}>
-            <ThemedText variant="strong" numberOfLines={1}>
-              Snap for {album?.name ?? 'an album'}
-            </ThemedText>
-            <PendingStatus
-              operation={operation}
-              failureText="Couldn't add – tap to retry"
-            />
-          </View>
-        </View>
-      </SurfaceCard>
+          )
+        }
+      >
+        <PendingStatus
+          operation={operation}
+          failureText="Couldn't add – tap to retry"
+        />
+      </PendingPhotoCard>
     );
   });
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  thumbnail: { width: 54, height: 72, borderRadius: 12 },
-  details: { flex: 1, gap: 2 },
-});

@@ -30,7 +30,9 @@ export function useAlbumExitActions(
     );
   }
 
-  const leaving = useAlbumMutation(album.id, removeAlbumMember, { onSuccess });
+  const leaveMutation = useAlbumMutation(album.id, removeAlbumMember, {
+    onSuccess,
+  });
   const deletion = useAlbumMutation(album.id, deleteAlbum, { onSuccess });
   const ownershipText =
     album.ownerId === userId
@@ -47,7 +49,7 @@ export function useAlbumExitActions(
           title: `Leave ${album.name}?`,
           description: `Your snaps leave the album too. They stay in your Journal.${ownershipText}`,
           confirmTitle: 'Leave',
-          onConfirm: () => leaving.mutate(userId),
+          onConfirm: () => leaveMutation.mutate(userId),
         }),
     },
     deleteAction: {

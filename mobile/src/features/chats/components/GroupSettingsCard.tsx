@@ -16,10 +16,12 @@ import { GroupNameSheet } from './GroupNameSheet';
 function RenameRow({ chat }: { chat: Chat }) {
   const [isOpen, setIsOpen] = useState(false);
   const [draftName, setDraftName] = useState<string | null>(null);
-  const renaming = useChatMutation(renameGroup, { suppressesErrorToast: true });
+  const renameMutation = useChatMutation(renameGroup, {
+    suppressesErrorToast: true,
+  });
 
   function closeSheet(typedName: string | null) {
-    renaming.reset();
+    renameMutation.reset();
     setDraftName(typedName);
     setIsOpen(false);
   }
@@ -37,9 +39,9 @@ function RenameRow({ chat }: { chat: Chat }) {
           title="Rename group"
           confirmTitle="Save"
           initialName={draftName ?? chat.name ?? ''}
-          mutation={renaming}
+          mutation={renameMutation}
           onConfirm={name =>
-            renaming.mutate(
+            renameMutation.mutate(
               { chatId: chat.id, name },
               { onSuccess: () => closeSheet(null) },
             )
@@ -53,12 +55,12 @@ function RenameRow({ chat }: { chat: Chat }) {
 
 function AddFriendsRow({ chat }: { chat: Chat }) {
   const [isOpen, setIsOpen] = useState(false);
-  const adding = useChatMutation(addGroupMembers, {
+  const addMutation = useChatMutation(addGroupMembers, {
     suppressesErrorToast: true,
   });
 
   function closeSheet() {
-    adding.reset();
+    addMutation.reset();
     setIsOpen(false);
   }
 
@@ -76,10 +78,10 @@ function AddFriendsRow({ chat }: { chat: Chat }) {
           title="Add friends"
           confirmTitle="Add to group"
           excludedIds={chat.memberIds}
-          isBusy={adding.isPending}
-          errorText={adding.error && getErrorText(adding.error)}
+          isBusy={addMutation.isPending}
+          errorText={addMutation.error && getErrorText(addMutation.error)}
           onConfirm={memberIds =>
-            adding.mutate(
+            addMutation.mutate(
               { chatId: chat.id, memberIds },
               { onSuccess: closeSheet },
             )
@@ -93,7 +95,7 @@ function AddFriendsRow({ chat }: { chat: Chat }) {
 
 export function GroupSettingsCard({ chat }: { chat: Chat }) {
   const { userId } = useAccount();
-  const muting = useChatMutation(setChatMuted);
+  const muteMutation = useChatMutation(setChatMuted);
 
   return (
     <SurfaceCard hasRows>
@@ -105,9 +107,9 @@ export function GroupSettingsCard({ chat }: { chat: Chat }) {
         subtitle="No notifications from this group"
         icon={BellOff}
         isChecked={chat.isMuted}
-        isDisabled={muting.isPending}
+        isDisabled={muteMutation.isPending}
         onPress={() =>
-          muting.mutate({ chatId: chat.id, isMuted: !chat.isMuted })
+          muteMutation.mutate({ chatId: chat.id, isMuted: !chat.isMuted })
         }
       />
     </SurfaceCard>

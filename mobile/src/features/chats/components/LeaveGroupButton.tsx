@@ -17,7 +17,7 @@ export function LeaveGroupButton({ chat }: { chat: Chat }) {
   const { userId } = useAccount();
   const navigation = useRootNavigation();
   const { showConfirmation } = useSheets();
-  const leaving = useChatMutation(removeGroupMember);
+  const leaveMutation = useChatMutation(removeGroupMember);
 
   function confirmLeaving() {
     showConfirmation({
@@ -26,7 +26,7 @@ export function LeaveGroupButton({ chat }: { chat: Chat }) {
         "You won't see its messages again, even if someone adds you back.",
       confirmTitle: 'Leave',
       onConfirm() {
-        leaving.mutate({ chatId: chat.id, userId });
+        leaveMutation.mutate({ chatId: chat.id, userId });
         navigateToTab(navigation, 'Chats');
       },
     });

@@ -15,14 +15,15 @@ import { useChatMutation } from './useChatMutation';
 export function useDmMenu(chat: Chat, peer: UserSummary): () => void {
   const { showMenu } = useSheets();
   const isLocked = useIsLocked();
-  const muting = useChatMutation(setChatMuted);
+  const muteMutation = useChatMutation(setChatMuted);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
 
   const muteAction: MenuAction = {
     title: chat.isMuted ? 'Unmute' : 'Mute',
     icon: chat.isMuted ? Bell : BellOff,
-    onPress: () => muting.mutate({ chatId: chat.id, isMuted: !chat.isMuted }),
+    onPress: () =>
+      muteMutation.mutate({ chatId: chat.id, isMuted: !chat.isMuted }),
   };
 
   return () =>

@@ -18,7 +18,7 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
-  const enqueueing = useEnqueueComment(postId);
+  const enqueueMutation = useEnqueueComment(postId);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { body: '' },
@@ -33,7 +33,7 @@ export function CommentComposer({ postId, onEnqueued }: CommentComposerProps) {
   const submitForm = handleSubmit(({ body }) => {
     // Clearing first makes a second press harmless.
     reset({ body: '' });
-    enqueueing.mutate(body, {
+    enqueueMutation.mutate(body, {
       onSuccess: onEnqueued,
       onError: () => reset({ body }),
     });

@@ -11,7 +11,7 @@ import { runInDisposalScope, type TrackObject } from './disposalScope';
 
 const JPEG_QUALITY = 92;
 
-export interface EncodedImage {
+interface EncodedImage {
   /** JPEG bytes without metadata. */
   base64: string;
   width: number;

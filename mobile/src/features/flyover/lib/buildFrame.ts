@@ -37,7 +37,7 @@ interface Column {
 }
 
 /** The drawing of the travelled or the remaining part of the route. */
-export interface RouteShapes {
+interface RouteShapes {
   /** An SVG path. */
   line: string;
   /** An SVG path. */

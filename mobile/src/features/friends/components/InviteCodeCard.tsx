@@ -17,7 +17,7 @@ export function InviteCodeCard() {
   const { shareSheet } = useDevice();
   const { inviteCode } = useProfile();
   const hasLargeText = useHasLargeText();
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () =>
       shareSheet.shareText(
         `Add me on Sameroll. My invite code: ${formatCode(inviteCode)}`,
@@ -27,7 +27,7 @@ export function InviteCodeCard() {
   const buttonProps = {
     label: 'Share your invite code',
     icon: Share,
-    onPress: () => sharing.mutate(),
+    onPress: () => shareMutation.mutate(),
   };
   return (
     <ThemeScope isAlwaysDark>

@@ -33,7 +33,7 @@ export function UserListItem({
 }) {
   const { showMenu } = useSheets();
   const relationship = useRelationship(user.id);
-  const declining = useFriendRequestMutation(deleteFriendRequest);
+  const declineMutation = useFriendRequestMutation(deleteFriendRequest);
   const createBlockAction = useBlockAction();
   const createReportAction = useReportAction();
 
@@ -53,8 +53,8 @@ export function UserListItem({
             label={`Decline ${user.displayName}`}
             icon={X}
             variant="plain"
-            isDisabled={declining.isPending}
-            onPress={() => declining.mutate(user.id)}
+            isDisabled={declineMutation.isPending}
+            onPress={() => declineMutation.mutate(user.id)}
           />
         )}
         <RoundButton

@@ -10,7 +10,7 @@ import { useEndRelationship } from './useRelationshipMutation';
 /** Returns a function that builds the "Block" entry of a menu. */
 export function useBlockAction(): (user: UserSummary) => MenuAction {
   const { showConfirmation } = useSheets();
-  const blocking = useEndRelationship(blockUser);
+  const blockMutation = useEndRelationship(blockUser);
 
   return user => ({
     title: `Block ${getFirstName(user)}`,
@@ -22,7 +22,7 @@ export function useBlockAction(): (user: UserSummary) => MenuAction {
         description:
           "You won't see each other anywhere in Sameroll, and any friendship or streak ends. They won't be told.",
         confirmTitle: 'Block',
-        onConfirm: () => blocking.mutate(user.id),
+        onConfirm: () => blockMutation.mutate(user.id),
       }),
   });
 }

@@ -17,7 +17,7 @@ export function SendSnapButton({ chat }: { chat: Chat }) {
   const navigation = useRootNavigation();
   // Not useSheets: these sheets must close with the composer, when the chat becomes read-only.
   const [openSheet, setOpenSheet] = useState<'menu' | 'journal' | null>(null);
-  const enqueueing = useEnqueueMessage();
+  const enqueueMutation = useEnqueueMessage();
   const areInstantsEnabled = useIsFeatureEnabled('instants');
   const instantRecipientId = areInstantsEnabled
     ? findPeer(chat, userId)?.id
@@ -70,7 +70,9 @@ export function SendSnapButton({ chat }: { chat: Chat }) {
           confirmTitle="Send to chat"
           onConfirm={snaps => {
             closeSheet();
-            snaps.forEach(snap => enqueueing.mutate({ chatId: chat.id, snap }));
+            snaps.forEach(snap =>
+              enqueueMutation.mutate({ chatId: chat.id, snap }),
+            );
           }}
           onClose={closeSheet}
         />

@@ -28,13 +28,13 @@ export function ThreadComposer({
   children,
 }: ThreadComposerProps) {
   const [text, setText] = useMessageDraft(chatId);
-  const enqueueing = useEnqueueMessage();
+  const enqueueMutation = useEnqueueMessage();
   const validText = messageTextSchema.safeParse(text).data;
   const isInvalid = !validText && text.trim() !== '';
 
   function sendText() {
     if (validText) {
-      enqueueing.mutate(
+      enqueueMutation.mutate(
         { chatId, text: validText },
         { onError: () => setText(text) },
       );

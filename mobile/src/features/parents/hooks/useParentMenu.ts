@@ -18,7 +18,7 @@ import { useLinkMutation } from './useLinkMutation';
 export function useParentMenu(shownTeen: UserSummary | undefined): () => void {
   const navigation = useRootNavigation();
   const { showMenu, showConfirmation } = useSheets();
-  const unlinking = useLinkMutation(deleteParentLink);
+  const unlinkMutation = useLinkMutation(deleteParentLink);
 
   function listLinkActions(teen: UserSummary): MenuAction[] {
     const name = getFirstName(teen);
@@ -37,7 +37,7 @@ export function useParentMenu(shownTeen: UserSummary | undefined): () => void {
             title: `Unlink ${name}?`,
             description: `All of ${name}'s limits end now and their time totals are deleted. To link again, you'll need a new code from them.`,
             confirmTitle: 'Unlink',
-            onConfirm: () => unlinking.mutate(teen.id),
+            onConfirm: () => unlinkMutation.mutate(teen.id),
           }),
       },
     ];

@@ -4,6 +4,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 
 import { flattenPages, keepFirstPages } from '../../../api/pages';
+import { patchQueryData } from '../../../api/patchQueryData';
 import { createFeedQuery } from '../../../api/posts';
 import { shareItemsById } from '../../../api/shareItemsById';
 import { useAccount } from '../../../context/AccountContext';
@@ -12,7 +13,7 @@ import { useIsOnline } from '../../../context/useIsOnline';
 import type { Account } from '../../../context/openAccount';
 
 const PREFETCHED_PHOTO_COUNT = 3;
-const SPARE_PAGE_MAX_COUNT = 4;
+const OFFSCREEN_PAGE_MAX_COUNT = 4;
 
 /** Replaces all loaded pages with a new first page. A plain refetch would request each of them again. */
 function reloadFirstPage(
@@ -32,13 +33,15 @@ function dropDistantPages(
   lastVisibleIndex: number,
 ): void {
   const { queryKey } = createFeedQuery(http);
-  const state = queryClient.getQueryState(queryKey);
+  const data = queryClient.getQueryData(queryKey);
   const pageCount =
-    Math.floor(lastVisibleIndex / FEED_PAGE_SIZE) + 1 + SPARE_PAGE_MAX_COUNT;
-  if (state?.data && state.data.pages.length > pageCount) {
-    queryClient.setQueryData(queryKey, keepFirstPages(state.data, pageCount), {
-      updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt,
-    });
+    Math.floor(lastVisibleIndex / FEED_PAGE_SIZE) +
+    1 +
+    OFFSCREEN_PAGE_MAX_COUNT;
+  if (data && data.pages.length > pageCount) {
+    patchQueryData(queryClient, queryKey, () =>
+      keepFirstPages(data, pageCount),
+    );
   }
 }
 

@@ -42,7 +42,7 @@ interface ReportSheetProps {
 export function ReportSheet({ title, target, onClose }: ReportSheetProps) {
   const [id] = useState(generateId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const reporting = useSendReport();
+  const reportMutation = useSendReport();
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { details: '' },
@@ -50,7 +50,7 @@ export function ReportSheet({ title, target, onClose }: ReportSheetProps) {
   const reasonField = useController({ control, name: 'reason' }).field;
 
   const submitForm = handleSubmit(values =>
-    reporting.mutate({ ...values, id, target }, { onSuccess: onClose }),
+    reportMutation.mutate({ ...values, id, target }, { onSuccess: onClose }),
   );
 
   function handleClose() {
@@ -102,7 +102,7 @@ export function ReportSheet({ title, target, onClose }: ReportSheetProps) {
       <PillButton
         title="Send report"
         isDisabled={!reasonField.value}
-        isBusy={reporting.isPending}
+        isBusy={reportMutation.isPending}
         onPress={submitForm}
       />
     </ModalSheet>

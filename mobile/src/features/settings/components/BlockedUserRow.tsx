@@ -13,7 +13,7 @@ import { useReportAction } from '../../reports/hooks/useReportAction';
 export function BlockedUserRow({ user }: { user: UserSummary }) {
   const { showConfirmation } = useSheets();
   const createReportAction = useReportAction();
-  const unblocking = useRelationshipMutation(unblockUser);
+  const unblockMutation = useRelationshipMutation(unblockUser);
 
   function confirmUnblock() {
     showConfirmation({
@@ -22,7 +22,7 @@ export function BlockedUserRow({ user }: { user: UserSummary }) {
         "They'll be able to find you and send you a request. You won't be friends again until one of you accepts.",
       confirmTitle: 'Unblock',
       isDestructive: false,
-      onConfirm: () => unblocking.mutate(user.id),
+      onConfirm: () => unblockMutation.mutate(user.id),
     });
   }
 
@@ -40,7 +40,7 @@ export function BlockedUserRow({ user }: { user: UserSummary }) {
           variant="secondary"
           title="Unblock"
           label={`Unblock ${user.displayName}`}
-          isBusy={unblocking.isPending}
+          isBusy={unblockMutation.isPending}
           onPress={confirmUnblock}
         />
       </UserLine>

@@ -74,8 +74,8 @@ function removeSpikes(
   return keptPoints;
 }
 
-/** A spike at the start or the end has no way back, so it appears as a short segment of its own. */
-function removeStraySegments(segments: RecordedPoint[][]): RecordedPoint[][] {
+/** A spike at the start or the end has a neighbour on one side only, so it appears as a short segment of its own. */
+function removeOutlierSegments(segments: RecordedPoint[][]): RecordedPoint[][] {
   const longSegments = segments.filter(
     segment => segment.length > SPIKE.maxPointCount,
   );
@@ -133,7 +133,7 @@ export function cleanRoute(
   const stepM = measureMedianStepM(validPoints);
   const spikeM = Math.max(SPIKE.minDistanceM, SPIKE.minStepCount * stepM);
   const gapM = Math.max(GAP.minDistanceM, GAP.minStepCount * stepM);
-  const segments = removeStraySegments(
+  const segments = removeOutlierSegments(
     splitAtGaps(
       removeSpikes(validPoints, spikeM),
       (previous, next) => measureDistanceM(previous, next) > gapM,
