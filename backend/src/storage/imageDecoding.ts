@@ -20,7 +20,7 @@ sharp.unblock({
 // No upload is processed twice, so the operation cache would only hold memory.
 sharp.cache(false);
 // Each thread has buffers of its own, so the default would make memory depend on the core count.
-sharp.concurrency(1);
+sharp.concurrency(2);
 
 function throwDecodingError(error: Error): never {
   if (error.message.includes('unsupported image format')) {

@@ -62,7 +62,9 @@ async function encodeRendition(
   return { name, bytes: data, width: info.width, height: info.height };
 }
 
-async function calculatePlaceholderColor(image: Sharp): Promise<string> {
+/** Starts when the smallest rendition is ready, while the larger ones are still encoding. */
+async function calculatePlaceholderColor(smallestRendition: Promise<{ bytes: Buffer }> | undefined): Promise<string> {
+  const image = sharp((await smallestRendition)?.bytes);
   const pixel = await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return `#${pixel.toString('hex')}`;
 }
@@ -71,16 +73,17 @@ async function processImage(
   openSource: () => Sharp,
   purpose: MediaPurpose,
 ): Promise<ProcessedImage> {
-  const renditions = await Promise.all(
-    RENDITION_SETTINGS[purpose].map(settings =>
-      encodeRendition(openSource(), settings),
-    ),
+  const encodings = RENDITION_SETTINGS[purpose].map(settings =>
+    encodeRendition(openSource(), settings),
   );
-  const smallestImage = sharp(renditions.at(-1)?.bytes);
+  const [renditions, placeholderColor] = await Promise.all([
+    Promise.all(encodings),
+    calculatePlaceholderColor(encodings.at(-1)),
+  ]);
   return {
     width: Math.max(...renditions.map(({ width }) => width)),
     height: Math.max(...renditions.map(({ height }) => height)),
-    placeholderColor: await calculatePlaceholderColor(smallestImage),
+    placeholderColor,
     renditions,
   };
 }
