@@ -6,10 +6,12 @@ import { buildFeatureEnabledSql } from './disabledFeatures';
 
 /** True unless either user has blocked the other, or userId's account is suspended or deleted. */
 export function buildUserVisibleSql(userId: string, viewerId: string): string {
-  return `${userId} not in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all select blocker_id from blocks where blocked_id = ${viewerId}
-    union all select inactive.id from accounts inactive where inactive.status <> 'active'
+  return `(
+    ${userId} not in (
+      select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}
+    )
+    and not exists (select from accounts inactive where inactive.id = ${userId} and inactive.status <> 'active')
   )`;
 }
 

@@ -8,21 +8,23 @@ import { buildSnapSql } from './snaps';
 import { buildUserSummarySql } from './users';
 import { buildWorkoutSummarySql } from './workouts';
 
-type StoredPost = Post & { localTakenAt: string };
-type PostRow = Omit<StoredPost, keyof Audience> & { audience: Audience | null };
+type PostRow = Post & { audience: Audience | null };
+type JournalPost = Post & { localTakenAt: string };
 
 const IS_VISIBLE_SQL = buildPostVisibleSql('posts', ':viewerId');
 
 const POST_COLUMNS_SQL = `
-  posts.id, posts.caption, posts.created_at as "createdAt", posts.local_taken_at as "localTakenAt",
+  posts.id, posts.caption, posts.created_at as "createdAt",
   posts.author_id as "authorId", ${buildUserSummarySql('posts.author_id')} as author,
   posts.snap_id as "snapId", ${buildSnapSql('posts.snap_id')} as snap,
   posts.workout_id as "workoutId", ${buildWorkoutSummarySql('posts.workout_id')} as workout,
   to_json(array(
-    select json_build_object('emoji', emoji, 'userId', user_id, 'displayName', display_name)
-    from boosts join profiles on profiles.id = boosts.user_id
-    where boosts.post_id = posts.id and ${buildUserVisibleSql('boosts.user_id', ':viewerId')}
-    order by boosts.created_at, boosts.user_id, emoji
+    select boost from (
+      select emoji, user_id as "userId", display_name as "displayName"
+      from boosts join profiles on profiles.id = boosts.user_id
+      where boosts.post_id = posts.id and ${buildUserVisibleSql('boosts.user_id', ':viewerId')}
+      order by boosts.created_at, boosts.user_id, emoji
+    ) boost
   )) as boosts,
   (
     select count(*) from comments
@@ -55,11 +57,39 @@ function buildNewestPostsSql(
   )`;
 }
 
+function buildFeedPageSql(postIdsSql: string): string {
+  return `
+    select ${POST_COLUMNS_SQL} from posts where posts.id = any(array(${postIdsSql}))
+    order by posts.created_at desc, posts.id desc`;
+}
+
+// A full page from the 48 hours before the cursor, or no rows. Each `offset 0` stops PostgreSQL from
+// merging its subquery, so that the access check follows the sort and ends when the page is full.
+// The range's start is a subquery, because PostgreSQL plans the statement at each call if it sees the value.
+const FIND_RECENT_FEED_POSTS = {
+  name: 'find_recent_feed_posts',
+  sql: buildFeedPageSql(`
+    with candidates as (
+      select recent.* from friendships, lateral (
+        select * from posts
+        where posts.author_id = friendships.user_id and (posts.created_at, posts.id) < (:time, :id)
+          and posts.created_at >= (select least(:time, now()) - interval '48 hours')
+        offset 0
+      ) recent
+      where friendships.friend_id = :viewerId
+      order by recent.created_at desc, recent.id desc offset 0
+    ), page as (
+      select posts.id from candidates posts where ${IS_VISIBLE_SQL}
+      order by posts.created_at desc, posts.id desc limit :limit
+    )
+    select id from page where (select count(*) from page) = :limit`),
+};
+
 // A page of N posts can only come from the N friends whose newest post is most recent, and none
 // is older than those N posts. Reading that range alone makes the cost independent of the number of posts.
 const FIND_FEED_POSTS = {
   name: 'find_feed_posts',
-  sql: `
+  sql: buildFeedPageSql(`
     with authors as (
       select friendships.user_id as id, newest.created_at
       from friendships, lateral ${buildNewestPostsSql('friendships.user_id', '1')} newest
@@ -68,19 +98,16 @@ const FIND_FEED_POSTS = {
     ), earliest as (
       select case when count(*) < :limit then '-infinity' else min(created_at) end as created_at
       from authors
-    ), page as (
-      select candidate.id
-      from authors, lateral ${buildNewestPostsSql('authors.id', ':limit', '(select created_at from earliest)')} candidate
-      order by candidate.created_at desc, candidate.id desc limit :limit
     )
-    select ${POST_COLUMNS_SQL} from page join posts on posts.id = page.id
-    order by posts.created_at desc, posts.id desc`,
+    select candidate.id
+    from authors, lateral ${buildNewestPostsSql('authors.id', ':limit', '(select created_at from earliest)')} candidate
+    order by candidate.created_at desc, candidate.id desc limit :limit`),
 };
 
 const FIND_JOURNAL_POSTS = {
   name: 'find_journal_posts',
   sql: `
-    select ${POST_COLUMNS_SQL} from posts
+    select ${POST_COLUMNS_SQL}, posts.local_taken_at as "localTakenAt" from posts
     where posts.author_id = :viewerId
       and (posts.local_taken_at, posts.id) < (:time, :id) and ${IS_VISIBLE_SQL}
     order by posts.local_taken_at desc, posts.id desc limit :limit`,
@@ -96,7 +123,7 @@ const FIND_POST_VIEWERS = {
     where posts.id = :postId and ${buildPostVisibleSql('posts', 'viewer.id')}`,
 };
 
-function mapPostRow({ audience, ...post }: PostRow): StoredPost {
+function mapPostRow<Row extends PostRow>({ audience, ...post }: Row) {
   return { ...post, ...audience };
 }
 
@@ -112,17 +139,23 @@ export async function findVisiblePost(
   return row && mapPostRow(row);
 }
 
+/** Tries the recent range first. It costs less for each friend, and usually suffices for users with many. */
 export async function findFeedPosts(
   db: Database,
   viewerId: string,
   cursor: Cursor,
   limit: number,
 ): Promise<Post[]> {
-  const rows = await queryPreparedRows<PostRow>(db, FIND_FEED_POSTS, {
-    viewerId,
-    ...cursor,
-    limit,
-  });
+  const bindings = { viewerId, ...cursor, limit };
+  const recentRows = await queryPreparedRows<PostRow>(
+    db,
+    FIND_RECENT_FEED_POSTS,
+    bindings,
+  );
+  const rows =
+    recentRows.length > 0
+      ? recentRows
+      : await queryPreparedRows<PostRow>(db, FIND_FEED_POSTS, bindings);
   return rows.map(mapPostRow);
 }
 
@@ -131,12 +164,16 @@ export async function findJournalPosts(
   viewerId: string,
   cursor: Cursor,
   limit: number,
-): Promise<StoredPost[]> {
-  const rows = await queryPreparedRows<PostRow>(db, FIND_JOURNAL_POSTS, {
-    viewerId,
-    ...cursor,
-    limit,
-  });
+): Promise<JournalPost[]> {
+  const rows = await queryPreparedRows<PostRow & JournalPost>(
+    db,
+    FIND_JOURNAL_POSTS,
+    {
+      viewerId,
+      ...cursor,
+      limit,
+    },
+  );
   return rows.map(mapPostRow);
 }
 

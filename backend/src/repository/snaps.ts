@@ -10,17 +10,13 @@ import { getUtcOffsetMinutes } from '../utils/time';
 /** A subquery that yields the Snap of the SQL expression snapId, as JSON. It checks no access. */
 export function buildSnapSql(snapId: string): string {
   return `(
-    select json_build_object(
-      'id', snap.id,
-      'ownerId', snap.owner_id,
-      'mediaKey', snap.media_key,
-      'width', snap_media.width,
-      'height', snap_media.height,
-      'placeholderColor', snap_media.placeholder_color,
-      'takenAt', format_offset_timestamp(snap.taken_at, snap.utc_offset_minutes)
-    )
-    from snaps snap join media snap_media on snap_media.key = snap.media_key
-    where snap.id = ${snapId}
+    select to_json(snap_fields) from (
+      select snap.id, snap.owner_id as "ownerId", snap.media_key as "mediaKey",
+        snap_media.width, snap_media.height, snap_media.placeholder_color as "placeholderColor",
+        format_offset_timestamp(snap.taken_at, snap.utc_offset_minutes) as "takenAt"
+      from snaps snap join media snap_media on snap_media.key = snap.media_key
+      where snap.id = ${snapId}
+    ) snap_fields
   )`;
 }
 

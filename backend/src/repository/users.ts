@@ -15,8 +15,10 @@ export const USER_SUMMARY_COLUMNS = {
 /** A subquery that yields the UserSummary of the SQL expression userId, as JSON. */
 export function buildUserSummarySql(userId: string): string {
   return `(
-    select json_build_object('id', summary.id, 'username', summary.username, 'displayName', summary.display_name)
-    from profiles summary where summary.id = ${userId}
+    select to_json(summary_fields) from (
+      select summary.id, summary.username, summary.display_name as "displayName"
+      from profiles summary where summary.id = ${userId}
+    ) summary_fields
   )`;
 }
 
