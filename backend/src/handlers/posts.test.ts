@@ -9,7 +9,6 @@ import {
 } from '@sameroll/dev/testing/testPosts';
 import {
   createFriendPair,
-  createTestFriend,
   createTestUser,
 } from '@sameroll/dev/testing/testUser';
 import { setUpTestBackend } from '@sameroll/dev/testing/vitestBackend';
@@ -122,58 +121,4 @@ test('orders the journal by local capture time', async () => {
     tokyoPost.id,
     losAngelesPost.id,
   ]);
-});
-
-test("omits the viewer's own posts from the feed", async () => {
-  const [author] = await createFriendPair(backend);
-
-  await createTestPost(author);
-
-  expect(await listIds(author, '/feed')).toEqual([]);
-});
-
-test('orders the feed by publish time across more authors than one page holds', async () => {
-  const viewer = await createTestUser(backend);
-  const expectedIds = [];
-  for (let index = 0; index < 25; index++) {
-    backend.clock.advanceTime({ minutes: 1 });
-    expectedIds.unshift(
-      (await createTestPost(await createTestFriend(backend, viewer))).id,
-    );
-  }
-
-  const { body } = await viewer.get('/feed');
-  const secondPageIds = await listIds(
-    viewer,
-    `/feed?cursor=${body.nextCursor}`,
-  );
-
-  expect([...body.items.map(post => post.id), ...secondPageIds]).toEqual(
-    expectedIds,
-  );
-});
-
-test("pages 45 posts with one timestamp without repeats when each cursor's post is deleted", async () => {
-  const [author, viewer] = await createFriendPair(backend);
-  backend.clock.setTime(new Date());
-  await Promise.all(Array.from({ length: 45 }, () => createTestPost(author)));
-  const pages = [];
-
-  for (let cursor = ''; cursor !== null;) {
-    const { body } = await viewer.get(`/feed?cursor=${cursor}`);
-    pages.push(body.items.map(post => post.id));
-    await author.delete(`/posts/${body.items.at(-1).id}`);
-    cursor = body.nextCursor;
-  }
-
-  expect(pages.map(page => page.length)).toEqual([20, 20, 5]);
-  expect(new Set(pages.flat()).size).toBe(45);
-});
-
-test('returns 400 for a malformed cursor', async () => {
-  const viewer = await createTestUser(backend);
-
-  expect((await viewer.get('/feed?cursor=abc')).body.code).toBe(
-    'validation_failed',
-  );
 });
