@@ -10,6 +10,7 @@ const IGNORED_WARNINGS = [
   '[Reanimated] Dependencies should only be used on the web',
   // Jest has no layout engine, so rows do not have their estimated heights.
   '[legend-list] No unused container available',
+  'LegendList bootstrap initial scroll aborted',
 ];
 
 Object.assign(globalThis, {
