@@ -87,6 +87,8 @@ export function createModelState(userIds: string[]) {
     userIds,
     disabledFeatures: new Map<string, Feature[]>(),
     deletedUserIds: new Set<string>(),
+    /** Deleted users whose rows the job has removed. */
+    purgedUserIds: new Set<string>(),
     friendRequests: new Relation(),
     friendships: new Relation(),
     bestFriends: new Relation(),

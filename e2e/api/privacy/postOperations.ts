@@ -131,6 +131,7 @@ export async function deleteComment(context: StepContext) {
   const user = context.pickUser(allowedIds);
   const isAllowed =
     allowedIds.includes(user.id) &&
+    !context.state.purgedUserIds.has(comment.userId) &&
     isVisible(context.getRules(user.id).checkPost(post));
   const request = user.delete(`/posts/${post.id}/comments/${comment.id}`);
   if (await verifyWrite(request, isAllowed)) {

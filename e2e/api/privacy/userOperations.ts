@@ -127,6 +127,7 @@ export async function runPurgeJob(context: StepContext) {
   const { backend, state } = context;
   const userId = context.pickItem([...state.deletedUserIds]);
   await purgeAccount(backend, userId);
+  state.purgedUserIds.add(userId);
   cancelGamesOfPlayers(state, [userId]);
   state.albums.forEach(album => endAlbumMembership(state, album, userId));
   state.chats
