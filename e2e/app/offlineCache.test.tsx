@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressTab } from '../../dev/testing/app/interactions';
+import { pressButton, pressTab } from '../../dev/testing/app/interactions';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { closeApp, launchApp, renderApp } from '../../dev/testing/renderApp';
 import { createTestPost } from '../../dev/testing/testPosts';
@@ -83,6 +83,19 @@ test('erases the cached feed and photos when the session is revoked', async () =
   await friend.post('/auth/logout');
 
   launchApp(device);
+  await screen.findByText('Continue with e-mail');
+
+  expect(listPhotoFiles(device, post)).toEqual([]);
+  expect(isPostStored(device, post)).toBe(false);
+});
+
+test('erases the cached feed and photos of a session that cannot be read', async () => {
+  const { post, device } = await cachePost('Feed');
+  device.secureStore.readSecret = () =>
+    Promise.reject(new Error('E_CRYPTO_FAILED'));
+  launchApp(device);
+
+  await pressButton('Sign in again');
   await screen.findByText('Continue with e-mail');
 
   expect(listPhotoFiles(device, post)).toEqual([]);

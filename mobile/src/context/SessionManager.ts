@@ -2,6 +2,7 @@ import type { SignInResult } from '@sameroll/contracts/auth';
 
 import { revokeSession } from '../api/auth';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
+import { eraseCachesOfAllAccounts } from '../offline/AccountStorage';
 import { ObservableValue } from '../utils/ObservableValue';
 import { type Account, type AppEnvironment, openAccount } from './openAccount';
 import { readSession, type StoredSession, storeSession } from './storedSession';
@@ -115,7 +116,8 @@ export class SessionManager {
     await Promise.allSettled([
       secureStore.deleteSecret(),
       pushGateway.unregister(),
-      account?.eraseCaches(),
+      account?.eraseCaches() ??
+        eraseCachesOfAllAccounts(this.environment.device),
       keepsUnsentWork ? undefined : account?.storage.eraseAll(),
     ]);
     this.state.setValue({ status: 'signedOut' });

@@ -1,7 +1,28 @@
 import type { FileStore, KeyValueStore } from '../device/storage';
 
+interface StorageDevice {
+  keyValueStore: KeyValueStore;
+  fileStore: FileStore;
+}
+
 // Part of every key. A change to a stored format needs a new version and a migration from this one.
 const FORMAT_VERSION = 1;
+
+export const QUERY_CACHE_KEY = 'queries';
+
+/** For a session that cannot be read, and whose account is therefore unknown. */
+export async function eraseCachesOfAllAccounts({
+  keyValueStore,
+  fileStore,
+}: StorageDevice): Promise<void> {
+  const keys = await keyValueStore.getAllKeys();
+  await Promise.all(
+    keys
+      .filter(key => key.endsWith(`/${QUERY_CACHE_KEY}`))
+      .map(key => keyValueStore.removeItem(key)),
+  );
+  await fileStore.deletePath(`${fileStore.cacheDirectory}/accounts`);
+}
 
 /** The keys and directories of one account. Whatever is stored here is erased at sign-out. */
 export class AccountStorage {
@@ -11,10 +32,7 @@ export class AccountStorage {
   private isErased = false;
 
   constructor(
-    private readonly device: {
-      keyValueStore: KeyValueStore;
-      fileStore: FileStore;
-    },
+    private readonly device: StorageDevice,
     userId: string,
   ) {
     this.documentDirectory = `${device.fileStore.documentDirectory}/accounts/${userId}`;

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { keepFirstPages } from '../api/pages';
-import type { AccountStorage } from './AccountStorage';
+import { type AccountStorage, QUERY_CACHE_KEY } from './AccountStorage';
 
 const PERSISTED_PAGE_COUNT = 5;
 
@@ -26,7 +26,7 @@ export async function startQueryPersistence(
   storage: AccountStorage,
 ) {
   const persister = createAsyncStoragePersister({
-    key: 'queries',
+    key: QUERY_CACHE_KEY,
     storage: {
       getItem: key => storage.readValue<string>(key),
       setItem: (key, value) => storage.writeValue(key, value),
