@@ -40,6 +40,7 @@ export const registerMediaRoutes: RoutePlugin = async (
   server.post(
     '/media/access-checks',
     {
+      config: { isAllowedWhenLocked: true },
       schema: {
         body: checkMediaAccessSchema,
         response: { 200: mediaAccessSchema },

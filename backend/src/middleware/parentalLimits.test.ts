@@ -39,6 +39,7 @@ const ROUTES_ALLOWED_WHEN_LOCKED = [
   'POST /auth/logout-all',
   'POST /instants/:instantId/acknowledge',
   'POST /instants/:instantId/screenshot',
+  'POST /media/access-checks',
   'POST /profile',
   'POST /reports',
   'POST /usage',

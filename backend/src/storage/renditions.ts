@@ -63,7 +63,9 @@ async function encodeRendition(
 }
 
 /** Starts when the smallest rendition is ready, while the larger ones are still encoding. */
-async function calculatePlaceholderColor(smallestRendition: Promise<{ bytes: Buffer }> | undefined): Promise<string> {
+async function calculatePlaceholderColor(
+  smallestRendition: Promise<{ bytes: Buffer }> | undefined,
+): Promise<string> {
   const image = sharp((await smallestRendition)?.bytes);
   const pixel = await image.resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return `#${pixel.toString('hex')}`;

@@ -62,6 +62,12 @@ export class MediaCache {
     return [...new Set(fileNames.reverse().map(parseMediaKey))];
   }
 
+  hasMedia(mediaKey: string): boolean {
+    return listFileNames(mediaKey).some(
+      name => this.fileNames.has(name) || this.pendingWrites.has(name),
+    );
+  }
+
   /** The path of the cached file of that size, else of the largest cached size. */
   findCachedPath(mediaKey: string, preferredSize: MediaSize): string | null {
     const fileName = [preferredSize, ...SIZES_LARGEST_FIRST]

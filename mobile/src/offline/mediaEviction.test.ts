@@ -18,6 +18,7 @@ function startTestEviction({
   const remainingKeys = new Set(cachedKeys);
   const mediaCache = {
     listMediaKeys: () => [...remainingKeys],
+    hasMedia: mediaKey => remainingKeys.has(mediaKey),
     evictMedia: async mediaKey => remainingKeys.delete(mediaKey),
   };
   const http = {

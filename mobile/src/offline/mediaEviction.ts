@@ -94,7 +94,9 @@ export function startMediaEviction(
     } else {
       mediaKeysByQuery.delete(query);
     }
-    if (removedKeys.some(isUnreferenced)) {
+    if (
+      removedKeys.some(key => mediaCache.hasMedia(key) && isUnreferenced(key))
+    ) {
       void reloadQueries(queryClient, { queryKey: ACCESS_CHECK_QUERY_KEY });
     }
     return removedKeys;
