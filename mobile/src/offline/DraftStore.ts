@@ -90,7 +90,7 @@ export class DraftStore {
   /** If the write fails, the values still last until the app closes. */
   storePostForm(
     snapId: string,
-    values: Pick<Draft, 'caption' | 'audience' | 'albumId'>,
+    values: Partial<Pick<Draft, 'caption' | 'audience' | 'albumId'>>,
   ): void {
     this.updateDraft(snapId, values).catch(() => undefined);
   }

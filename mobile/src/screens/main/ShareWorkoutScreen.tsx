@@ -9,14 +9,15 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonShape } from '../../components/SkeletonShape';
 import { TitleBar } from '../../components/TitleBar';
+import { useAccount } from '../../context/AccountContext';
 import { useWorkoutDraftPhoto } from '../../features/camera/hooks/useDrafts';
 import { useFinishDraft } from '../../features/camera/hooks/useFinishDraft';
 import { suggestCaptions } from '../../features/captions/lib/suggestCaptions';
 import { AudiencePicker } from '../../features/compose/components/AudiencePicker';
 import { CaptionChipsField } from '../../features/compose/components/CaptionChipsField';
 import { CaptionInput } from '../../features/compose/components/CaptionInput';
-import { useDraftPostForm } from '../../features/compose/hooks/useDraftPostForm';
 import { useEnqueuePost } from '../../features/compose/hooks/useEnqueuePost';
+import { usePostForm } from '../../features/compose/hooks/usePostForm';
 import { getPostButtonTitle } from '../../features/compose/lib/postButtonTitle';
 import { SharePreview } from '../../features/workouts/components/SharePreview';
 import { UnsentCaptionGuard } from '../../features/workouts/components/UnsentCaptionGuard';
@@ -34,11 +35,12 @@ export function ShareWorkoutScreen({
 }: ScreenProps<'ShareWorkout'>) {
   const { workout } = route.params;
   const { sourceId, type: workoutType } = workout;
+  const { draftStore } = useAccount();
   const lookup = useRouteLookup(workout);
   const upload = useWorkoutUpload(workout);
   const photo = useWorkoutDraftPhoto(sourceId);
   const finishDraft = useFinishDraft();
-  const { control, handleSubmit } = useDraftPostForm(photo?.snapId);
+  const { control, handleSubmit } = usePostForm();
   const audienceField = useController({ control, name: 'audience' }).field;
   const postMutation = useEnqueuePost();
 
@@ -49,6 +51,14 @@ export function ShareWorkoutScreen({
       { onSuccess: () => photo && finishDraft(photo.snapId) },
     ),
   );
+
+  // After a restart the photo reopens as a post of its own, which must not have a wider audience.
+  const snapId = photo?.snapId;
+  useEffect(() => {
+    if (snapId) {
+      draftStore.storePostForm(snapId, { audience: audienceField.value });
+    }
+  }, [audienceField.value, draftStore, snapId]);
 
   // An effect, so that UnsentCaptionGuard has unmounted before the screen closes.
   useEffect(() => {

@@ -3,20 +3,20 @@ import { useEffect } from 'react';
 import { useAccount } from '../../../context/AccountContext';
 import { usePostForm } from './usePostForm';
 
-/** A post form whose values are stored in its photo's draft, so that they outlast going back or a restart. */
-export function useDraftPostForm(snapId: string | undefined) {
+/** A post form whose values are stored in the draft, so that going back or a restart loses nothing. */
+export function useDraftPostForm(snapId: string) {
   const { draftStore } = useAccount();
-  const form = usePostForm(snapId ? draftStore.findDraft(snapId) : undefined);
-  const { getValues, subscribe } = form;
+  const form = usePostForm(draftStore.findDraft(snapId));
+  const { subscribe } = form;
 
-  useEffect(() => {
-    if (snapId) {
-      const storeValues = () => draftStore.storePostForm(snapId, getValues());
-      // A workout's photo can be added after its caption.
-      storeValues();
-      return subscribe({ formState: { values: true }, callback: storeValues });
-    }
-  }, [draftStore, getValues, snapId, subscribe]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => draftStore.storePostForm(snapId, values),
+      }),
+    [draftStore, snapId, subscribe],
+  );
 
   return form;
 }
