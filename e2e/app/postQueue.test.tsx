@@ -43,6 +43,12 @@ async function failStoredPost() {
   return { author, device, stopFailing };
 }
 
+async function discardFailedPost() {
+  await pressButton('Discard');
+  await screen.findByText('Discard this?');
+  await pressButton('Discard');
+}
+
 test('publishes a queued post after a restart', async () => {
   const { author, device } = await queuePostOffline();
 
@@ -100,15 +106,26 @@ test('publishes a failed post when it is tapped', async () => {
 test('hides a stored post from friends when it is discarded as failed', async () => {
   const { author } = await failStoredPost();
 
-  await pressButton('Discard');
-  await screen.findByText('Discard this?');
-  await pressButton('Discard');
+  await discardFailedPost();
 
   await waitFor(async () =>
     expect((await author.get('/journal')).body.items).toMatchObject([
       { visibility: 'private' },
     ]),
   );
+});
+
+test('warns at sign-out while a discarded post is not yet reverted', async () => {
+  const { device } = await failStoredPost();
+  device.setOnline(false);
+  await discardFailedPost();
+
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  expect(
+    await screen.findByText(/Something you discarded may have got through/),
+  ).toBeOnTheScreen();
 });
 
 test('removes a failed post from the queue when the Journal lists it', async () => {

@@ -31,11 +31,12 @@ async function startTestQueue(device = createDevice()) {
     sendOperation: async (_context, { payload }) => sendPayload(payload),
   };
   const unattendedHandler = { ...handler, kind: 'report', isUnattended: true };
+  const reversalHandler = { ...unattendedHandler, kind: 'reversal' };
   const uploadPhoto = jest.fn();
   const queue = new PendingOperationQueue({
     storage: new AccountStorage(device, 'user'),
     networkMonitor: device.networkMonitor,
-    handlers: [handler, unattendedHandler],
+    handlers: [handler, unattendedHandler, reversalHandler],
     photoStore: {
       addPhoto: photo => photo,
       deletePhoto: jest.fn(),
@@ -60,6 +61,8 @@ async function startTestQueue(device = createDevice()) {
       }),
     enqueueUnattended: payload =>
       queue.enqueueOperation(unattendedHandler, { id: payload, payload }),
+    enqueueReversal: payload =>
+      queue.enqueueOperation(reversalHandler, { id: payload, payload }),
     enqueuePayload: payload =>
       queue.enqueueOperation(handler, { id: payload, payload }),
     listSentPayloads: () => sendPayload.mock.calls.flat(),
@@ -236,4 +239,17 @@ test('rejects the enqueue when the operation cannot be stored', async () => {
   device.keyValueStore.writeError = new Error('disk full');
 
   await expect(enqueuePayload('first')).rejects.toThrow('disk full');
+});
+
+test('sends an unattended operation while a lock pauses another unattended kind', async () => {
+  const { sendPayload, enqueueReversal, enqueueUnattended, listSentPayloads } =
+    await startTestQueue();
+  sendPayload.mockRejectedValueOnce(createOneHourLockError());
+
+  await enqueueReversal('reversal');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  await enqueueUnattended('screenshot');
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(listSentPayloads()).toEqual(['reversal', 'screenshot']);
 });

@@ -16,6 +16,8 @@ import { SerialWorker } from './SerialWorker';
 
 const KEY_PREFIX = 'operations/';
 
+type Worker = SerialWorker<PendingOperation>;
+
 interface QueueOptions {
   storage: AccountStorage;
   photoStore: PendingPhotoStore;
@@ -31,13 +33,17 @@ export class PendingOperationQueue {
   private lastSequenceNumber = 0;
   private isOnline = false;
   private unsubscribeFromNetwork: Unsubscribe | null = null;
-  // Separate, so that a lock or an upload does not delay an unattended operation, nor its unlimited retries a post.
-  private readonly workers = {
-    attended: this.createWorker({ isUnattended: false }),
-    unattended: this.createWorker({ isUnattended: true }),
-  };
+  // Each unattended kind has a worker of its own, so that a lock or an upload does not delay it, nor its unlimited retries a post.
+  private readonly attendedWorker = this.createWorker();
+  private readonly unattendedWorkerByKind: Map<string, Worker>;
 
-  constructor(private readonly options: QueueOptions) {}
+  constructor(private readonly options: QueueOptions) {
+    this.unattendedWorkerByKind = new Map(
+      options.handlers
+        .filter(handler => handler.isUnattended)
+        .map(handler => [handler.kind, this.createWorker()]),
+    );
+  }
 
   async startQueue(): Promise<void> {
     const { storage, photoStore, networkMonitor } = this.options;
@@ -61,7 +67,7 @@ export class PendingOperationQueue {
     this.unsubscribeFromNetwork?.();
     this.unsubscribeFromNetwork = null;
     this.isOnline = false;
-    Object.values(this.workers).forEach(worker => worker.cancelPause());
+    this.listWorkers().forEach(worker => worker.cancelPause());
   }
 
   /** Resolves once the operation and its photo are stored. An id that is already queued is ignored. */
@@ -117,7 +123,7 @@ export class PendingOperationQueue {
 
   /** Ends a pause early, for example when a parent lifts a limit. */
   resumeSending(): void {
-    Object.values(this.workers).forEach(worker => worker.resumeTasks());
+    this.listWorkers().forEach(worker => worker.resumeTasks());
   }
 
   /** The ids of the snaps whose photo the queue holds. */
@@ -181,27 +187,24 @@ export class PendingOperationQueue {
     }
   }
 
-  private createWorker({
-    isUnattended,
-  }: {
-    isUnattended: boolean;
-  }): SerialWorker<PendingOperation> {
+  private createWorker(): Worker {
     const canSend = (operation: PendingOperation) =>
       this.isOnline &&
       operation.errorCode === null &&
-      this.isUnattended(operation) === isUnattended;
-    return new SerialWorker(
+      this.getWorker(operation) === worker;
+    const worker: Worker = new SerialWorker(
       () => this.operations.getValue().find(canSend),
       operation => this.attemptOperation(operation),
     );
+    return worker;
   }
 
-  private getWorker(
-    operation: PendingOperation,
-  ): SerialWorker<PendingOperation> {
-    return this.isUnattended(operation)
-      ? this.workers.unattended
-      : this.workers.attended;
+  private getWorker({ kind }: PendingOperation): Worker {
+    return this.unattendedWorkerByKind.get(kind) ?? this.attendedWorker;
+  }
+
+  private listWorkers(): Worker[] {
+    return [this.attendedWorker, ...this.unattendedWorkerByKind.values()];
   }
 
   private async attemptOperation(operation: PendingOperation): Promise<void> {

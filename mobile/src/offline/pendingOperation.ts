@@ -47,3 +47,8 @@ export interface OperationHandler<Payload = unknown> {
   /** The id of the snap that the payload refers to. */
   getSnapId?(payload: Payload): string | undefined;
 }
+
+/** The id of the operation that reverts the discarded one with operationId. */
+export function getReversalId(operationId: string): string {
+  return `reversal-${operationId}`;
+}

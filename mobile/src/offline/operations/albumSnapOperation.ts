@@ -7,7 +7,11 @@ import {
   removeAlbumSnap,
 } from '../../api/albums';
 import { prependItem } from '../../api/pages';
-import type { LocalPhoto, OperationHandler } from '../pendingOperation';
+import {
+  getReversalId,
+  type LocalPhoto,
+  type OperationHandler,
+} from '../pendingOperation';
 import type { PendingOperationQueue } from '../PendingOperationQueue';
 
 interface AlbumSnapPayload {
@@ -34,7 +38,7 @@ export const albumSnapOperation: OperationHandler<AlbumSnapPayload> = {
 };
 
 /** Queues a new photo, or a snap that the server has, for an album. */
-export function enqueueAlbumSnap(
+export async function enqueueAlbumSnap(
   queue: PendingOperationQueue,
   albumId: string,
   source: LocalPhoto | Snap,
@@ -43,8 +47,8 @@ export function enqueueAlbumSnap(
     'path' in source
       ? { payload: { albumId, snapId: source.snapId }, photo: source }
       : { payload: { albumId, snapId: source.id, snap: source } };
-  return queue.enqueueOperation(albumSnapOperation, {
-    ...content,
-    id: `${albumId}-${content.payload.snapId}`,
-  });
+  const id = `${albumId}-${content.payload.snapId}`;
+  // The reversal of a discarded attempt would remove the snap again.
+  await queue.removeOperation(getReversalId(id));
+  await queue.enqueueOperation(albumSnapOperation, { ...content, id });
 }

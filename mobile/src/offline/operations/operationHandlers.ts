@@ -1,4 +1,8 @@
-import type { OperationHandler, PendingOperation } from '../pendingOperation';
+import {
+  getReversalId,
+  type OperationHandler,
+  type PendingOperation,
+} from '../pendingOperation';
 import type { PendingOperationQueue } from '../PendingOperationQueue';
 import { albumSnapOperation } from './albumSnapOperation';
 import { commentOperation } from './commentOperation';
@@ -7,7 +11,7 @@ import { postOperation } from './postOperation';
 import { screenshotOperation } from './screenshotOperation';
 
 /** Its payload is a discarded operation. If the server never stored that, its 404 drops this one. */
-const reversalOperation: OperationHandler<PendingOperation> = {
+export const reversalOperation: OperationHandler<PendingOperation> = {
   kind: 'reversal',
   isUnattended: true,
   async sendOperation(context, { payload }) {
@@ -33,7 +37,10 @@ export async function discardOperation(
   operation: PendingOperation,
 ): Promise<void> {
   await Promise.all([
-    queue.enqueueOperation(reversalOperation, { payload: operation }),
+    queue.enqueueOperation(reversalOperation, {
+      id: getReversalId(operation.id),
+      payload: operation,
+    }),
     queue.removeOperation(operation.id),
   ]);
 }

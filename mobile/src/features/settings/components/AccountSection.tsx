@@ -8,10 +8,15 @@ import { useSheets } from '../../../components/SheetProvider';
 import { useAccount } from '../../../context/AccountContext';
 import { useSessionManager } from '../../../context/SessionContext';
 import { useRootNavigation } from '../../../navigation/routes/useRootNavigation';
+import { reversalOperation } from '../../../offline/operations/operationHandlers';
 import { countMessageDrafts } from '../../messages/hooks/useMessageDraft';
+import { usePendingOperations } from '../../queue/hooks/usePendingOperations';
 import { useSignOutAfter } from '../hooks/useSignOutAfter';
 import { DataExportRow } from './DataExportRow';
 import { SettingsSection } from './SettingsSection';
+
+const PENDING_REVERSAL_TEXT =
+  " Something you discarded may have got through. Stay signed in until you're back online, so that it can be taken back.";
 
 function describeSignOut(unsentCount: number): string {
   if (unsentCount === 0) {
@@ -27,6 +32,7 @@ export function AccountSection() {
   const { showConfirmation } = useSheets();
   const { queue, draftStore, storage } = useAccount();
   const sessionManager = useSessionManager();
+  const hasPendingReversal = usePendingOperations(reversalOperation).length > 0;
   const globalSignOut = useSignOutAfter(revokeAllSessions);
 
   async function confirmSignOut(title: string, onConfirm: () => unknown) {
@@ -36,7 +42,9 @@ export function AccountSection() {
       (await countMessageDrafts(storage));
     showConfirmation({
       title,
-      description: describeSignOut(unsentCount),
+      description:
+        describeSignOut(unsentCount) +
+        (hasPendingReversal ? PENDING_REVERSAL_TEXT : ''),
       confirmTitle: unsentCount > 0 ? 'Delete and sign out' : 'Sign out',
       isDestructive: unsentCount > 0,
       onConfirm,
