@@ -55,6 +55,18 @@ test.each(['Feed', 'Journal'])(
   },
 );
 
+test('shows the Journal offline although it was never opened', async () => {
+  const [author] = await createFriendPair(backend);
+  const post = await createTestPost(author);
+  const { device } = await renderApp(backend, author);
+  await waitFor(() => expect(isPostStored(device, post)).toBe(true));
+
+  device.setOnline(false);
+  await pressTab('Journal');
+
+  expect(await screen.findByLabelText(/^Snap from/)).toBeOnTheScreen();
+});
+
 test('shows the cached feed before any response arrives', async () => {
   const { device } = await cachePost('Feed');
 

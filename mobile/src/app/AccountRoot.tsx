@@ -8,12 +8,14 @@ import { useRealtimeConnection } from '../features/realtime/hooks/useRealtimeCon
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { SignedInNavigator } from '../navigation/SignedInNavigator';
 import { useNotificationDelivery } from '../notifications/useNotificationDelivery';
+import { usePrefetchStoredLists } from './usePrefetchStoredLists';
 
 /** Work that runs for as long as an account is signed in. */
 function AccountEffects() {
   useTimeZoneSync();
   useRealtimeConnection();
   useNotificationDelivery();
+  usePrefetchStoredLists();
   return null;
 }
 
