@@ -24,8 +24,7 @@ function findTextProps(element: Element): TextProps | undefined {
 }
 
 function readFontProperties(element: HTMLElement): Record<string, string> {
-  const { allowFontScaling = true, maxFontSizeMultiplier } =
-    findTextProps(element) ?? {};
+  const { maxFontSizeMultiplier } = findTextProps(element) ?? {};
   const { fontSize, lineHeight } = getComputedStyle(element);
   return {
     '--font-size': fontSize,
@@ -33,9 +32,7 @@ function readFontProperties(element: HTMLElement): Record<string, string> {
       lineHeight === 'normal'
         ? lineHeight
         : String(parseFloat(lineHeight) / parseFloat(fontSize)),
-    '--max-font-scale': String(
-      allowFontScaling ? maxFontSizeMultiplier || 'infinity' : 1,
-    ),
+    '--max-font-scale': String(maxFontSizeMultiplier || 'infinity'),
   };
 }
 
@@ -45,10 +42,12 @@ function markTextElements(): void {
     `${TEXT_SELECTOR}:not([data-scales])`,
   );
   // All reads come first, because a nested Text inherits the size of its parent.
-  const entries = Array.from(elements, element => ({
-    element,
-    properties: readFontProperties(element),
-  }));
+  const entries = [...elements]
+    .filter(element => findTextProps(element)?.allowFontScaling !== false)
+    .map(element => ({
+      element,
+      properties: readFontProperties(element),
+    }));
   for (const { element, properties } of entries) {
     for (const [name, value] of Object.entries(properties)) {
       element.style.setProperty(name, value);

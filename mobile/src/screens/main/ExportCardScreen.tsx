@@ -24,9 +24,12 @@ import {
 } from '../../features/export/lib/cardFormat';
 import type { ScreenProps } from '../../navigation/routes/rootRoutes';
 import { RADIUS } from '../../theme/metrics';
+import type { Theme } from '../../theme/theme';
+import { useStyles } from '../../theme/useStyles';
 
 export function ExportCardScreen({ route }: ScreenProps<'ExportCard'>) {
   const { snap } = route.params;
+  const styles = useStyles(buildStyles);
   const photo = useGrayscalePhoto(snap.mediaKey);
   const canShareToInstagram = useCanShareToInstagram();
   const cardRef = useRef<View>(null);
@@ -118,8 +121,15 @@ export function ExportCardScreen({ route }: ScreenProps<'ExportCard'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  captureLayer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  previewArea: { minHeight: 260 },
-  preview: { overflow: 'hidden', borderRadius: RADIUS.photo },
-});
+const buildStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    captureLayer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+    previewArea: { minHeight: 260 },
+    preview: {
+      overflow: 'hidden',
+      borderRadius: RADIUS.photo,
+      outlineWidth: 1,
+      outlineStyle: 'solid',
+      outlineColor: colors.outline,
+    },
+  });
