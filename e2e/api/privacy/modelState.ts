@@ -2,7 +2,7 @@ import type { Feature } from '@sameroll/contracts/limits';
 import type { Visibility } from '@sameroll/contracts/visibility';
 
 /** A set of ordered pairs of user ids. */
-export class Relation {
+class Relation {
   private readonly toIdsByFromId = new Map<string, Set<string>>();
 
   has(fromId: string, toId: string): boolean {

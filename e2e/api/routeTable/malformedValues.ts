@@ -37,7 +37,7 @@ const MALFORMED_CURSORS = MALFORMED_TIMES.map(time =>
   Buffer.from(`${time} ${NIL_ID}`).toString('base64url'),
 );
 
-export const MALFORMED_TEXTS = [
+const MALFORMED_TEXTS = [
   ...MALFORMED_IDS,
   ...MALFORMED_TIMES,
   ...MALFORMED_TIME_ZONES,

@@ -16,7 +16,7 @@ import {
 
 import type { RouteFixture } from './routeFixture';
 
-export interface SampleRequest {
+interface SampleRequest {
   params: Record<string, string>;
   querystring: Record<string, string>;
   body?: object;
