@@ -95,8 +95,8 @@ module.exports = {
     createProject('ios', [...BOTH_PLATFORM_TESTS, IOS_APP_TESTS, LOGIC_TESTS]),
     createProject('android', [...BOTH_PLATFORM_TESTS, ANDROID_APP_TESTS]),
   ],
-  // The extra worker uses the time that others wait on timers. Each holds up to 12 PostgreSQL connections.
-  maxWorkers: Math.min(require('node:os').availableParallelism() + 1, 4),
+  // Even on 2 cores, since tests often wait on timers. Each worker holds up to 12 PostgreSQL connections.
+  maxWorkers: 5,
   workerIdleMemoryLimit: '1200MB',
   testTimeout: 180_000,
 };

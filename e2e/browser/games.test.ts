@@ -1,9 +1,10 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { openPhone } from '../../dev/browser/openPhone';
+import { test } from './twoPhoneTest';
 
-async function openGroupThread(context, userKey) {
-  const phone = await openPhone(await context.newPage(), userKey);
+async function openGroupThread(page, userKey) {
+  const phone = await openPhone(page, userKey);
   await phone.pressTab('Chats');
   await phone.pressButton(/^Sunday dinner/);
   return phone;
@@ -13,11 +14,12 @@ function getRadio(phone, name) {
   return phone.app.getByRole('radio', { name, exact: true });
 }
 
-test('completes a poll between two tabs, one of them offline midway', async ({
-  context,
+test('completes a poll between two phones, one of them offline midway', async ({
+  page,
+  otherPage,
 }) => {
-  const rosa = await openGroupThread(context, 'rosa');
-  const theo = await openGroupThread(context, 'theo');
+  const rosa = await openGroupThread(page, 'rosa');
+  const theo = await openGroupThread(otherPage, 'theo');
   await rosa.pressButton('New poll');
   await rosa.fillField('Question', 'Dessert?');
   await rosa.fillField('Option 1', 'Crumble');
@@ -33,11 +35,12 @@ test('completes a poll between two tabs, one of them offline midway', async ({
   await expect(getRadio(theo, 'Tiramisu, 1 vote: Rosa')).toBeInViewport();
 });
 
-test('completes tic-tac-toe between two tabs, one of them offline midway', async ({
-  context,
+test('completes tic-tac-toe between two phones, one of them offline midway', async ({
+  page,
+  otherPage,
 }) => {
-  const rosa = await openGroupThread(context, 'rosa');
-  const theo = await openGroupThread(context, 'theo');
+  const rosa = await openGroupThread(page, 'rosa');
+  const theo = await openGroupThread(otherPage, 'theo');
   await rosa.pressButton('Start a game');
   await rosa.pressButton(/^Tic-tac-toe/);
   await getRadio(rosa, /^Theo/).click();
@@ -57,11 +60,12 @@ test('completes tic-tac-toe between two tabs, one of them offline midway', async
   ).toBeInViewport();
 });
 
-test('completes guess the snap between two tabs, one of them offline midway', async ({
-  context,
+test('completes guess the snap between two phones, one of them offline midway', async ({
+  page,
+  otherPage,
 }) => {
-  const rosa = await openGroupThread(context, 'rosa');
-  const theo = await openGroupThread(context, 'theo');
+  const rosa = await openGroupThread(page, 'rosa');
+  const theo = await openGroupThread(otherPage, 'theo');
   await rosa.pressButton('Start a game');
   await rosa.pressButton(/^Guess the snap/);
   await rosa.pressButton('Start game');

@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { MESSAGE_PAGE_SIZE } from '@sameroll/contracts/messages';
 
 import { openPhone } from '../../dev/browser/openPhone';
+import { test } from './twoPhoneTest';
 
 async function openDinnerThread(page, userKey) {
   const phone = await openPhone(page, userKey);
@@ -20,10 +21,11 @@ function locateText(phone, text) {
 }
 
 test('keeps both threads at the newest message when one phone goes offline midway', async ({
-  context,
+  page,
+  otherPage,
 }) => {
-  const theo = await openDinnerThread(await context.newPage(), 'theo');
-  const amara = await openDinnerThread(await context.newPage(), 'amara');
+  const theo = await openDinnerThread(page, 'theo');
+  const amara = await openDinnerThread(otherPage, 'amara');
   await sendText(theo, 'I have the pan');
   await expect(locateText(amara, 'I have the pan')).toBeInViewport();
 
@@ -86,10 +88,11 @@ test.describe('in a thread of more than one page', () => {
   });
 
   test('keeps the scroll position when a message arrives', async ({
-    context,
+    page,
+    otherPage,
   }) => {
-    const theo = await openDinnerThread(await context.newPage(), 'theo');
-    const amara = await openDinnerThread(await context.newPage(), 'amara');
+    const theo = await openDinnerThread(page, 'theo');
+    const amara = await openDinnerThread(otherPage, 'amara');
     await scrollToTop(amara);
     const readMarkerRequest = amara.page.waitForResponse(/read-marker/);
 
