@@ -1,5 +1,8 @@
 import { queryRows } from '@sameroll/backend/db/database';
-import { createTaskList } from '@sameroll/backend/jobs/jobRunner';
+import {
+  createJobPool,
+  createTaskList,
+} from '@sameroll/backend/jobs/jobRunner';
 import { TASKS } from '@sameroll/backend/jobs/tasks';
 import type { Dependencies } from '@sameroll/backend/services/dependencies';
 import { Logger, runOnce } from 'graphile-worker';
@@ -31,12 +34,13 @@ export async function runQueuedJobs(
     )`,
     [elapsedSeconds],
   );
+  const pgPool = createJobPool(backend.config.DATABASE_URL, () => undefined);
   await runOnce({
-    connectionString: backend.config.DATABASE_URL,
+    pgPool,
     taskList: createTaskList(backend),
     noHandleSignals: true,
     logger: new Logger(() => () => undefined),
-  });
+  }).finally(() => pgPool.end());
   const [failedJob] = await queryRows<{ error: string }>(
     backend.db,
     'select last_error as error from graphile_worker.jobs where last_error is not null',

@@ -6,6 +6,7 @@ import {
   type Runner,
   type TaskList,
 } from 'graphile-worker';
+import pg from 'pg';
 
 import type { Dependencies } from '../services/dependencies';
 import { TASKS } from './tasks';
@@ -21,17 +22,30 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   );
 }
 
+/** graphile-worker's own pool is not awaited when it stops, and loses its error listener before it has closed. */
+export function createJobPool(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void,
+): pg.Pool {
+  return new pg.Pool({
+    connectionString: databaseUrl,
+    max: JOB_CONCURRENCY + 1,
+  })
+    .on('error', onConnectionError)
+    .on('connect', client => client.on('error', onConnectionError));
+}
+
 function createRunner(
   dependencies: Dependencies,
+  pgPool: pg.Pool,
   logger: FastifyBaseLogger,
 ): Promise<Runner> {
   const cronItems = TASKS.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
   return run({
-    connectionString: dependencies.config.DATABASE_URL,
+    pgPool,
     concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY + 1,
     noHandleSignals: true,
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(cronItems),
@@ -59,6 +73,12 @@ export async function startJobRunner(
   const logRejection = (error: unknown) =>
     logger.error({ err: error }, 'unhandled rejection');
   process.on('unhandledRejection', logRejection);
-  const runner = await createRunner(dependencies, logger);
-  return () => runner.stop();
+  const pgPool = createJobPool(dependencies.config.DATABASE_URL, error =>
+    logger.error({ err: error }, 'a job connection to PostgreSQL failed'),
+  );
+  const runner = await createRunner(dependencies, pgPool, logger);
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
 }
