@@ -5,7 +5,7 @@ import { doubleTapBottomBar } from '../../dev/testing/app/workoutSteps';
 import { setUpTestBackend } from '../../dev/testing/jestBackend';
 import { renderApp } from '../../dev/testing/renderApp';
 import { createTestFamily } from '../../dev/testing/testParents';
-import { createTestUser } from '../../dev/testing/testUser';
+import { createTestFriend, createTestUser } from '../../dev/testing/testUser';
 
 const backend = setUpTestBackend();
 
@@ -22,6 +22,24 @@ test('saves the choice made after a double tap on the bottom bar', async () => {
   await waitFor(async () =>
     expect((await user.get('/profile')).body.swapTab).toBe('workouts'),
   );
+});
+
+test('keeps the choice when the profile reloads while it is being saved', async () => {
+  const user = await createTestUser(backend);
+  const { device } = await renderApp(backend, user);
+  await doubleTapBottomBar();
+  const resumeRequests = device.networkProxy.pauseRequests('PATCH /profile');
+  await pressByRole('radio', /^Workouts/);
+  await screen.findByRole('tab', { name: 'Workouts' });
+  // A new friendship reloads every query.
+  await createTestFriend(backend, user);
+  await screen.findByRole('tab', { name: 'Albums' });
+
+  resumeRequests();
+
+  expect(
+    await screen.findByRole('tab', { name: 'Workouts' }),
+  ).toBeOnTheScreen();
 });
 
 test('offers the picker as an accessibility action', async () => {
