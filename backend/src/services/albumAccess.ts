@@ -34,6 +34,16 @@ export async function lockAlbumAsMember(
   return album;
 }
 
+export async function lockAlbumAsOwner(
+  transaction: Transaction,
+  userId: string,
+  albumId: string,
+): Promise<LockedAlbum> {
+  const album = await lockAlbumAsMember(transaction, userId, albumId);
+  assertAlbumOwner(album, userId);
+  return album;
+}
+
 export function assertAlbumOwner(album: LockedAlbum, userId: string): void {
   if (album.ownerId !== userId) {
     throw new ServiceError(

@@ -16,6 +16,7 @@ import { ServiceError } from '../utils/serviceError';
 import {
   assertAlbumOwner,
   lockAlbumAsMember,
+  lockAlbumAsOwner,
   publishAlbumChanged,
 } from './albumAccess';
 import type { Dependencies } from './dependencies';
@@ -81,8 +82,7 @@ export function inviteToAlbum(
   inviteeIds: string[],
 ): Promise<void> {
   return runTransaction(db, async transaction => {
-    const album = await lockAlbumAsMember(transaction, userId, albumId);
-    assertAlbumOwner(album, userId);
+    const album = await lockAlbumAsOwner(transaction, userId, albumId);
     await addAlbumMembers(
       transaction,
       album,
@@ -115,8 +115,7 @@ export function removeHiddenAlbumMembers(
   albumId: string,
 ): Promise<void> {
   return runTransaction(db, async transaction => {
-    const album = await lockAlbumAsMember(transaction, userId, albumId);
-    assertAlbumOwner(album, userId);
+    const album = await lockAlbumAsOwner(transaction, userId, albumId);
     const { memberIds } = album;
     const visibleIds = await filterVisibleUserIds(
       transaction,

@@ -13,9 +13,8 @@ import {
 import { buildSinglePage } from '../utils/pagination';
 import { createIdConflictError } from '../utils/serviceError';
 import {
-  assertAlbumOwner,
   getVisibleAlbum,
-  lockAlbumAsMember,
+  lockAlbumAsOwner,
   publishAlbumChanged,
 } from './albumAccess';
 import { addAlbumMembers } from './albumMembers';
@@ -60,8 +59,7 @@ export function renameAlbum(
   name: string,
 ): Promise<Album> {
   return runTransaction(db, async transaction => {
-    const album = await lockAlbumAsMember(transaction, userId, albumId);
-    assertAlbumOwner(album, userId);
+    const album = await lockAlbumAsOwner(transaction, userId, albumId);
     await updateAlbumRow(transaction, albumId, { name });
     await publishAlbumChanged(transaction, album);
     return getVisibleAlbum(transaction, userId, albumId);
@@ -74,8 +72,7 @@ export function deleteAlbum(
   albumId: string,
 ): Promise<void> {
   return runTransaction(db, async transaction => {
-    const album = await lockAlbumAsMember(transaction, userId, albumId);
-    assertAlbumOwner(album, userId);
+    const album = await lockAlbumAsOwner(transaction, userId, albumId);
     await deleteAlbumRow(transaction, albumId);
     await publishAlbumChanged(transaction, album);
   });
